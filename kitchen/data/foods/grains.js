@@ -234,10 +234,4 @@ export default {
     contains: ['cassava'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sheaf-of-rice',
     days: { pantry: 360 }, kcal: 358, grams: { cup: 152 }, // SR 20068, FoodKeeper 243
   },
-  seitan: {
-    en: 'seitan|wheat gluten|vital wheat gluten', fr: 'seitan|gluten de blé', es: 'seitán|gluten de trigo',
-    ja: '麩|お麩|おふ|車麩|焼き麩|セイタン', ko: '밀고기|세이탄|밀 글루텐', zh: '面筋|烤麸|油面筋|谷朊粉',
-    contains: ['flour'], allergens: ['soy'], section: 'pantry', place: 'fridge', unit: 'g', art: 'tofu',
-    days: { fridge: 21, freezer: 90 }, opened: { fridge: 4 }, kcal: 140, grams: { cup: 145 },
-  },
 };
