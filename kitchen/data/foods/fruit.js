@@ -358,13 +358,13 @@ export default {
     section: 'produce', place: 'fridge', unit: 'g', art: 'plum', days: { fridge: 10 }, kcal: 73, grams: { piece: 30 },
   },
   bayberry: {
-    en: 'Chinese bayberries|yangmei', fr: 'fraises chinoises', es: 'fresas chinas',
+    en: 'Chinese bayberries|bayberries|yangmei', fr: 'fraises chinoises', es: 'fresas chinas',
     ja: 'やまもも', ko: '소귀나무열매', zh: '杨梅',
     section: 'produce', place: 'fridge', unit: 'g', art: 'raspberry',
     days: { fridge: 3, freezer: 180 }, kcal: 30, grams: { piece: 10, cup: 140 },
   },
   hawthorn: {
-    en: 'hawthorn berries|haws', fr: 'cenelles', es: 'tejocotes|majuelas',
+    en: 'hawthorn berries|hawthorn|haws', fr: 'cenelles', es: 'tejocotes|majuelas',
     ja: 'さんざし|山査子', ko: '산사열매', zh: '山楂',
     section: 'produce', place: 'fridge', unit: 'g', art: 'red-apple',
     days: { fridge: 21, freezer: 180 }, kcal: 100, grams: { piece: 8, cup: 130 },

@@ -220,7 +220,7 @@ export default {
     en: 'dried persimmons', fr: 'kakis séchés', es: 'caquis secos',
     ja: '干し柿|ほしがき|あんぽ柿', ko: '곶감|감말랭이', zh: '柿饼',
     parent: 'dried_fruit', contains: ['persimmon'],
-    days: { pantry: 14, fridge: 60, freezer: 365 }, opened: { fridge: 30 }, kcal: 274, grams: { piece: 34, cup: 150 }, // SR 09264
+    days: { pantry: 30, fridge: 60, freezer: 365 }, opened: { fridge: 30 }, kcal: 274, grams: { piece: 34, cup: 150 }, // SR 09264
   },
   jujube: {
     en: 'jujubes|red dates|chinese dates', fr: 'jujubes|dattes rouges', es: 'azufaifas|dátiles rojos',

@@ -48,7 +48,7 @@ export default {
     days: { pantry: 450 }, opened: { fridge: 14 }, kcal: 145, grams: { piece: 4, cup: 135, can: 170 }, // SR 09195, FoodKeeper 352
   },
   anchovy_olives: {
-    en: 'anchovy-stuffed olives',
+    en: 'anchovy-stuffed olives|anchovy olives',
     fr: 'olives farcies aux anchois|olives aux anchois',
     es: 'aceitunas rellenas de anchoa|aceitunas con anchoa|aceitunas rellenas|aceitunas sabor anchoa',
     ja: 'アンチョビオリーブ', ko: '앤초비 올리브', zh: '凤尾鱼酿橄榄',
@@ -146,7 +146,7 @@ export default {
     days: { fridge: 90 }, opened: { fridge: 14 }, kcal: 43, grams: { cup: 140, slice: 8, piece: 20 },
   },
   pickled_perilla: {
-    en: 'pickled perilla leaves', fr: 'feuilles de périlla marinées', es: 'hojas de perilla encurtidas',
+    en: 'pickled perilla leaves|pickled perilla', fr: 'feuilles de périlla marinées', es: 'hojas de perilla encurtidas',
     ja: 'えごまの葉の醤油漬け', ko: '깻잎장아찌|깻잎절임|깻잎지', zh: '腌苏子叶',
     contains: ['perilla_leaf', 'soy_sauce', 'garlic', 'gochugaru', 'sesame_seeds', 'fish_sauce'], section: 'pantry', place: 'fridge', unit: 'pack', art: 'herb',
     days: { fridge: 60 }, opened: { fridge: 30 }, kcal: 80, grams: { piece: 4, cup: 150 },
@@ -189,7 +189,7 @@ export default {
   },
   dried_mustard_greens: {
     en: 'dried mustard greens|mei cai', fr: 'feuilles de moutarde séchées', es: 'hojas de mostaza secas',
-    ja: '梅干菜|メイガンツァイ', ko: '메이간차이', zh: '梅干菜|梅菜|霉干菜',
+    ja: 'メイガンツァイ', ko: '메이간차이', zh: '梅干菜|梅菜|霉干菜',
     contains: ['mustard_greens'], allergens: ['mustard'], section: 'pantry', place: 'pantry', unit: 'g', art: 'leafy-green',
     days: { pantry: 365 }, kcal: 120, grams: { cup: 60 },
   },
@@ -218,7 +218,7 @@ export default {
     days: { pantry: 180 }, kcal: 258, grams: { cup: 54 }, // SR 11237
   },
   lily_buds: {
-    en: 'dried lily buds|golden needles', fr: 'fleurs de lys séchées', es: 'flores de lirio secas',
+    en: 'dried lily buds|lily buds|golden needles', fr: 'fleurs de lys séchées', es: 'flores de lirio secas',
     ja: '金針菜|きんしんさい', ko: '원추리꽃', zh: '黄花菜|金针菜',
     allergens: ['sulphites'], section: 'pantry', place: 'pantry', unit: 'g', art: 'seedling',
     days: { pantry: 365 }, kcal: 214, grams: { cup: 50 },

@@ -147,12 +147,6 @@ export default {
     ja: '黒豆|くろまめ|黒大豆', ko: '검은콩|서리태|검정콩|흑태', zh: '黑豆',
     parent: 'soybeans', standIns: ['soybeans'], art: 'beans',
   },
-  kinako: {
-    en: 'roasted soybean flour|kinako|soy flour', fr: 'kinako|farine de soja', es: 'kinako|harina de soja',
-    ja: 'きな粉|きなこ|黄粉', ko: '콩가루|볶은콩가루', zh: '黄豆粉|熟黄豆粉',
-    contains: ['soybeans'], allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
-    days: { pantry: 180 }, opened: { pantry: 60 }, kcal: 434, grams: { cup: 85 }, // SR 16115
-  },
   lupini_beans: {
     en: 'lupini beans|lupin beans', fr: 'lupins|graines de lupin', es: 'altramuces|chochos|tarwi',
     ja: 'ルピナス豆', ko: '루피니빈|루핀콩', zh: '羽扇豆',
@@ -246,12 +240,6 @@ export default {
     contains: ['tofu'], allergens: ['soy'], section: 'dairy', place: 'fridge', unit: 'g', art: 'tofu',
     days: { fridge: 5, freezer: 90 }, kcal: 260, grams: { sheet: 80, piece: 80, cup: 100 },
   },
-  fermented_tofu: {
-    en: 'fermented tofu|fermented bean curd', fr: 'tofu fermenté', es: 'tofu fermentado',
-    ja: '腐乳|ふにゅう|豆腐よう', ko: '삭힌 두부|푸루', zh: '腐乳|豆腐乳|南乳|红腐乳|腐乳汁',
-    contains: ['tofu', 'shaoxing_wine'], allergens: ['soy', 'gluten'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 365 }, opened: { fridge: 180 }, kcal: 116, grams: { piece: 11, cup: 250 }, // SR 16132
-  },
   okara: {
     en: 'okara|soy pulp', fr: 'okara', es: 'okara',
     ja: 'おから|おからパウダー', ko: '콩비지|비지', zh: '豆渣',
@@ -269,13 +257,5 @@ export default {
     ja: '納豆|なっとう|ひきわり納豆', ko: '낫토|낫또|나또', zh: '纳豆',
     contains: ['soybeans', 'soy_sauce'], allergens: ['soy', 'gluten', 'mustard', 'fish'], section: 'dairy', place: 'fridge', unit: 'pack', art: 'beans',
     days: { fridge: 8, freezer: 60 }, kcal: 211, grams: { piece: 45, cup: 175 }, // SR 16113
-  },
-  soy_mince: {
-    en: 'soy mince|textured vegetable protein|tvp|soya mince|soya chunks|soy curls',
-    fr: 'protéines de soja texturées|protéines de soja',
-    es: 'soja texturizada|carne de soya|soya texturizada',
-    ja: '大豆ミート|だいずみーと|ソイミート', ko: '콩고기|콩단백', zh: '大豆蛋白肉|素肉',
-    contains: ['soybeans'], allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'g', art: 'beans',
-    days: { pantry: 365 }, kcal: 330, grams: { cup: 95 },
   },
 };
