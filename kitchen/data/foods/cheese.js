@@ -30,10 +30,15 @@ export default {
     days: { fridge: 150 }, kcal: 295, grams: { piece: 25, cup: 112 }, // SR 01029, FoodKeeper 544
   },
   parmesan: {
-    en: 'parmesan|parmesan cheese|parmigiano reggiano|parmigiano|grana padano|parm', fr: 'parmesan|parmigiano reggiano|grana padano', es: 'parmesano|queso parmesano|grana padano|reggianito',
-    ja: 'パルメザンチーズ|パルメザン|粉チーズ|こなチーズ|パルミジャーノ', ko: '파르메산 치즈|파마산 치즈|파마산|파르미지아노|그라나파다노|치즈가루', zh: '帕玛森奶酪|帕玛森|帕尔马干酪|巴马臣|芝士粉',
-    parent: 'cheese', standIns: ['pecorino', 'asiago'], allergens: ['egg'], notFor: ['vegetarian'],
+    en: 'parmesan|parmesan cheese|parmigiano reggiano|parmigiano|parm', fr: 'parmesan|parmigiano reggiano', es: 'parmesano|queso parmesano|reggianito',
+    ja: 'パルメザンチーズ|パルメザン|粉チーズ|こなチーズ|パルミジャーノ', ko: '파르메산 치즈|파마산 치즈|파마산|파르미지아노|치즈가루', zh: '帕玛森奶酪|帕玛森|帕尔马干酪|巴马臣|芝士粉',
+    parent: 'cheese', standIns: ['pecorino', 'asiago'], notFor: ['vegetarian'],
     days: { fridge: 180, freezer: 180 }, opened: { fridge: 28 }, kcal: 392, grams: { cup: 100, piece: 200, slice: 10 }, // SR 01033, FoodKeeper 3
+  },
+  grana_padano: {
+    en: 'Grana Padano', fr: 'grana padano', es: 'grana padano',
+    ja: 'グラナパダーノ', ko: '그라나파다노', zh: '哥瑞纳帕达诺奶酪',
+    parent: 'parmesan', standIns: ['parmesan', 'pecorino'], allergens: ['egg'],
   },
   pecorino: {
     en: 'pecorino|pecorino romano|romano cheese|pecorino romano cheese', fr: 'pecorino', es: 'pecorino|queso pecorino',
@@ -118,7 +123,7 @@ export default {
   },
   goat_cheese: {
     en: 'goat cheese|goat’s cheese|goats cheese|chèvre', fr: 'fromage de chèvre|chèvre|bûche de chèvre|crottin|chèvre frais', es: 'queso de cabra|rulo de cabra',
-    ja: 'シェーブルチーズ|ヤギのチーズ|シェーブル', ko: '염소치즈|고트치즈', zh: '山羊奶酪|羊奶酪',
+    ja: 'シェーブルチーズ|ヤギのチーズ|シェーブル', ko: '염소치즈|고트치즈', zh: '山羊奶酪',
     parent: 'cheese', standIns: ['feta', 'cream_cheese'], art: 'white-cheese',
     days: { fridge: 14, freezer: 180 }, opened: { fridge: 7 }, kcal: 264, grams: { cup: 140, piece: 150, slice: 20 }, // SR 01159, FoodKeeper 7
   },
@@ -195,7 +200,7 @@ export default {
     days: { fridge: 14 }, opened: { fridge: 10 }, kcal: 350, grams: { cup: 232, piece: 226 }, // SR 01017, FoodKeeper 10
   },
   herb_cream_cheese: {
-    en: 'garlic and herb cheese|Boursin', fr: 'fromage ail et fines herbes|Boursin', es: 'queso de untar a las finas hierbas|Boursin',
+    en: 'garlic and herb cheese|Boursin|herb cream cheese', fr: 'fromage ail et fines herbes|Boursin', es: 'queso de untar a las finas hierbas|Boursin',
     ja: 'ブルサン|ハーブクリームチーズ', ko: '허브 크림치즈|부르생', zh: '蒜香奶油奶酪',
     contains: ['cream_cheese', 'garlic', 'parsley', 'chives'], standIns: ['cream_cheese'], section: 'dairy', place: 'fridge', unit: 'g', art: 'white-cheese',
     days: { fridge: 21 }, opened: { fridge: 7 }, kcal: 400, grams: { cup: 232, piece: 150 },

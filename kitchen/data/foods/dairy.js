@@ -245,13 +245,18 @@ export default {
     kcal: 23,
   },
   plant_yogurt: {
-    en: 'plant-based yogurt|plant yogurt|soy yogurt|soya yogurt|vegan yogurt|coconut yogurt|dairy-free yogurt|oat yogurt|almond yogurt', fr: 'yaourt végétal|yaourt au soja|yaourt de soja|Sojasun', es: 'yogur vegetal|yogur de soja|yogur vegano',
+    en: 'plant-based yogurt|plant yogurt|soy yogurt|soya yogurt|vegan yogurt|coconut yogurt|dairy-free yogurt|almond yogurt', fr: 'yaourt végétal|yaourt au soja|yaourt de soja|Sojasun', es: 'yogur vegetal|yogur de soja|yogur vegano',
     ja: '豆乳ヨーグルト|ソイヨーグルト|植物性ヨーグルト', ko: '식물성 요거트|두유 요거트|비건 요거트', zh: '植物酸奶|豆乳酸奶',
     contains: ['coconut_milk'], standIns: ['yogurt'], allergens: ['soy', 'tree_nuts'], section: 'dairy', place: 'fridge', unit: 'g', art: 'yogurt',
     days: { fridge: 14 }, opened: { fridge: 5 }, kcal: 60, grams: { piece: 125, cup: 245 },
   },
+  oat_yogurt: {
+    en: 'oat yogurt|oatgurt', fr: 'yaourt à l’avoine', es: 'yogur de avena',
+    ja: 'オーツヨーグルト', ko: '귀리 요거트', zh: '燕麦植物酸奶',
+    parent: 'plant_yogurt', contains: ['oats'], standIns: ['plant_yogurt'], allergens: ['gluten'],
+  },
   plant_cream: {
-    en: 'plant-based cream|soy cream|soya cream|oat cream|vegan cream', fr: 'crème végétale|crème de soja|soja cuisine|crème d’avoine', es: 'nata vegetal|nata de soja|crema vegetal',
+    en: 'plant-based cream|soy cream|soya cream|oat cream|vegan cream|plant cream', fr: 'crème végétale|crème de soja|soja cuisine|crème d’avoine', es: 'nata vegetal|nata de soja|crema vegetal',
     ja: '豆乳クリーム', ko: '식물성 크림|두유 크림', zh: '纯素奶油|豆乳奶油',
     standIns: ['coconut_milk', 'cream'], allergens: ['soy', 'gluten'], section: 'dairy', place: 'pantry', unit: 'ml', art: 'beverage-box',
     days: { pantry: 180, fridge: 30 }, opened: { fridge: 5 }, kcal: 160, grams: { cup: 240 },

@@ -12,7 +12,7 @@ export default {
     days: { freezer: 180 }, kcal: 310, grams: { piece: 75 }, // FoodKeeper 317
   },
   plant_ice_cream: {
-    en: 'dairy-free ice cream|vegan ice cream', fr: 'glace végétale', es: 'helado vegano',
+    en: 'dairy-free ice cream|vegan ice cream|plant ice cream', fr: 'glace végétale', es: 'helado vegano',
     ja: '豆乳アイス', ko: '비건 아이스크림', zh: '植物冰淇淋',
     contains: ['coconut_milk', 'sugar'], allergens: ['soy', 'tree_nuts', 'gluten'], section: 'frozen', place: 'freezer', unit: 'ml', art: 'ice',
     days: { freezer: 180 }, kcal: 200, grams: { cup: 132 },

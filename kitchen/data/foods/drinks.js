@@ -175,7 +175,7 @@ export default {
   coffee: {
     en: 'coffee|ground coffee|coffee beans|espresso|decaf', fr: 'café|café moulu|café en grains|expresso|décaféiné', es: 'café|café molido|café en grano|café descafeinado',
     ja: 'コーヒー|珈琲|コーヒー豆|レギュラーコーヒー|ドリップコーヒー', ko: '커피|원두|원두커피|드립백', zh: '咖啡|咖啡豆|咖啡粉|挂耳咖啡',
-    section: 'pantry', place: 'pantry', unit: 'g', art: 'hot-beverage',
+    diluted: true, section: 'pantry', place: 'pantry', unit: 'g', art: 'hot-beverage',
     days: { pantry: 120, freezer: 365 }, opened: { pantry: 30 }, kcal: 2, grams: { cup: 237 }, // FoodKeeper 401
   },
   instant_coffee: {
@@ -205,13 +205,13 @@ export default {
   black_tea: {
     en: 'black tea|tea|tea bags|teabags|earl grey|english breakfast|chai', fr: 'thé noir|thé|sachets de thé|earl grey', es: 'té negro|té|bolsitas de té',
     ja: '紅茶|こうちゃ|ティーバッグ|アールグレイ', ko: '홍차|얼그레이|티백', zh: '红茶|茶叶|茶|茶包',
-    section: 'pantry', place: 'pantry', unit: 'pack', art: 'hot-beverage',
+    diluted: true, section: 'pantry', place: 'pantry', unit: 'pack', art: 'hot-beverage',
     days: { pantry: 730 }, opened: { pantry: 270 }, kcal: 1, grams: { piece: 2, cup: 237 }, // FoodKeeper 410
   },
   green_tea: {
     en: 'green tea|sencha|jasmine tea|hojicha|genmaicha', fr: 'thé vert|thé au jasmin|thé à la menthe', es: 'té verde|té de jazmín',
     ja: '緑茶|りょくちゃ|お茶|煎茶|せんちゃ|ほうじ茶|玄米茶', ko: '녹차|현미녹차', zh: '绿茶|龙井|茉莉花茶|碧螺春',
-    section: 'pantry', place: 'pantry', unit: 'pack', art: 'teacup-without-handle',
+    diluted: true, section: 'pantry', place: 'pantry', unit: 'pack', art: 'teacup-without-handle',
     days: { pantry: 730 }, opened: { pantry: 270 }, kcal: 1, grams: { piece: 2, cup: 237 }, // FoodKeeper 412
   },
   matcha: {
@@ -223,25 +223,25 @@ export default {
   oolong_tea: {
     en: 'oolong tea|pu-erh tea', fr: 'thé oolong|thé pu-erh', es: 'té oolong|té rojo',
     ja: '烏龍茶|ウーロン茶|プーアル茶', ko: '우롱차|보이차', zh: '乌龙茶|铁观音|普洱茶|普洱',
-    standIns: ['black_tea'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'teacup-without-handle',
+    standIns: ['black_tea'], diluted: true, section: 'pantry', place: 'pantry', unit: 'pack', art: 'teacup-without-handle',
     days: { pantry: 730 }, kcal: 1, grams: { piece: 2, cup: 237 }, // FoodKeeper 412
   },
   herbal_tea: {
     en: 'herbal tea|chamomile tea|peppermint tea|mint tea|rooibos|ginger tea|hibiscus tea', fr: 'tisane|infusion|camomille|verveine|rooibos', es: 'infusión|manzanilla|poleo menta|tila|rooibos|flor de Jamaica',
     ja: 'ハーブティー|ルイボスティー|カモミールティー', ko: '허브차|캐모마일|루이보스|둥굴레차', zh: '花草茶|菊花茶|花茶',
-    section: 'pantry', place: 'pantry', unit: 'pack', art: 'teacup-without-handle',
+    diluted: true, section: 'pantry', place: 'pantry', unit: 'pack', art: 'teacup-without-handle',
     days: { pantry: 730 }, kcal: 1, grams: { piece: 2, cup: 237 }, // FoodKeeper 410
   },
   barley_tea: {
     en: 'barley tea|mugicha', fr: 'thé d’orge', es: 'té de cebada',
     ja: '麦茶|むぎちゃ', ko: '보리차', zh: '大麦茶',
-    contains: ['barley'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'teacup-without-handle',
+    contains: ['barley'], allergens: ['gluten'], diluted: true, section: 'pantry', place: 'pantry', unit: 'pack', art: 'teacup-without-handle',
     days: { pantry: 365 }, opened: { pantry: 90 }, kcal: 1, grams: { piece: 8, cup: 237 },
   },
   yerba_mate: {
     en: 'yerba mate', fr: 'maté', es: 'yerba mate|yerba|mate',
     ja: 'マテ茶', ko: '마테차', zh: '马黛茶',
-    section: 'pantry', place: 'pantry', unit: 'g', art: 'teacup-without-handle',
+    diluted: true, section: 'pantry', place: 'pantry', unit: 'g', art: 'teacup-without-handle',
     days: { pantry: 730 }, kcal: 1, grams: { cup: 237 },
   },
   iced_tea: {
@@ -302,7 +302,7 @@ export default {
   },
   vermouth: {
     en: 'vermouth|dry vermouth', fr: 'vermouth|Noilly Prat', es: 'vermut|vermú',
-    ja: 'ベルモット', ko: '베르무트', zh: '味美思|苦艾酒',
+    ja: 'ベルモット', ko: '베르무트', zh: '味美思',
     contains: ['wine'], standIns: ['white_wine', 'sherry'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'wine-glass',
     days: { pantry: 730 }, opened: { fridge: 60 }, kcal: 120, grams: { cup: 236 },
   },

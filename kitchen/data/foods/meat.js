@@ -361,7 +361,7 @@ export default {
     days: { fridge: 2, freezer: 90 }, kcal: 286, grams: { piece: 28 }, // SR 07972
   },
   burger_patty: {
-    en: 'burger patties|burgers|beef burgers|hamburger patties|beef patties|hamburgers|quarter pounders', fr: 'steaks hachés|steak haché|galettes de bœuf|burgers', es: 'hamburguesas|carne para hamburguesa|hamburguesas de ternera',
+    en: 'burger patties|burgers|beef burgers|hamburger patties|beef patties|hamburgers|quarter pounders|burger patty', fr: 'steaks hachés|steak haché|galettes de bœuf|burgers', es: 'hamburguesas|carne para hamburguesa|hamburguesas de ternera',
     ja: 'ハンバーグ|パティ|ハンバーガーパティ', ko: '햄버거 패티|패티|함박스테이크|떡갈비', zh: '汉堡肉饼|肉饼|牛肉饼|汉堡排',
     contains: ['beef', 'pork', 'onion'], standIns: ['ground_beef'], allergens: ['gluten', 'egg', 'milk', 'soy', 'sulphites'], section: 'meat_fish', place: 'fridge', unit: 'piece', art: 'hamburger',
     days: { fridge: 1, freezer: 90 }, kcal: 254, grams: { piece: 113 }, // SR 23572, FoodKeeper 43
@@ -379,13 +379,13 @@ export default {
     days: { fridge: 2, freezer: 90 }, kcal: 190,
   },
   plant_mince: {
-    en: 'plant-based mince|vegan mince|veggie mince|meatless crumbles|soy crumbles|beyond beef|impossible beef|plant-based ground', fr: 'haché végétal|sans-viande haché', es: 'picada vegetal|carne vegetal|carne vegana',
+    en: 'plant-based mince|vegan mince|veggie mince|meatless crumbles|soy crumbles|beyond beef|impossible beef|plant-based ground|plant mince', fr: 'haché végétal|sans-viande haché', es: 'picada vegetal|carne vegetal|carne vegana',
     ja: '大豆ミンチ|植物肉|代替肉', ko: '식물성 다짐육|대체육|식물성 고기', zh: '植物肉末|植物肉|素肉末',
     contains: ['peas'], standIns: ['soy_protein'], allergens: ['soy', 'gluten'], section: 'other', place: 'fridge', unit: 'g', art: 'tofu',
     days: { fridge: 7, freezer: 120 }, opened: { fridge: 3 }, kcal: 190, grams: { cup: 200 },
   },
   soy_protein: {
-    en: 'textured soy protein|tvp|textured vegetable protein|soy curls|soya chunks|soya mince', fr: 'protéines de soja texturées|protéines de soja', es: 'soja texturizada|soya texturizada|carne de soya',
+    en: 'textured soy protein|tvp|textured vegetable protein|soy curls|soya chunks|soya mince|soy protein', fr: 'protéines de soja texturées|protéines de soja', es: 'soja texturizada|soya texturizada|carne de soya',
     ja: '大豆ミート|ソイミート|大豆のお肉', ko: '콩고기|콩단백', zh: '大豆蛋白|素肉|大豆拉丝蛋白',
     allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'g', art: 'tofu',
     days: { pantry: 730 }, kcal: 330, grams: { cup: 95 }, // FoodKeeper 171
@@ -415,7 +415,7 @@ export default {
     days: { fridge: 14, freezer: 60 }, opened: { fridge: 3 }, kcal: 255, grams: { piece: 50 }, // SR 16107
   },
   plant_chicken: {
-    en: 'plant-based chicken|vegan chicken|meatless chicken|veggie nuggets|vegan nuggets', fr: 'émincé végétal|nuggets végétaux|aiguillettes végétales', es: 'pollo vegetal|heura|nuggets veganos',
+    en: 'plant-based chicken|vegan chicken|meatless chicken|veggie nuggets|vegan nuggets|plant chicken', fr: 'émincé végétal|nuggets végétaux|aiguillettes végétales', es: 'pollo vegetal|heura|nuggets veganos',
     ja: '大豆からあげ|ソイナゲット', ko: '비건 너겟|식물성 치킨', zh: '植物鸡肉|植物鸡块',
     contains: ['peas'], allergens: ['soy', 'gluten'], section: 'frozen', place: 'freezer', unit: 'g', art: 'tofu',
     days: { freezer: 360, fridge: 3 }, kcal: 200, grams: { piece: 20 }, // FoodKeeper 327

@@ -35,7 +35,7 @@ export default {
     days: { freezer: 270, fridge: 2 }, kcal: 195, grams: { piece: 20 },
   },
   filled_buns: {
-    en: 'steamed pork buns|baozi|pork buns|soup dumplings', fr: 'brioches farcies à la vapeur|baozi', es: 'baozi|bollos rellenos al vapor',
+    en: 'steamed pork buns|baozi|pork buns|soup dumplings|filled buns', fr: 'brioches farcies à la vapeur|baozi', es: 'baozi|bollos rellenos al vapor',
     ja: '肉まん|にくまん|豚まん|中華まん|小籠包', ko: '호빵|고기찐빵|야채호빵', zh: '包子|肉包|小笼包|叉烧包|灌汤包|生煎包',
     contains: ['flour', 'pork', 'onion', 'soy_sauce'], allergens: ['sesame', 'milk', 'egg', 'molluscs'], section: 'frozen', place: 'freezer', unit: 'piece', art: 'dumpling',
     days: { freezer: 180, fridge: 3 }, kcal: 240, grams: { piece: 80 },
@@ -148,17 +148,11 @@ export default {
     contains: ['octopus', 'flour', 'egg', 'dashi', 'cabbage', 'spring_onion'], allergens: ['soy', 'milk', 'crustaceans'], section: 'frozen', place: 'freezer', unit: 'pack', art: 'falafel',
     days: { freezer: 270, fridge: 2 }, kcal: 150, grams: { piece: 25 },
   },
-  lasagna: {
-    en: 'lasagna|lasagne|beef lasagna|beef lasagne', fr: 'lasagnes|lasagnes bolognaise|lasagnes à la bolognaise', es: 'lasaña|canelones|lasaña boloñesa',
-    ja: 'ラザニア', ko: '라자냐', zh: '千层面|肉酱千层面',
+  baked_lasagna: {
+    en: 'baked lasagna|beef lasagna|beef lasagne|meat lasagna|lasagne al forno', fr: 'lasagnes à la bolognaise|lasagnes bolognaise', es: 'lasaña boloñesa|lasaña de carne|canelones de carne',
+    ja: 'ミートラザニア', ko: '미트 라자냐', zh: '肉酱千层面',
     contains: ['pasta', 'beef', 'pork', 'tomato', 'cheese', 'onion', 'garlic'], allergens: ['egg', 'celery'], section: 'other', place: 'fridge', unit: 'pack', art: 'spaghetti',
     days: { fridge: 3, freezer: 90 }, kcal: 124, grams: { piece: 400 }, // SR 22916, FoodKeeper 185
-  },
-  mac_and_cheese: {
-    en: 'mac and cheese|macaroni and cheese|macaroni cheese|mac & cheese|Kraft Dinner', fr: 'macaronis au fromage|gratin de pâtes', es: 'macarrones con queso',
-    ja: 'マカロニチーズ|マカロニグラタン|グラタン', ko: '맥앤치즈', zh: '芝士通心粉',
-    contains: ['macaroni', 'cheddar', 'milk'], allergens: ['mustard', 'egg'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'spaghetti',
-    days: { pantry: 365, fridge: 3, freezer: 90 }, kcal: 370, grams: { piece: 206 },
   },
   fried_rice: {
     en: 'fried rice|egg fried rice', fr: 'riz cantonais|riz frit', es: 'arroz frito|arroz tres delicias|arroz chaufa',
@@ -167,7 +161,7 @@ export default {
     days: { freezer: 270, fridge: 2 }, kcal: 175, grams: { cup: 140 },
   },
   ready_curry: {
-    en: 'ready-made curry|curry pouch|chicken tikka masala', fr: 'curry cuisiné|poulet tikka masala', es: 'curry preparado',
+    en: 'ready-made curry|curry pouch|chicken tikka masala|ready curry', fr: 'curry cuisiné|poulet tikka masala', es: 'curry preparado',
     ja: 'レトルトカレー', ko: '즉석카레|3분카레', zh: '即食咖喱|咖喱料理包',
     contains: ['beef', 'chicken', 'onion', 'garlic', 'curry_powder'], allergens: ['gluten', 'milk', 'soy', 'peanuts', 'tree_nuts', 'mustard'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'curry-rice',
     days: { pantry: 365, fridge: 3 }, opened: { fridge: 3 }, kcal: 110, grams: { piece: 200 },
@@ -275,7 +269,7 @@ export default {
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 85, grams: { can: 298, cup: 250 }, // FoodKeeper 372
   },
   instant_soup: {
-    en: 'instant soup|soup mix|cup a soup|onion soup mix|instant miso soup|miso soup', fr: 'soupe déshydratée|soupe instantanée|soupe miso', es: 'sopa de sobre|sopa instantánea|sopa de miso',
+    en: 'instant soup|soup mix|cup a soup|onion soup mix|instant miso soup|miso soup', fr: 'soupe déshydratée|soupe instantanée|soupe miso', es: 'sopa de sobre|sopa de miso',
     ja: 'インスタントスープ|カップスープ|即席みそ汁|味噌汁|みそ汁|みそしる', ko: '즉석국|컵수프|분말수프', zh: '速食汤|即食汤|味噌汤',
     contains: ['stock', 'onion'], allergens: ['gluten', 'milk', 'soy', 'fish', 'celery', 'egg'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'steaming-bowl',
     days: { pantry: 365 }, kcal: 350, grams: { piece: 20 }, // FoodKeeper 396
@@ -336,7 +330,7 @@ export default {
   },
   hummus: {
     en: 'hummus|houmous|humous|hommus', fr: 'houmous|hoummous|hummus', es: 'hummus|humus',
-    ja: 'フムス|ハマス', ko: '후무스|허머스', zh: '鹰嘴豆泥|胡姆斯酱',
+    ja: 'フムス', ko: '후무스|허머스', zh: '鹰嘴豆泥|胡姆斯酱',
     contains: ['chickpeas', 'tahini', 'garlic', 'lemon'], allergens: ['sesame'], section: 'other', place: 'fridge', unit: 'g', art: 'chickpeas',
     days: { fridge: 7, freezer: 90 }, opened: { fridge: 5 }, kcal: 166, grams: { cup: 246 }, // SR 16158, FoodKeeper 183
   },
@@ -371,13 +365,13 @@ export default {
     days: { fridge: 10 }, opened: { fridge: 3 }, kcal: 500, grams: { cup: 230 },
   },
   creamy_dip: {
-    en: 'creamy dip|dip|onion dip|spinach dip|ranch dip|sour cream and chive dip', fr: 'trempette|sauce apéritif', es: 'dip|dip de cebolla',
+    en: 'creamy dip|dip|onion dip|spinach dip|sour cream and chive dip', fr: 'trempette|sauce apéritif', es: 'dip|dip de cebolla',
     ja: 'ディップ|サワークリームディップ', ko: '딥소스', zh: '奶油蘸酱',
     contains: ['sour_cream', 'mayonnaise', 'onion', 'garlic'], allergens: ['soy'], section: 'other', place: 'fridge', unit: 'g', art: 'bowl-with-spoon',
     days: { fridge: 14 }, opened: { fridge: 7 }, kcal: 200, grams: { cup: 240 }, // FoodKeeper 16
   },
   cheese_dip: {
-    en: 'cheese dip|queso dip|nacho cheese', fr: 'trempette au fromage', es: 'dip de queso|queso para nachos',
+    en: 'cheese dip', fr: 'trempette au fromage', es: 'dip de queso|queso para nachos',
     ja: 'チーズディップ', ko: '치즈딥|나초치즈', zh: '芝士蘸酱',
     contains: ['cheese', 'chili', 'onion'], allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
     days: { pantry: 365 }, opened: { fridge: 14 }, kcal: 145, grams: { cup: 250 },

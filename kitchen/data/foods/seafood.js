@@ -49,7 +49,7 @@ export default {
     parent: 'white_fish', standIns: ['white_fish', 'sea_bass', 'snapper'], kcal: 105, // SR 15090
   },
   sole: {
-    en: 'sole|flounder|plaice|lemon sole|dover sole|turbot', fr: 'sole|limande|plie|carrelet|turbot', es: 'lenguado|platija|rodaballo|gallo',
+    en: 'sole|flounder|plaice|lemon sole|dover sole|turbot', fr: 'sole|limande|plie|carrelet|turbot', es: 'lenguado|platija|rodaballo',
     ja: 'かれい|鰈|ひらめ|平目|舌平目', ko: '가자미|광어|넙치|서대', zh: '比目鱼|龙利鱼|鳎鱼|多宝鱼',
     parent: 'white_fish', standIns: ['white_fish', 'tilapia', 'cod'],
     kcal: 70, grams: { piece: 130 }, // SR 15028
@@ -278,7 +278,7 @@ export default {
     days: { pantry: 365, fridge: 540 }, opened: { fridge: 3 }, kcal: 210, grams: { piece: 4, can: 45, cup: 200 }, // SR 15002
   },
   dried_anchovy: {
-    en: 'dried anchovies|niboshi|ikan bilis', fr: 'anchois séchés', es: 'anchoas secas|charales',
+    en: 'dried anchovies|niboshi|ikan bilis|dried anchovy', fr: 'anchois séchés', es: 'anchoas secas|charales',
     ja: '煮干し|にぼし|いりこ', ko: '멸치|국물용 멸치|잔멸치|볶음용 멸치|다시멸치|건멸치|마른 멸치|디포리', zh: '小鱼干|鳀鱼干|海蜒',
     contains: ['anchovy'], section: 'pantry', place: 'pantry', unit: 'g', art: 'fish',
     days: { pantry: 90, fridge: 180, freezer: 365 }, kcal: 330, grams: { piece: 2, cup: 45 },
@@ -484,7 +484,7 @@ export default {
     days: { fridge: 1, freezer: 60 }, kcal: 105, grams: { piece: 40 }, // SR 15155
   },
   whelk: {
-    en: 'whelks|conch|winkles', fr: 'bulots|bigorneaux', es: 'caracolas|bígaros|cañaíllas',
+    en: 'whelks|conch|winkles', fr: 'bulots|bigorneaux', es: 'caracoles de mar|bígaros|cañaíllas',
     ja: 'つぶ貝|さざえ', ko: '골뱅이|소라|우렁이', zh: '海螺|田螺|花螺|螺蛳',
     allergens: ['molluscs'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'oyster',
     days: { fridge: 1, freezer: 60 }, kcal: 137, grams: { piece: 15 }, // SR 15177
