@@ -95,7 +95,7 @@ export default {
   coconut_water: {
     en: 'coconut water', fr: 'eau de coco', es: 'agua de coco',
     ja: 'ココナッツウォーター', ko: '코코넛워터', zh: '椰子水',
-    contains: ['desiccated_coconut'], section: 'pantry', place: 'pantry', unit: 'ml', art: 'coconut',
+    contains: ['coconut'], section: 'pantry', place: 'pantry', unit: 'ml', art: 'coconut',
     days: { pantry: 360, fridge: 360 }, opened: { fridge: 2 }, kcal: 18, grams: { cup: 245 }, // SR 14090, FoodKeeper 660
   },
   soft_drink: {
@@ -271,12 +271,14 @@ export default {
   white_wine: {
     en: 'white wine|dry white wine|chardonnay|sauvignon blanc|pinot grigio|riesling|white cooking wine|cooking wine', fr: 'vin blanc|vin blanc sec|muscadet|chardonnay|sauvignon|riesling|chablis', es: 'vino blanco|vino blanco seco|verdejo|albariño|chardonnay',
     ja: '白ワイン|しろワイン|シャルドネ', ko: '화이트와인|백포도주', zh: '白葡萄酒|干白|干白葡萄酒',
-    parent: 'wine', standIns: ['vermouth', 'sherry', 'rose_wine', 'sake'], kcal: 82, // SR 14106
+    contains: ['wine'], standIns: ['vermouth', 'sherry', 'rose_wine', 'sake'], allergens: ['sulphites'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'wine-glass',
+    days: { pantry: 540, fridge: 540 }, opened: { fridge: 3 }, kcal: 82, grams: { cup: 236 }, // SR 14106, FoodKeeper 463
   },
   red_wine: {
     en: 'red wine|dry red wine|merlot|cabernet sauvignon|pinot noir|shiraz|malbec|rioja|chianti', fr: 'vin rouge|bordeaux|côtes du Rhône|beaujolais|merlot|pinot noir', es: 'vino tinto|tinto|rioja|ribera del Duero|malbec|tempranillo',
     ja: '赤ワイン|あかワイン', ko: '레드와인|적포도주', zh: '红葡萄酒|红酒|干红|干红葡萄酒',
-    parent: 'wine', days: { pantry: 1460 }, kcal: 85, // SR 14096, FoodKeeper 462
+    contains: ['wine'], allergens: ['sulphites'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'wine-glass',
+    days: { pantry: 1460 }, opened: { fridge: 3 }, kcal: 85, grams: { cup: 236 }, // SR 14096, FoodKeeper 462
   },
   rose_wine: {
     en: 'rosé wine|rosé', fr: 'vin rosé|rosé', es: 'vino rosado',
