@@ -1,0 +1,31 @@
+// A day is `YYYY-MM-DD` on the phone's calendar. Sums run in UTC, where no clock change can bend them.
+
+const DAY_MS = 86_400_000;
+const pad = (number, width = 2) => String(number).padStart(width, '0');
+
+/** The calendar day of a Date in the local zone. */
+export const dayOf = (date) =>
+  `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+
+/** The local moment of a day at `HH:mm`. */
+export const momentOf = (day, time = '12:00') => {
+  const [year, month, date] = day.split('-').map(Number);
+  const [hours, minutes] = time.split(':').map(Number);
+  return new Date(year, month - 1, date, hours, minutes);
+};
+
+export const timeOf = (date) => `${pad(date.getHours())}:${pad(date.getMinutes())}`;
+
+export const addDays = (day, count) =>
+  new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** True for a day that exists, in the years that a kitchen can mean. */
+export const isDay = (text) =>
+  /^2[01]\d\d-\d\d-\d\d$/.test(text) &&
+  !Number.isNaN(Date.parse(text)) &&
+  addDays(text, 0) === text;
+
+export const daysFrom = (first, count) =>
+  Array.from({ length: count }, (_, at) => addDays(first, at));
