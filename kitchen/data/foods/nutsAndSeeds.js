@@ -157,7 +157,7 @@ export default {
   },
   dried_fruit: {
     en: 'dried fruit|mixed dried fruit|dried mixed fruit', fr: 'fruits secs|fruits séchés', es: 'fruta deshidratada|fruta desecada|frutas secas',
-    ja: 'ドライフルーツ', ko: '건과일|말린 과일', zh: '果干|水果干|果脯',
+    ja: 'ドライフルーツ', ko: '건과일|말린 과일', zh: '果干|水果干',
     allergens: ['sulphites'], section: 'pantry', place: 'pantry', unit: 'g', art: 'dried-fruit',
     days: { pantry: 180 }, opened: { fridge: 180 }, kcal: 280, grams: { cup: 150 }, // FoodKeeper 379
   },
@@ -231,13 +231,5 @@ export default {
     en: 'goji berries|goji|wolfberries', fr: 'baies de goji', es: 'bayas de goji',
     ja: 'クコの実|くこのみ|枸杞', ko: '구기자', zh: '枸杞|枸杞子',
     parent: 'dried_fruit', kcal: 349, grams: { cup: 90 }, // SR 09110
-  },
-  candied_fruit: {
-    en: 'candied fruit|candied peel|mixed peel|glacé cherries|maraschino cherries',
-    fr: 'fruits confits|cerises confites|écorces d’orange confites',
-    es: 'fruta confitada|fruta escarchada|cerezas confitadas',
-    ja: 'ドレンチェリー|オレンジピール|果物の砂糖漬け', ko: '과일정과|오렌지필', zh: '蜜饯|糖渍水果',
-    contains: ['orange', 'lemon', 'cherry', 'sugar'], allergens: ['sulphites'], section: 'pantry', place: 'pantry', unit: 'g', art: 'dried-fruit',
-    days: { pantry: 365 }, opened: { pantry: 90 }, kcal: 322, grams: { cup: 170 },
   },
 };

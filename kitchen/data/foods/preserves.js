@@ -23,6 +23,12 @@ export default {
     contains: ['tomato'], standIns: ['canned_tomato', 'tomato'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'red-sauce',
     days: { pantry: 450, freezer: 60 }, opened: { fridge: 5 }, kcal: 38, grams: { cup: 250, can: 400 }, // SR 11547, FoodKeeper 373
   },
+  tomato_sauce: {
+    en: 'tomato sauce|canned tomato sauce', fr: 'sauce tomate', es: 'tomate frito|salsa de tomate',
+    ja: 'トマトソース', ko: '토마토소스', zh: '番茄调味汁',
+    parent: 'passata', contains: ['tomato', 'onion', 'garlic'], standIns: ['passata', 'canned_tomato', 'pasta_sauce'], section: 'pantry', place: 'pantry', unit: 'can',
+    kcal: 24, grams: { cup: 245, can: 425 }, // SR 11549
+  },
   sun_dried_tomato: {
     en: 'sun-dried tomatoes|sundried tomatoes|dried tomatoes|semi-dried tomatoes',
     fr: 'tomates séchées|tomates confites',
@@ -248,12 +254,6 @@ export default {
     ja: 'クリームコーン', ko: '크림콘', zh: '玉米蓉',
     contains: ['corn', 'sugar', 'cornstarch'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
     days: { pantry: 1278 }, opened: { fridge: 4 }, kcal: 72, grams: { cup: 256, can: 418 }, // FoodKeeper 372
-  },
-  hominy: {
-    en: 'hominy', fr: 'maïs nixtamalisé|maïs lessivé', es: 'maíz pozolero|mote|maíz para pozole',
-    ja: 'ホミニー', ko: '호미니', zh: '碱煮玉米',
-    contains: ['corn'], section: 'pantry', place: 'pantry', unit: 'can', art: 'ear-of-corn',
-    days: { pantry: 1278 }, opened: { fridge: 4 }, kcal: 72, grams: { cup: 165, can: 260 }, // SR 20030, FoodKeeper 372
   },
   pumpkin_puree: {
     en: 'pumpkin purée|canned pumpkin', fr: 'purée de citrouille|purée de potiron', es: 'puré de calabaza',

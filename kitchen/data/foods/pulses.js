@@ -130,12 +130,6 @@ export default {
     section: 'pantry', place: 'pantry', unit: 'g', art: 'beans',
     days: { pantry: 548 }, kcal: 329, grams: { cup: 197 }, // SR 16001, FoodKeeper 333
   },
-  red_bean_paste: {
-    en: 'red bean paste|anko|sweet red bean paste', fr: 'pâte de haricots rouges|anko', es: 'pasta de judía roja|anko',
-    ja: 'あんこ|餡子|こしあん|つぶあん|粒あん|ゆであずき', ko: '팥앙금|단팥|팥소', zh: '豆沙|红豆沙|豆沙馅',
-    contains: ['adzuki_beans', 'sugar'], section: 'pantry', place: 'pantry', unit: 'g', art: 'beans',
-    days: { pantry: 180, freezer: 90 }, opened: { fridge: 7 }, kcal: 237, grams: { cup: 296 }, // SR 16003
-  },
   soybeans: {
     en: 'soybeans|soya beans|soy beans', fr: 'graines de soja|soja jaune', es: 'soja en grano|habas de soja|frijol de soya',
     ja: '大豆|だいず|蒸し大豆|大豆水煮', ko: '대두|콩|백태|메주콩', zh: '黄豆|大豆',
