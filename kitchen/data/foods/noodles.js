@@ -96,7 +96,7 @@ export default {
     fr: 'tortellinis|tortelloni|pâtes farcies',
     es: 'tortellini|tortelloni|pasta rellena',
     ja: 'トルテッリーニ|トルテリーニ', ko: '토르텔리니', zh: '意式馄饨|意大利馄饨',
-    contains: ['pasta', 'egg', 'parmesan', 'ricotta'], standIns: ['ravioli'],
+    contains: ['pasta', 'egg', 'parmesan', 'ricotta'], standIns: ['ravioli'], notFor: ['pescatarian'],
     section: 'pantry', place: 'fridge', unit: 'g', art: 'pasta',
     days: { fridge: 21, freezer: 60 }, opened: { fridge: 2 }, kcal: 307, grams: { cup: 108 }, // SR 22901
   },
@@ -148,7 +148,7 @@ export default {
     ja: 'インスタントラーメン|インスタント麺|即席麺|袋麺|カップ麺|カップラーメン|カップヌードル|チキンラーメン|サッポロ一番',
     ko: '라면|라면사리|사리면|신라면|진라면|컵라면|짜파게티|너구리|불닭볶음면|안성탕면|비빔면',
     zh: '方便面|泡面|速食面|即食面|面饼|红烧牛肉面',
-    contains: ['flour', 'onion', 'garlic'], standIns: ['ramen_noodles'], allergens: ['soy', 'egg', 'milk', 'sesame', 'celery', 'fish', 'crustaceans'], notFor: ['pescatarian'],
+    contains: ['flour', 'onion', 'garlic'], standIns: ['ramen_noodles'], allergens: ['soy', 'egg', 'milk', 'sesame', 'celery', 'fish', 'crustaceans', 'molluscs'], notFor: ['pescatarian'],
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'steaming-bowl',
     days: { pantry: 180 }, kcal: 440, grams: { piece: 100 }, // SR 06583
   },

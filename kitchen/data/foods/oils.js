@@ -50,7 +50,7 @@ export default {
   rice_bran_oil: {
     en: 'rice bran oil', fr: 'huile de son de riz', es: 'aceite de salvado de arroz',
     ja: '米油|こめ油|こめあぶら', ko: '현미유|미강유', zh: '稻米油|米糠油',
-    parent: 'vegetable_oil', standIns: ['vegetable_oil'],
+    parent: 'vegetable_oil', contains: ['rice'], standIns: ['vegetable_oil'],
   },
   avocado_oil: {
     en: 'avocado oil', fr: 'huile d’avocat', es: 'aceite de aguacate',
@@ -151,7 +151,7 @@ export default {
     en: 'vinegar|white vinegar|distilled vinegar|distilled white vinegar|spirit vinegar',
     fr: 'vinaigre|vinaigre blanc|vinaigre d’alcool',
     es: 'vinagre|vinagre blanco',
-    ja: '酢|お酢|おす', ko: '식초|양조식초|2배식초', zh: '醋|白醋|食醋',
+    ja: '酢|お酢', ko: '식초|양조식초|2배식초', zh: '醋|白醋|食醋',
     standIns: ['lemon'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 730 }, kcal: 18, grams: { cup: 239 }, // SR 02053, FoodKeeper 361
   },

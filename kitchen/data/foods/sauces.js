@@ -188,7 +188,7 @@ export default {
     fr: 'vinaigrette|vinaigrette balsamique',
     es: 'vinagreta|aderezo italiano',
     ja: 'フレンチドレッシング|イタリアンドレッシング|ビネグレット', ko: '비네그레트|발사믹 드레싱|이탈리안 드레싱', zh: '油醋汁',
-    parent: 'salad_dressing', contains: ['wine_vinegar', 'mustard'], standIns: ['salad_dressing'], freeOf: ['egg', 'milk', 'soy'],
+    parent: 'salad_dressing', contains: ['wine_vinegar', 'mustard'], standIns: ['salad_dressing'], freeOf: ['egg', 'milk', 'soy', 'vegan'],
     place: 'pantry',
     days: { pantry: 180 }, opened: { fridge: 28 }, kcal: 240, // SR 04114, FoodKeeper 625
   },
@@ -544,7 +544,7 @@ export default {
   gravy: {
     en: 'gravy|gravy granules|gravy mix|bisto|brown gravy', fr: 'sauce brune|jus de rôti|sauce à poutine', es: 'gravy|salsa de asado',
     ja: 'グレイビーソース|グレービー', ko: '그레이비|그레이비 소스', zh: '肉汁|肉汁酱',
-    contains: ['flour', 'onion', 'beef', 'chicken'], allergens: ['soy', 'celery', 'milk'],
+    contains: ['flour', 'onion', 'beef', 'chicken'], allergens: ['soy', 'celery', 'milk'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
     days: { pantry: 730 }, opened: { fridge: 1 }, kcal: 53, grams: { cup: 233 }, // SR 06116, FoodKeeper 344
   },
@@ -674,7 +674,7 @@ export default {
     fr: 'bouillon|bouillon cube|cube de bouillon|kub or',
     es: 'caldo|pastilla de caldo|cubito de caldo|consomé|avecrem',
     ja: 'コンソメ|ブイヨン|スープの素|固形コンソメ|顆粒コンソメ|スープストック', ko: '육수|스톡|콘소메|코인육수', zh: '高汤|浓汤宝|清汤|汤块',
-    contains: ['onion'], allergens: ['celery', 'gluten', 'soy'], notFor: ['pescatarian'],
+    contains: ['onion'], allergens: ['celery', 'gluten', 'soy'], notFor: ['pescatarian'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
     days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 6, grams: { piece: 500, cup: 240 },
   },
@@ -711,21 +711,21 @@ export default {
     fr: 'fumet de poisson|bouillon de poisson|court-bouillon|fumet',
     es: 'caldo de pescado|fumet|caldo de marisco|caldo de camarón',
     ja: '魚のブイヨン|フュメ・ド・ポワソン|魚介スープ', ko: '생선 육수|해물 육수|피시스톡', zh: '鱼高汤|鱼汤|海鲜高汤',
-    contains: ['fish', 'onion'], standIns: ['vegetable_stock', 'dashi'], allergens: ['fish', 'crustaceans', 'molluscs', 'celery', 'gluten'],
+    contains: ['fish', 'onion'], standIns: ['vegetable_stock', 'dashi'], allergens: ['fish', 'crustaceans', 'molluscs', 'celery', 'gluten'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
     days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 16, grams: { piece: 500, cup: 240 }, // SR 06174
   },
   dashi: {
     en: 'dashi|dashi stock|dashi powder|hondashi|anchovy stock|anchovy broth', fr: 'dashi|bouillon dashi', es: 'dashi|caldo dashi',
     ja: 'だし|出汁|だし汁|だしの素|ほんだし|和風だし|顆粒だし|だしパック|かつおだし|あごだし', ko: '다시 육수|멸치육수|다시팩|혼다시|멸치 다시마 육수|다시물|멸치다시팩', zh: '日式高汤|出汁|木鱼精|鲣鱼高汤',
-    contains: ['bonito_flakes', 'kombu'], standIns: ['kombu_dashi', 'fish_stock', 'vegetable_stock'], allergens: ['fish'],
+    contains: ['bonito_flakes', 'kombu'], standIns: ['kombu_dashi', 'fish_stock', 'vegetable_stock'], allergens: ['fish'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
     days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 2, grams: { piece: 500, cup: 240 },
   },
   kombu_dashi: {
     en: 'kombu dashi|kelp stock|vegan dashi', fr: 'dashi de kombu', es: 'dashi de kombu',
     ja: '昆布だし|こんぶだし|昆布出汁', ko: '다시마 육수|다시마물', zh: '昆布高汤|海带高汤',
-    contains: ['kombu'], standIns: ['dashi', 'vegetable_stock'],
+    contains: ['kombu'], standIns: ['dashi', 'vegetable_stock'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
     days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 4, grams: { piece: 500, cup: 240 },
   },

@@ -74,10 +74,8 @@ export default {
     days: { pantry: 240 }, kcal: 387, grams: { piece: 9 }, // SR 19051
   },
   snack_mix: {
-    en: 'snack mix|chex mix|bombay mix|snacks',
-    fr: 'mélange apéritif|gâteaux apéritifs',
-    es: 'cóctel de aperitivos|aperitivos|botanas|snacks',
-    ja: '柿の種|かきのたね|柿ピー|おつまみ|お菓子', ko: '과자|스낵|맛동산|오징어땅콩', zh: '零食|小零食|小吃',
+    en: 'snack mix|chex mix|bombay mix', fr: 'mélange apéritif|gâteaux apéritifs', es: 'cóctel de aperitivos|aperitivos|botanas',
+    ja: '柿の種|かきのたね|柿ピー|おつまみ|お菓子', ko: '과자|스낵|맛동산|오징어땅콩', zh: '零食|小零食',
     contains: ['flour', 'rice', 'peanut', 'corn'], allergens: ['soy', 'milk', 'sesame', 'tree_nuts'],
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'rice-cracker',
     days: { pantry: 120 }, opened: { pantry: 10 }, kcal: 460, grams: { cup: 60 },
@@ -145,9 +143,7 @@ export default {
     days: { pantry: 150 }, opened: { pantry: 21 }, kcal: 365, grams: { piece: 11 }, // SR 18175
   },
   wafers: {
-    en: 'wafers|wafer biscuits|ice cream cones|vanilla wafers',
-    fr: 'gaufrettes|cornets à glace',
-    es: 'barquillos|galletas wafer|cucuruchos',
+    en: 'wafers|wafer biscuits|vanilla wafers', fr: 'gaufrettes|cornets à glace', es: 'barquillos|galletas wafer|cucuruchos',
     ja: 'ウエハース', ko: '웨하스|웨이퍼', zh: '威化饼干|威化|蛋卷',
     contains: ['flour', 'sugar', 'milk'], allergens: ['soy', 'tree_nuts', 'egg'],
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'cookie',
@@ -206,7 +202,7 @@ export default {
     days: { pantry: 90 }, kcal: 430, grams: { piece: 35 },
   },
   cake: {
-    en: 'cake|sponge cake|birthday cake|pound cake|cupcakes|swiss roll|lemon cake|lemon drizzle cake|coffee cake|angel food cake',
+    en: 'cake|sponge cake|birthday cake|pound cake|cupcakes|swiss roll|lemon cake|lemon drizzle cake|coffee cake|angel food cake|victoria sponge',
     fr: 'gâteau|quatre-quarts|génoise|cake|gâteau au yaourt',
     es: 'pastel|bizcocho|tarta|queque|bizcochuelo|panqué',
     ja: 'ケーキ|ショートケーキ|ロールケーキ|カステラ|スポンジケーキ|バウムクーヘン|パウンドケーキ', ko: '케이크|케익|카스테라|롤케이크|파운드케이크|생크림 케이크', zh: '蛋糕|戚风蛋糕|瑞士卷|生日蛋糕|奶油蛋糕',
@@ -264,7 +260,7 @@ export default {
     days: { pantry: 1, fridge: 2, freezer: 60 }, kcal: 421, grams: { piece: 60 }, // SR 18255, FoodKeeper 202
   },
   sweet_pastries: {
-    en: 'pastries|danish pastries|danish|pain au chocolat|chocolate croissants|almond croissants',
+    en: 'pastries|danish pastries|pain au chocolat|chocolate croissants|almond croissants',
     fr: 'viennoiseries|pains au chocolat|chocolatines|pains aux raisins|chaussons aux pommes|palmiers',
     es: 'bollería|napolitanas|palmeras|facturas|ensaimadas',
     ja: 'デニッシュ|パンオショコラ', ko: '페이스트리|데니쉬|뺑오쇼콜라', zh: '丹麦酥|蝴蝶酥|糕点',
@@ -286,7 +282,8 @@ export default {
     fr: 'tarte aux fruits|tarte aux pommes|tarte Tatin|tarte au citron|crumble',
     es: 'tarta de manzana|tarta de frutas|pay de manzana|pay de limón',
     ja: 'アップルパイ|フルーツタルト|タルト', ko: '애플파이|사과파이|타르트', zh: '苹果派|水果挞|水果派',
-    contains: ['flour', 'butter', 'sugar', 'egg', 'apple'], section: 'bakery', place: 'fridge', unit: 'piece', art: 'pie',
+    contains: ['flour', 'butter', 'sugar', 'egg', 'apple', 'cherry', 'lemon', 'pumpkin'],
+    section: 'bakery', place: 'fridge', unit: 'piece', art: 'pie',
     days: { fridge: 7, pantry: 1, freezer: 240 }, kcal: 237, grams: { piece: 800, slice: 125 }, // SR 18301, FoodKeeper 207
   },
   nut_pie: {
@@ -408,7 +405,7 @@ export default {
     en: 'candied fruit|glacé cherries|mixed peel|candied peel|maraschino cherries|crystallised ginger|candied ginger',
     fr: 'fruits confits|cerises confites|écorces d’orange confites|gingembre confit',
     es: 'fruta confitada|fruta escarchada|guindas en almíbar',
-    ja: '砂糖漬けフルーツ|ドレンチェリー|オレンジピール', ko: '과일 정과|오렌지필|편강', zh: '蜜饯|果脯',
+    ja: '砂糖漬けフルーツ|ドレンチェリー|オレンジピール', ko: '과일 정과|오렌지필|편강', zh: '蜜饯',
     contains: ['sugar', 'cherry', 'orange', 'ginger'], allergens: ['sulphites'],
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'dried-fruit',
     days: { pantry: 365 }, kcal: 322, grams: { cup: 170 }, // SR 09426

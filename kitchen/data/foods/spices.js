@@ -192,7 +192,7 @@ export default {
     days: { pantry: 912 }, kcal: 310, grams: { cup: 34 }, // SR 02037, FoodKeeper 238
   },
   bay_leaf: {
-    en: 'bay leaves|bay leaf|bay', fr: 'laurier|feuilles de laurier', es: 'laurel|hojas de laurel',
+    en: 'bay leaves|bay leaf', fr: 'laurier|feuilles de laurier', es: 'laurel|hojas de laurel',
     ja: 'ローリエ|ローレル|月桂樹の葉|ベイリーフ', ko: '월계수잎|월계수', zh: '香叶|月桂叶',
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'herb',
     days: { pantry: 547 }, kcal: 313, grams: { piece: 0.2, cup: 29 }, // SR 02004, FoodKeeper 236
