@@ -442,7 +442,7 @@ export default {
     days: { pantry: 365 }, opened: { fridge: 30 }, kcal: 60, grams: { cup: 250 },
   },
   chipotle_in_adobo: {
-    en: 'chipotles in adobo|chipotle|chipotle paste|chipotle peppers|chipotle chiles|adobo sauce|chipotle peppers in adobo sauce|chipotle chiles in adobo',
+    en: 'chipotles in adobo|chipotle in adobo|chipotle|chipotle paste|chipotle peppers|chipotle chiles|adobo sauce|chipotle peppers in adobo sauce|chipotle chiles in adobo',
     fr: 'piments chipotle|chipotle|chipotle en adobo',
     es: 'chipotles en adobo|chipotle|chiles chipotles|chipotles adobados',
     ja: 'チポトレ', ko: '치폴레|치포틀레', zh: '奇波雷辣椒|烟熏辣椒酱',
