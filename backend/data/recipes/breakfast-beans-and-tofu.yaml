@@ -52,7 +52,7 @@ ful-medames:
     Ful medames (Egyptian stewed fava beans)
     Drain canned fava beans and simmer with the water, cumin and salt over medium heat for 10 minutes, until very soft.
     Mash roughly with the crushed garlic and squeeze in the lemon.
-    Top with the diced tomato and parsley and pour the oil over.
+    Dice the tomato, scatter it on top with the parsley and pour the oil over.
   fr: |
     Foul medames (fèves à l’égyptienne)
     Égouttez des fèves en conserve et faites-les mijoter 10 minutes à feu moyen avec l’eau, le cumin et du sel.
@@ -291,7 +291,7 @@ chakalaka-beans:
   en: |
     Chakalaka (South African curried beans)
     Fry the chopped onion and bell pepper in the oil over medium heat for 5 minutes, then stir in the curry powder.
-    Add the grated carrots, chopped tomatoes and salt. Cover and cook for 10 minutes, until saucy.
+    Grate the carrots, chop the tomatoes and add both with salt. Cover and cook for 10 minutes, until saucy.
     Stir in the beans and simmer for 4 minutes.
   fr: |
     Chakalaka (haricots sud-africains au curry)
@@ -451,7 +451,7 @@ maharagwe:
   en: |
     Maharagwe (Swahili coconut beans)
     Fry the chopped onion in the oil over medium heat for 5 minutes.
-    Add the chopped tomatoes and salt, and cook for 5 minutes, until pulpy.
+    Chop the tomatoes, add them with salt and cook for 5 minutes, until pulpy.
     Add the beans and coconut milk and simmer gently for 10 minutes, until the sauce coats a spoon.
   fr: |
     Maharagwe (haricots rouges swahilis au coco)

@@ -252,32 +252,32 @@ ham-and-egg-cups:
   ingredients: [egg 4 piece, ham 4 slice, cherry_tomato 8 piece, cooking_oil 1 tsp, black_pepper]
   en: |
     Baked ham and egg cups
-    Heat the oven to 190°C. Oil one cup of a muffin tin for each egg and line it with ham.
+    Heat the oven to 190°C. Oil one ramekin for each egg and line it with ham.
     Drop in the quartered tomatoes, crack an egg into each and add pepper.
     Bake for 16 minutes, until the eggs are set and the ham is crisp at the edges.
   fr: |
     Corolles de jambon aux œufs
-    Chauffez le four à 190°C. Huilez une alvéole de moule à muffins par œuf et tapissez-la de jambon.
-    Ajoutez les tomates en quartiers, cassez un œuf dans chacune et poivrez.
+    Chauffez le four à 190°C. Huilez un ramequin par œuf et tapissez-le de jambon.
+    Ajoutez les tomates en quartiers, cassez un œuf dans chacun et poivrez.
     Enfournez 16 minutes, jusqu’à ce que les œufs soient pris et le jambon croustillant.
   es: |
     Cestitas de jamón y huevo
-    Calienta el horno a 190°C. Engrasa un hueco de un molde de magdalenas por huevo y fórralo con jamón.
+    Calienta el horno a 190°C. Engrasa un molde individual por huevo y fórralo con jamón.
     Reparte los tomates en cuartos, casca un huevo en cada uno y añade pimienta.
     Hornea 16 minutos, hasta que los huevos cuajen y el borde del jamón cruja.
   ja: |
     ハムエッグカップ
-    オーブンを190°Cに予熱する。卵の数だけマフィン型に油を塗り、ハムを敷く。
+    オーブンを190°Cに予熱する。卵の数だけココットに油を塗り、ハムを敷く。
     四つ割りのミニトマトを入れ、卵を割り入れてこしょうをふる。
     卵が固まりハムの縁がカリッとするまで16分焼く。
   ko: |
     햄 에그 컵
-    오븐을 190°C로 예열한다. 달걀 수만큼 머핀 틀에 기름을 바르고 햄을 깐다.
+    오븐을 190°C로 예열한다. 달걀 수만큼 라메킨에 기름을 바르고 햄을 깐다.
     네 쪽으로 자른 방울토마토를 넣고 달걀을 하나씩 깨 넣은 뒤 후추를 뿌린다.
     달걀이 굳고 햄 가장자리가 바삭해질 때까지 16분 굽는다.
   zh: |
     火腿鸡蛋杯
-    烤箱预热至190°C。按鸡蛋个数给玛芬模抹油，铺入火腿片。
+    烤箱预热至190°C。按鸡蛋个数给小烤碗抹油，铺入火腿片。
     放入切成四瓣的小番茄，各打入一个鸡蛋，撒黑胡椒。
     烤16分钟，至鸡蛋凝固、火腿边缘焦脆。
 

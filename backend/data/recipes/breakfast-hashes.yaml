@@ -570,7 +570,7 @@ saltfish-buljol:
   en: |
     Buljol (Trinidadian saltfish with avocado)
     Rinse the salt cod and boil for 10 minutes. Drain and repeat in fresh water, until opaque, flaking and only pleasantly salty.
-    Shred it, removing skin and bones, and mix with the finely diced tomatoes, onion and bell pepper.
+    Shred it, removing skin and bones, and mix with the tomatoes, onion and bell pepper, all cut small.
     Warm the oil and pour it over, squeeze in the lime, add pepper and serve with the sliced avocado.
   fr: |
     Buljol (chiquetaille de morue à l’avocat)

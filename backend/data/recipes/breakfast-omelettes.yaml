@@ -134,7 +134,7 @@ scrambled-eggs-on-toast:
   minutes: 10
   colour: golden
   loved: true
-  ingredients: [egg 4 piece, bread 2 slice, butter 20 g, milk 2 tbsp optional, salt, black_pepper]
+  ingredients: [egg 4 piece, bread 2 slice, butter 20 g, milk 2 tbsp, salt, black_pepper]
   en: |
     Scrambled eggs on toast
     Beat the eggs with the milk and a little salt. Toast the bread and spread it with half the butter.
@@ -258,7 +258,7 @@ menemen:
   en: |
     Menemen (Turkish eggs with tomato and pepper)
     Finely chop the bell pepper and soften it in the oil over medium heat for 5 minutes.
-    Add the peeled, chopped tomatoes and salt, and simmer for 8 minutes, until saucy.
+    Peel and chop the tomatoes, add them with salt and simmer for 8 minutes, until saucy.
     Crack in the eggs and stir loosely for 3 minutes, until set in streaks. Scoop from the pan with the bread.
   fr: |
     Menemen (œufs turcs à la tomate et au poivron)
@@ -537,32 +537,32 @@ broccoli-egg-bites:
   ingredients: [egg 6 piece, broccoli 200 g, cheese 80 g, milk 4 tbsp, cooking_oil 2 tsp, salt]
   en: |
     Broccoli and cheese egg bites
-    Heat the oven to 180°C and oil a muffin tin well. Chop the broccoli small, boil for 2 minutes and drain.
+    Heat the oven to 180°C and oil small ovenproof cups well. Chop the broccoli small, boil for 2 minutes and drain.
     Share the broccoli and grated cheese among the cups. Beat the eggs with the milk and salt and fill each three-quarters full.
     Bake for 20 minutes, until firm in the centre. Cool briefly before unmoulding.
   fr: |
     Mini-frittatas au brocoli et au fromage
-    Chauffez le four à 180°C et huilez bien un moule à muffins. Hachez le brocoli, blanchissez-le 2 minutes et égouttez.
-    Répartissez le brocoli et le fromage râpé dans les alvéoles. Battez les œufs avec le lait et du sel et remplissez aux trois quarts.
+    Chauffez le four à 180°C et huilez bien de petits moules. Hachez le brocoli, blanchissez-le 2 minutes et égouttez.
+    Répartissez le brocoli et le fromage râpé dans les moules. Battez les œufs avec le lait et du sel et remplissez aux trois quarts.
     Enfournez 20 minutes, jusqu’à ce que le centre soit ferme. Laissez tiédir avant de démouler.
   es: |
     Bocaditos de huevo, brócoli y queso
-    Calienta el horno a 180°C y engrasa bien un molde de magdalenas. Pica el brócoli, hiérvelo 2 minutos y escurre.
-    Reparte el brócoli y el queso rallado en los huecos. Bate los huevos con la leche y sal y llénalos hasta tres cuartos.
+    Calienta el horno a 180°C y engrasa bien unos moldes individuales. Pica el brócoli, hiérvelo 2 minutos y escurre.
+    Reparte el brócoli y el queso rallado en los moldes. Bate los huevos con la leche y sal y llénalos hasta tres cuartos.
     Hornea 20 minutos, hasta que el centro esté firme. Deja templar antes de desmoldar.
   ja: |
     ブロッコリーとチーズのミニオムレツ
-    オーブンを180°Cに予熱し、マフィン型に油を塗る。ブロッコリーは刻んで2分ゆで、水気を切る。
+    オーブンを180°Cに予熱し、小さな耐熱カップに油を塗る。ブロッコリーは刻んで2分ゆで、水気を切る。
     型にブロッコリーとおろしたチーズを入れ、牛乳と塩を混ぜた溶き卵を七分目まで注ぐ。
     中央が固まるまで20分焼き、粗熱を取って型から外す。
   ko: |
     브로콜리 치즈 에그 바이트
-    오븐을 180°C로 예열하고 머핀 틀에 기름을 바른다. 브로콜리는 잘게 썰어 2분 데쳐 물기를 뺀다.
+    오븐을 180°C로 예열하고 작은 오븐용 틀에 기름을 바른다. 브로콜리는 잘게 썰어 2분 데쳐 물기를 뺀다.
     틀에 브로콜리와 간 치즈를 나눠 담고, 우유와 소금을 넣어 푼 달걀을 넘치지 않게 붓는다.
     가운데가 단단해질 때까지 20분 굽고 한 김 식혀 꺼낸다.
   zh: |
     西兰花芝士鸡蛋杯
-    烤箱预热至180°C，玛芬模抹油。西兰花切碎，焯水2分钟后沥干。
+    烤箱预热至180°C，小烤杯抹油。西兰花切碎，焯水2分钟后沥干。
     把西兰花和奶酪丝分入模具，鸡蛋加牛奶和盐打匀，倒至七分满。
     烤20分钟至中心凝固，稍凉后脱模。
 

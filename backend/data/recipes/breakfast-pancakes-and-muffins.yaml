@@ -333,7 +333,7 @@ banana-bread:
   ingredients: [banana 4 piece, flour 240 g, sugar 80 g, baking_powder 3 tsp, vegetable_oil 80 ml, salt]
   en: |
     Banana bread
-    Heat the oven to 180°C and line a loaf tin. Mash very ripe bananas with the sugar and oil.
+    Heat the oven to 180°C and line a long, deep cake tin. Mash very ripe bananas with the sugar and oil.
     Fold in the flour, baking powder and a pinch of salt, and scrape into the tin.
     Bake for 50 minutes, until a skewer comes out clean. Cool for 15 minutes before slicing.
   fr: |
@@ -373,7 +373,7 @@ swedish-bacon-oven-pancake:
   ingredients: [bacon 8 slice, egg 4 piece, milk 600 ml, flour 180 g, salt]
   en: |
     Fläskpannkaka (Swedish bacon oven pancake)
-    Heat the oven to 220°C. Roast the diced bacon in a roasting tin for 8 minutes, until it browns.
+    Heat the oven to 220°C. Dice the bacon and cook it in a roasting tin for 8 minutes, until it browns.
     Whisk the flour and a little salt with half the milk until smooth, then whisk in the rest and the eggs.
     Pour over the bacon and bake for 25 minutes, until puffed, brown and set.
   fr: |
