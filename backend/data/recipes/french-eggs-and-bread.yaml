@@ -90,7 +90,7 @@ piperade-with-eggs:
   en: |
     Piperade (Basque peppers with eggs)
     Slice the bell peppers and onion, and soften them in the oil over medium heat for 12 minutes.
-    Add the chopped tomatoes and salt, and simmer for 12 minutes, until jammy.
+    Chop the tomatoes, add them with salt and simmer for 12 minutes, until jammy.
     Stir in the beaten eggs and turn gently over low heat for 3 minutes, until set.
   fr: |
     Piperade aux œufs

@@ -625,7 +625,7 @@ fish-meuniere:
     Sole meunière (white fish in brown butter)
     Boil the peeled potatoes in salted water for 20 minutes, until tender.
     Salt the fish fillets, dust with flour and fry in the oil over medium-high heat for about 3 minutes a side, until opaque and flaking (63°C).
-    Wipe the pan and foam the butter for 2 minutes, until nut-brown. Squeeze in the lemon, add the parsley and pour over the fish and potatoes.
+    Wipe the pan and foam the butter for 2 minutes, until light brown. Squeeze in the lemon, add the parsley and pour over the fish and potatoes.
   fr: |
     Filets de poisson meunière
     Cuisez les pommes de terre pelées 20 minutes à l’eau salée.

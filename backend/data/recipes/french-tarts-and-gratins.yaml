@@ -532,8 +532,8 @@ salt-cod-brandade:
   en: |
     Brandade (salt cod and potato gratin)
     Use salt cod that is already soaked and desalted. Boil the peeled potatoes for 20 minutes, until soft.
-    Poach the fish and garlic in the milk over low heat for 10 minutes, until it flakes, then remove the skin and bones.
-    Mash the fish, garlic and potatoes, beating in the oil, pepper and enough of the milk to make it supple.
+    Poach the salt cod and garlic in the milk over low heat for 10 minutes, until it flakes, then remove the skin and bones.
+    Mash the salt cod, garlic and potatoes, beating in the oil, pepper and enough of the milk to make it supple.
     Spread in a dish and bake at 220°C for 15 minutes, until golden.
   fr: |
     Brandade de morue parmentière

@@ -291,7 +291,7 @@ weeknight-feijoada:
   ingredients: [black_beans 720 g, smoked_sausage 300 g, bacon 100 g, garlic 5 clove, rice 220 g, collard_greens 250 g, orange 1 piece optional, water 500 ml, cooking_oil 1 tbsp, salt]
   en: |
     Weeknight feijoada (Brazilian black bean stew)
-    Brown the diced bacon and sliced sausage over medium heat for 8 minutes, adding most of the minced garlic at the end.
+    Cut up the bacon and sausage, and brown over medium heat for 8 minutes, adding most of the minced garlic at the end.
     Add the beans and water, mash a ladleful and simmer for 25 minutes, until thick and the sausage reaches 71°C. Meanwhile, boil the rice for about 12 minutes.
     Fry the finely shredded collard greens with the oil, remaining garlic and salt on high for 3 minutes. Serve everything with orange slices.
   fr: |

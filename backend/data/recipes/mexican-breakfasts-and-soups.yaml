@@ -51,7 +51,7 @@ huevos-a-la-mexicana:
   en: |
     Huevos a la mexicana (Mexican scrambled eggs)
     Fry the finely chopped onion and chili in the oil over medium heat for 3 minutes.
-    Add the diced tomatoes and salt, and cook for 3 minutes, until their liquid has gone.
+    Dice the tomatoes, add them with salt and cook for 3 minutes, until their liquid has gone.
     Pour in the lightly beaten eggs and fold for 2 minutes, until set.
   fr: |
     Œufs brouillés à la mexicaine
@@ -172,7 +172,7 @@ enfrijoladas:
     Enfrijoladas (tortillas in bean sauce) with avocado
     Slice the onion and brown most of it in half of the oil over medium heat for 6 minutes.
     Blend it with the beans, chipotle, water and salt, then simmer for 4 minutes, until it coats a spoon.
-    Soften the tortillas in the remaining oil for 15 seconds a side, dip in the sauce and fold. Top with more sauce, sliced avocado and the raw onion.
+    Soften the tortillas in the remaining oil for 15 seconds a side, coat in the sauce and fold. Top with more sauce, sliced avocado and the raw onion.
   fr: |
     Enfrijoladas à l’avocat
     Émincez l’oignon et dorez-en la plus grande part dans la moitié de l’huile, 6 minutes à feu moyen.
@@ -451,7 +451,7 @@ veracruz-style-fish:
   en: |
     Pescado a la veracruzana (fish with tomato and olives)
     Soften the sliced onion and jalapeño in the oil over medium heat for 5 minutes.
-    Add the chopped tomatoes, olives and capers, and simmer for 10 minutes, until saucy.
+    Chop the tomatoes, add them with the olives and capers, and simmer for 10 minutes, until saucy.
     Nestle in the lightly salted fish, cover and cook for 8 minutes, until opaque and flaking (63°C).
   fr: |
     Poisson à la mode de Veracruz

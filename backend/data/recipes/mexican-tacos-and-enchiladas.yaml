@@ -212,7 +212,7 @@ baja-fish-tacos:
   en: |
     Baja fish tacos
     Shred the cabbage and toss with salt and half of the lime. Squeeze the other half into the mayonnaise.
-    Whisk the flour with the ice-cold water and salt. Dip strips of the fish and fry in oil 3 cm deep at 180°C for 4 minutes, until golden and opaque inside (63°C).
+    Whisk the flour with the ice-cold water and salt. Coat strips of the fish in it and fry in oil 3 cm deep at 180°C for 4 minutes, until golden and opaque inside (63°C).
     Drain and tuck into the warmed tortillas with the cabbage and mayonnaise.
   fr: |
     Tacos de poisson de Basse-Californie

@@ -329,7 +329,7 @@ patatas-a-lo-pobre:
   servings: 2
   minutes: 40
   colour: golden
-  ingredients: [potato 600 g, bell_pepper 2 piece, onion 1 piece, vinegar 1 tbsp optional, olive_oil 5 tbsp, salt]
+  ingredients: [potato 600 g, bell_pepper 2 piece, onion 1 piece, vinegar 1 tbsp, olive_oil 5 tbsp, salt]
   en: |
     Patatas a lo pobre (slow-fried potatoes and peppers)
     Peel the potatoes and slice 5 mm thick. Cut the bell peppers and onion into strips.

@@ -298,7 +298,7 @@ patatas-a-la-riojana:
   en: |
     Patatas a la riojana (potato and chorizo stew)
     Soften the chopped onion in the oil over medium heat for 6 minutes, then fry the sliced chorizo with it for 2 minutes.
-    Peel the potatoes and cut partway, snapping off chunks so they release starch. Stir in with the paprika.
+    Peel the potatoes and cut partway, snapping off rough chunks that will thicken the stew. Stir in with the paprika.
     Add the water and salt, and simmer for 28 minutes, until tender and thick.
   fr: |
     Pommes de terre au chorizo de la Rioja
