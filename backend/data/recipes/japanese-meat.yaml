@@ -560,3 +560,43 @@ beef-and-burdock-shigureni:
     牛蒡刷净削薄片，泡水5分钟，姜切丝。
     用油中火炒3分钟，加牛肉炒至完全变色。
     加酱油、味醂和水煮10分钟至汁将干，盖在热透的米饭上。
+
+piman-nikuzume:
+  category: skillet
+  cuisine: japanese
+  slots: [lunch, dinner]
+  moods: [comforting]
+  servings: 2
+  minutes: 25
+  colour: green
+  ingredients: [green_bell_pepper 2 piece, ground_meat 240 g, onion 0.5 piece, potato_starch 1 tbsp, ponzu 2 tbsp, cooked_rice 260 g, water 3 tbsp, cooking_oil 2 tsp, salt]
+  en: |
+    Piman nikuzume (pan-fried stuffed peppers)
+    Cut the peppers into boats, seed them and dust inside with the potato starch. Knead the meat with the finely chopped onion and salt and press it in.
+    Brown meat side down in the oil over medium heat for 4 minutes. Turn, add the water and cover for 7 minutes over low heat, to 71°C.
+    Spoon over the ponzu and serve with steaming hot rice.
+  fr: |
+    Piman nikuzume (poivrons farcis à la poêle)
+    Coupez les poivrons en barquettes, épépinez et poudrez de fécule. Farcissez de viande pétrie avec l’oignon ciselé et du sel.
+    Dorez côté farce 4 minutes dans l’huile à feu moyen. Retournez, ajoutez l’eau et couvrez 7 minutes à feu doux, jusqu’à 71°C.
+    Arrosez de ponzu et servez avec le riz fumant.
+  es: |
+    Piman nikuzume (pimientos rellenos a la sartén)
+    Corta los pimientos en barquitas, límpialos y espolvorea la fécula. Rellena con la carne amasada con la cebolla picada y sal.
+    Dóralos por la carne en el aceite 4 minutos a fuego medio. Voltea, añade el agua y tapa 7 minutos a fuego bajo, hasta 71°C.
+    Riega con el ponzu y sirve con el arroz humeante.
+  ja: |
+    ピーマンの肉詰め
+    ピーマンを縦に割って種を除き、内側に片栗粉をふる。ひき肉、みじん切りの玉ねぎ、塩を練って詰める。
+    油で肉の面から中火で4分焼き、返して水を加え、ふたをして71°Cになるまで弱火で7分蒸す。
+    ポン酢をかけ、熱々のご飯と出す。
+  ko: |
+    피망 고기 채움 구이
+    피망을 길게 갈라 씨를 빼고 안쪽에 전분을 묻힌다. 고기를 다진 양파, 소금과 치대어 채운다.
+    기름에 고기 쪽부터 중불로 4분 굽고 뒤집어 물을 넣고 덮어 71°C가 되게 약불에서 7분 익힌다.
+    폰즈를 뿌려 뜨거운 밥과 낸다.
+  zh: |
+    日式青椒酿肉
+    青椒纵切去籽，内侧撒土豆淀粉。肉末加洋葱末和盐拌上劲，填入青椒。
+    肉面朝下用油中火煎4分钟，翻面加水，加盖小火焖7分钟至71°C。
+    淋柚子醋，配热透的米饭。
