@@ -294,32 +294,32 @@ steamed-pork-and-bean-sprouts:
     Steamed pork and bean sprouts with ponzu
     Heap the bean sprouts in a pan, drape the pork over in one layer and add pepper.
     Pour in the water, cover and steam over medium heat for 8 minutes, until no pink is left.
-    Dip in the ponzu and eat with steaming hot rice.
+    Spoon over the ponzu and eat with steaming hot rice.
   fr: |
     Porc et pousses de soja à la vapeur, sauce ponzu
     Tassez les pousses dans une sauteuse, étalez le porc dessus en une couche et poivrez.
     Ajoutez l’eau et cuisez 8 minutes à couvert à feu moyen, jusqu’à ce que la viande ne soit plus rosée.
-    Trempez dans le ponzu et accompagnez de riz fumant.
+    Arrosez de ponzu et accompagnez de riz fumant.
   es: |
     Cerdo y brotes al vapor con ponzu
     Pon los brotes en una sartén, cúbrelos con una capa de cerdo y añade pimienta.
     Vierte el agua, tapa y cuece 8 minutos a fuego medio, hasta que no quede rosado.
-    Moja en el ponzu y acompaña con el arroz humeante.
+    Riega con el ponzu y acompaña con el arroz humeante.
   ja: |
     豚もやしのポン酢蒸し
     フライパンにもやしを敷き、豚肉を重ならないよう広げてこしょうをふる。
     水を加えてふたをし、赤みがなくなるまで中火で8分蒸す。
-    ポン酢をつけ、熱々のご飯と食べる。
+    ポン酢をかけ、熱々のご飯と食べる。
   ko: |
     돼지고기 숙주찜
     팬에 숙주를 깔고 돼지고기를 겹치지 않게 펴서 후추를 뿌린다.
     물을 붓고 덮어 핏기가 없도록 중불에서 8분 찐다.
-    폰즈에 찍어 뜨거운 밥과 먹는다.
+    폰즈를 뿌려 뜨거운 밥과 먹는다.
   zh: |
     柚子醋豆芽蒸肉片
     锅底铺豆芽，平铺一层猪肉片，撒黑胡椒。
     加水加盖，中火蒸8分钟至肉熟透。
-    蘸柚子醋，配热透的米饭。
+    淋柚子醋，配热透的米饭。
 
 negi-shio-chicken:
   category: stir_fry

@@ -132,7 +132,7 @@ zaru-soba:
     Zaru soba (cold noodles with dipping sauce)
     Boil the soba for about 5 minutes, until tender, rub under cold running water and drain well.
     Dilute the mentsuyu with the cold water in small cups.
-    Top the noodles with shredded nori and dip, adding sliced spring onion and wasabi to taste.
+    Top the soba with shredded nori and dunk each mouthful, adding sliced spring onion and wasabi to taste.
   fr: |
     Zaru soba (nouilles froides à tremper)
     Cuisez les soba environ 5 minutes, frottez-les sous l’eau froide et égouttez bien.

@@ -51,7 +51,7 @@ haemul-pajeon:
     Haemul pajeon (shrimp and spring onion pancake)
     Whisk the flour, cold water and salt. Halve the spring onions and chop the peeled shrimp.
     For each pancake, line up spring onions in the hot oil, pour on batter, add shrimp and some beaten egg, and fry over medium heat for 4 minutes.
-    Flip for 4 minutes, until crisp and the shrimp is opaque. Dip in the soy sauce mixed with vinegar.
+    Flip for 4 minutes, until crisp and the shrimp is opaque. Serve with the soy sauce mixed with vinegar.
   fr: |
     Haemul pajeon (galette aux crevettes et à la ciboule)
     Fouettez farine, eau froide et sel. Coupez les ciboules en deux et hachez les crevettes décortiquées.
@@ -91,7 +91,7 @@ gamja-jeon:
     Gamja-jeon (chewy potato pancakes)
     Finely grate the peeled potatoes and onion into a sieve over a bowl. After 10 minutes, pour off the liquid and mix the white sediment and salt into the pulp.
     Fry thin rounds in the oil over medium heat for 4 minutes a side, until golden and translucent.
-    Dip in the soy sauce mixed with vinegar.
+    Serve with the soy sauce mixed with vinegar.
   fr: |
     Gamja-jeon (galettes de pommes de terre coréennes)
     Râpez finement pommes de terre pelées et oignon dans une passoire sur un bol. Après 10 minutes, jetez le liquide et mêlez le dépôt blanc et du sel à la pulpe.
