@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { corners, space, tones } from '../../constants/tokens';
+import Words from './Words';
+
+const Badge = ({ title, tone = 'plain' }) => (
+  <Words
+    variant="badge"
+    colour={tones[tone].text}
+    style={[styles.badge, { backgroundColor: tones[tone].ground }]}
+  >
+    {title}
+  </Words>
+);
+
+const styles = StyleSheet.create({
+  badge: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.hair,
+    borderRadius: corners.sm,
+  },
+});
+
+export default Badge;

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { layout } from '../../constants/layout';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useReviewLines } from '../../hooks/useReviewLines';
+import { useWords } from '../../hooks/useWords';
+import { goBack, goToTab } from '../../utils/navigate';
+import Button from '../common/Button';
+import EmptyState from '../common/EmptyState';
+import Page from '../common/Page';
+import { askToDiscard } from '../common/QuestionSheet';
+import DraftCard from './DraftCard';
+import { addDrafts } from './itemActions';
+
+const keyOf = ({ key }) => String(key);
+
+/** The page on which pasted or scanned lines are checked, and then added. See `useReviewLines`. */
+const DraftReview = ({ starts, estimate, source, header }) => {
+  const t = useWords();
+  const list = useRef(null);
+  const { lines, change, remove, check } = useReviewLines(starts, estimate);
+  const allowLeaving = useLeaveGuard(lines.length > 0, askToDiscard);
+
+  const add = async () => {
+    const faulty = check();
+    if (faulty >= 0) return list.current.scrollToIndex({ index: faulty, animated: true });
+    if (
+      !(await addDrafts(
+        lines.map(({ draft }) => draft),
+        source,
+      ))
+    )
+      return undefined;
+    allowLeaving();
+    return goToTab('Inventory');
+  };
+
+  return (
+    <Page
+      hasList
+      title={t('review.title')}
+      onBack={goBack}
+      footer={
+        <Button
+          title={t('review.addItems', { count: lines.length })}
+          disabled={lines.length === 0}
+          onPress={add}
+          style={layout.fill}
+        />
+      }
+    >
+      <FlashList
+        ref={list}
+        data={lines}
+        keyExtractor={keyOf}
+        renderItem={({ item: line }) => (
+          <DraftCard key={line.key} line={line} onChange={change} onRemove={remove} />
+        )}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.listContent}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<EmptyState icon="basket-outline" title={t('review.noLines')} />}
+      />
+    </Page>
+  );
+};
+
+export default DraftReview;

@@ -1,0 +1,47 @@
+import { expiryAfterMove, formatAmount, shareLeftOf } from '@meal-planner/kitchen';
+import { useWords } from '../../hooks/useWords';
+import { useToday } from '../../store/clock';
+import Card from '../common/Card';
+import AmountFields from './AmountFields';
+import AmountSlider from './AmountSlider';
+import ExpiryField from './ExpiryField';
+import PlaceField from './PlaceField';
+import ReminderToggle from './ReminderToggle';
+
+/** The editor's fields after the name. `item` is the stored item, when one is being edited. */
+const ItemFields = ({ form, item, onUsedUp }) => {
+  const t = useWords();
+  const today = useToday();
+  const { draft } = form;
+  const moved =
+    item && item.location !== draft.location ? expiryAfterMove(item, draft.location, today) : null;
+  return (
+    <>
+      {item && (
+        <Card>
+          <AmountSlider
+            share={shareLeftOf(draft)}
+            amount={formatAmount(draft.quantity, draft.unit, t.language)}
+            onChange={form.setShare}
+            onSettle={(share) => share === 0 && onUsedUp()}
+          />
+        </Card>
+      )}
+      <Card>
+        <PlaceField value={draft.location} onChange={(location) => form.set({ location })} />
+        <ExpiryField
+          draft={draft}
+          offer={moved !== draft.expiresOn && moved}
+          error={form.errors.dueOn}
+          onChange={(dueOn) => form.set({ dueOn })}
+        />
+        <ReminderToggle draft={draft} onChange={(remind) => form.set({ remind })} />
+      </Card>
+      <Card>
+        <AmountFields form={form} />
+      </Card>
+    </>
+  );
+};
+
+export default ItemFields;

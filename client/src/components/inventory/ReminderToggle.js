@@ -1,0 +1,34 @@
+import { useWords } from '../../hooks/useWords';
+import {
+  openNotificationSettings,
+  remindersShowInPage,
+  useReminderPermission,
+} from '../../store/reminders';
+import Button from '../common/Button';
+import Toggle from '../common/Toggle';
+
+const ReminderToggle = ({ draft, onChange }) => {
+  const t = useWords();
+  const isDenied = useReminderPermission(({ permission }) => permission === 'denied');
+  const hasDate = draft.expiresOn !== null;
+  const hint =
+    (isDenied && 'reminder.denied') ||
+    (!hasDate && 'reminder.needsDate') ||
+    (remindersShowInPage && 'reminder.inPage');
+  return (
+    <>
+      <Toggle
+        title={t('reminder.toggle')}
+        hint={hint && t(hint)}
+        value={draft.remind && hasDate}
+        disabled={!hasDate}
+        onChange={onChange}
+      />
+      {isDenied && (
+        <Button kind="quiet" title={t('common.openSettings')} onPress={openNotificationSettings} />
+      )}
+    </>
+  );
+};
+
+export default ReminderToggle;

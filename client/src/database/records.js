@@ -1,0 +1,62 @@
+import { openDatabase } from './connection';
+
+// Rows cross to and from SQLite as one JSON text a table: far quicker than a call for each row.
+const READERS = {
+  JSON: (column) => `json("${column}")`,
+  BOOLEAN: (column) => `json(iif("${column}", 'true', 'false'))`,
+};
+
+const COLUMNS = `
+  SELECT owner.name AS owner, field.name, field.type
+  FROM sqlite_schema AS owner, pragma_table_info(owner.name) AS field
+  WHERE owner.type = 'table'`;
+
+const statementsFor = (table, columns) => {
+  const pairs = columns.map(
+    ({ name, type }) => `'${name}', ${READERS[type]?.(name) ?? `"${name}"`}`,
+  );
+  const names = columns.map(({ name }) => `"${name}"`);
+  const values = columns.map(({ name }) => `record.value ->> '${name}'`);
+  return {
+    read: `SELECT json_group_array(json_object(${pairs})) AS records FROM "${table}"`,
+    put: `INSERT OR REPLACE INTO "${table}" (${names}) SELECT ${values} FROM json_each(?) AS record`,
+    remove: `DELETE FROM "${table}" WHERE id IN (SELECT value FROM json_each(?))`,
+    clear: `DELETE FROM "${table}"`,
+  };
+};
+
+/** The tables as lists of plain records. Callers queue their writes: transactions can't overlap. */
+export const openRecords = async (tables) => {
+  const database = await openDatabase();
+  const columns = await database.getAllAsync(COLUMNS);
+  const sql = Object.fromEntries(
+    tables.map((table) => [
+      table,
+      statementsFor(
+        table,
+        columns.filter(({ owner }) => owner === table),
+      ),
+    ]),
+  );
+
+  return {
+    read: async (table) => JSON.parse((await database.getFirstAsync(sql[table].read)).records),
+
+    /** Applies `{ table: { put: [record], remove: [id] } }` whole, or not at all. */
+    write: (changes) =>
+      database.withTransactionAsync(async () => {
+        for (const [table, { put = [], remove = [] }] of Object.entries(changes)) {
+          if (remove.length > 0) await database.runAsync(sql[table].remove, JSON.stringify(remove));
+          if (put.length > 0) await database.runAsync(sql[table].put, JSON.stringify(put));
+        }
+      }),
+
+    erase: async () => {
+      await database.withTransactionAsync(() =>
+        database.execAsync(tables.map((table) => sql[table].clear).join(';')),
+      );
+      // Deleted rows stay in the file until it is rebuilt.
+      await database.execAsync('VACUUM');
+    },
+  };
+};

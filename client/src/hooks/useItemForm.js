@@ -1,0 +1,42 @@
+import { UNMEASURED, formatNumber, quantityAtShare } from '@meal-planner/kitchen';
+import { useForm, useStore } from '@tanstack/react-form';
+import { useMemo, useState } from 'react';
+import { BLANK_FORM, formOfItem, itemFormSchema, readItemForm } from '../store/itemForm';
+import { useFormErrors } from './useFormErrors';
+import { useWords } from './useWords';
+
+/** The item editor's state, for a new item or for `item`. `submit(save)` saves a valid draft. */
+export const useItemForm = (item) => {
+  const { language } = useWords();
+  const [defaultValues] = useState(() => (item ? formOfItem(item, language) : BLANK_FORM));
+  const form = useForm({
+    defaultValues,
+    validators: { onSubmit: itemFormSchema(language) },
+    onSubmit: ({ value, meta: { save } }) => save(readItemForm(value, item, language).draft),
+  });
+  const values = useStore(form.store, (state) => state.values);
+  const errors = useFormErrors(form);
+  const { draft, shownUnit } = useMemo(
+    () => readItemForm(values, item, language),
+    [values, item, language],
+  );
+
+  const set = (fields) =>
+    Object.entries(fields).forEach(([field, value]) => form.setFieldValue(field, value));
+
+  return {
+    values,
+    draft,
+    shownUnit,
+    errors,
+    set,
+    isChanged: Object.keys(BLANK_FORM).some((field) => values[field] !== defaultValues[field]),
+    setShare: (share) => {
+      const amount =
+        draft.unit === UNMEASURED ? '' : formatNumber(quantityAtShare(draft, share), language, 4);
+      set({ share, amount });
+    },
+    submit: (save) => form.handleSubmit({ save }),
+    reset: () => form.reset(),
+  };
+};

@@ -1,0 +1,41 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useOnline } from '../store/connection';
+import { searchRecipes, sortResults } from '../store/search';
+import { useWords } from './useWords';
+
+const TYPING_PAUSE_MS = 70;
+
+/** Searches as the cook types. The last results stay until the next ones come. */
+export const useRecipeSearch = (query, mode, { stock, assess }) => {
+  const { language } = useWords();
+  const online = useOnline();
+  const [attempt, setAttempt] = useState(0);
+  const [answer, setAnswer] = useState(null);
+  const question = [query, mode, language, attempt].join('\n');
+  if (!query && answer) setAnswer(null);
+
+  useEffect(() => {
+    if (!query) return undefined;
+    const request = new AbortController();
+    const timer = setTimeout(async () => {
+      const reply = await searchRecipes(query, mode, language, request.signal);
+      if (!request.signal.aborted) setAnswer({ question, ...reply });
+    }, TYPING_PAUSE_MS);
+    return () => {
+      clearTimeout(timer);
+      request.abort();
+    };
+  }, [query, mode, language, question, online]);
+
+  const found = answer?.data;
+  return {
+    results: useMemo(
+      () => found && sortResults(found.recipes, stock, assess),
+      [found, stock, assess],
+    ),
+    nearSpellings: found?.nearSpellings ?? [],
+    isSearching: query !== '' && answer?.question !== question,
+    hasFailed: answer?.ok === false && answer.question === question,
+    retry: () => setAttempt(attempt + 1),
+  };
+};

@@ -1,0 +1,11 @@
+import { useMemo } from 'react';
+import { useToday } from '../store/clock';
+import { usePreferences } from '../store/preferences';
+import { stockOf } from '../store/stock';
+
+/** The given inventory items as recipes see them today. */
+export const useStock = (items) => {
+  const preferences = usePreferences();
+  const today = useToday();
+  return useMemo(() => stockOf(items, preferences, today), [items, preferences, today]);
+};

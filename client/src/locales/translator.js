@@ -1,0 +1,25 @@
+import { I18n } from 'i18n-js';
+import en from './en';
+
+const i18n = new I18n({ en });
+i18n.enableFallback = true;
+
+const PLURALS = {
+  en: (count) => count === 1,
+  es: (count) => count === 1,
+  fr: (count) => count < 2,
+};
+
+const translators = new Map();
+
+/** The `t(key, values)` of a language. It carries that language as `t.language`. */
+export const translatorFor = (language) => {
+  if (!translators.has(language)) {
+    i18n.pluralization.register(language, (_, count) =>
+      PLURALS[language]?.(count) ? ['one', 'other'] : ['other'],
+    );
+    const translate = (key, values) => i18n.t(key, { ...values, locale: language });
+    translators.set(language, Object.assign(translate, { language }));
+  }
+  return translators.get(language);
+};

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import Button from '../components/common/Button';
+import EmptyState from '../components/common/EmptyState';
+import IconButton from '../components/common/IconButton';
+import Page from '../components/common/Page';
+import AddSheet from '../components/inventory/AddSheet';
+import CommonFoodsGrid from '../components/inventory/CommonFoodsGrid';
+import InventoryList from '../components/inventory/InventoryList';
+import { layout } from '../constants/layout';
+import { useInventoryView } from '../hooks/useInventoryView';
+import { useOnBlur } from '../hooks/useOnBlur';
+import { useVisibleRecords } from '../hooks/useVisibleRecords';
+import { useWords } from '../hooks/useWords';
+import { useToday } from '../store/clock';
+import { openSheet } from '../store/sheet';
+
+const InventoryScreen = ({ route }) => {
+  const t = useWords();
+  const today = useToday();
+  const items = useVisibleRecords('inventory');
+  const view = useInventoryView(items, today, route.params?.reminded);
+  // The grid of common foods stays while the cook taps through it.
+  const [isStocking, setStocking] = useState(false);
+  const showsGrid = items.length === 0 || isStocking;
+  useOnBlur(() => setStocking(false));
+
+  const finish = showsGrid && items.length > 0 && (
+    <Button
+      title={t('inventory.doneAdding', { count: items.length })}
+      onPress={() => setStocking(false)}
+      style={layout.fill}
+    />
+  );
+  return (
+    <Page
+      isTab
+      hasList={!showsGrid}
+      title={t('tabs.inventory')}
+      actions={
+        <IconButton
+          icon="add"
+          kind="primary"
+          label={t('inventory.addFood')}
+          onPress={() => openSheet(AddSheet)}
+        />
+      }
+      footer={finish}
+    >
+      {showsGrid ? (
+        <>
+          <EmptyState
+            icon="basket-outline"
+            title={t(items.length > 0 ? 'inventory.keepGoing' : 'inventory.empty')}
+            message={t('inventory.tapWhatYouHave')}
+          />
+          <CommonFoodsGrid items={items} onTap={() => setStocking(true)} />
+        </>
+      ) : (
+        <InventoryList view={view} today={today} />
+      )}
+    </Page>
+  );
+};
+
+export default InventoryScreen;

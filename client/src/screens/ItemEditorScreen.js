@@ -1,0 +1,112 @@
+import { splitEntries } from '@meal-planner/kitchen';
+import { useRef, useState } from 'react';
+import ActionRow from '../components/common/ActionRow';
+import Button from '../components/common/Button';
+import Card from '../components/common/Card';
+import IconButton from '../components/common/IconButton';
+import Page from '../components/common/Page';
+import { askToDiscard } from '../components/common/QuestionSheet';
+import { addDrafts, deleteItem, findDishesWith } from '../components/inventory/itemActions';
+import ItemFields from '../components/inventory/ItemFields';
+import NameField from '../components/inventory/NameField';
+import UsedUpSheet, { askIfUsedUp } from '../components/inventory/UsedUpSheet';
+import { layout } from '../constants/layout';
+import { tones } from '../constants/tokens';
+import { useItemForm } from '../hooks/useItemForm';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useWords } from '../hooks/useWords';
+import { editItem } from '../store/inventory';
+import { openSheet } from '../store/sheet';
+import { recordOf } from '../store/tables';
+import { goBack, goTo } from '../utils/navigate';
+
+const ItemEditorScreen = ({ route }) => {
+  const t = useWords();
+  const nameInput = useRef(null);
+  const [item] = useState(() => recordOf('inventory', route.params?.id));
+  const form = useItemForm(item);
+  const allowLeaving = useLeaveGuard(form.isChanged, askToDiscard);
+  const entries = item ? [] : splitEntries(form.values.name, t.language);
+  const isList = entries.length > 1;
+
+  const leave = () => {
+    allowLeaving();
+    goBack();
+  };
+  const addAndStay = async (draft) => {
+    const saved = await addDrafts([draft]);
+    if (!saved) return;
+    form.reset();
+    if (!askIfUsedUp(saved)) nameInput.current?.focus();
+  };
+  const saveEdit = async (draft) => {
+    const saved = await editItem(item.id, draft);
+    if (!saved) return;
+    leave();
+    askIfUsedUp(saved);
+  };
+  const reviewList = () => {
+    allowLeaving();
+    goTo('PastedList', { entries });
+  };
+  const submit = isList ? reviewList : () => form.submit(item ? saveEdit : addAndStay);
+  const submitTitle = isList
+    ? t('item.reviewItems', { count: entries.length })
+    : t(item ? 'common.save' : 'common.add');
+
+  return (
+    <Page
+      title={t(item ? 'item.editTitle' : 'inventory.addFood')}
+      onBack={goBack}
+      actions={
+        item && (
+          <IconButton
+            icon="trash-outline"
+            kind="soft"
+            colour={tones.bad.text}
+            label={t('common.delete')}
+            onPress={async () => (await deleteItem(item.id)) && leave()}
+          />
+        )
+      }
+      footer={
+        <>
+          <Button
+            kind="secondary"
+            title={t(item ? 'common.cancel' : 'common.done')}
+            onPress={goBack}
+            style={layout.fill}
+          />
+          <Button title={submitTitle} onPress={submit} style={layout.fill} />
+        </>
+      }
+    >
+      <Card>
+        <NameField
+          form={form}
+          isNew={!item}
+          isList={isList}
+          inputRef={nameInput}
+          onSubmit={submit}
+        />
+        {item?.ingredientCode && (
+          <ActionRow
+            icon="bulb-outline"
+            tone="soon"
+            title={t('item.whatCanIMake')}
+            onPress={() => findDishesWith(item.ingredientCode)}
+          />
+        )}
+      </Card>
+      {!isList && (
+        <ItemFields
+          form={form}
+          item={item}
+          onUsedUp={() => openSheet(UsedUpSheet, { items: [item], onAnswered: leave })}
+        />
+      )}
+    </Page>
+  );
+};
+
+export default ItemEditorScreen;

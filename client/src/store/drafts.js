@@ -1,0 +1,41 @@
+import { UNMEASURED, estimateExpiry, expiryAfterMove, readEntry } from '@meal-planner/kitchen';
+import { capitalised } from '../utils/wording';
+import { currentDay } from './clock';
+import { placeFor, recogniseFood } from './habits';
+
+/**
+ * A draft is an inventory item that isn't stored yet. Whatever `food` leaves out (`code`,
+ * `location`, the amount) is filled in, with an estimated date counted from `boughtOn`.
+ */
+export const draftOf = (food, language, boughtOn = currentDay()) => {
+  const { name, code = recogniseFood(name, language), quantity = null, unit } = food;
+  const location = food.location ?? placeFor(name, code);
+  return {
+    name,
+    ingredientCode: code,
+    location,
+    quantity: quantity ?? 1,
+    initialQuantity: quantity ?? 1,
+    unit: quantity === null ? UNMEASURED : (unit ?? 'piece'),
+    expiresOn: estimateExpiry(code, location, boughtOn),
+    expiryEstimated: true,
+    openedOn: null,
+    remind: true,
+  };
+};
+
+/** A draft from an offered `{ name, code }`, whose name is in lower case for use in sentences. */
+export const draftOfOffer = ({ name, code }, language) =>
+  draftOf({ name: capitalised(name), code }, language);
+
+/** A draft from a typed line, such as "2 lbs ground beef". */
+export const draftOfLine = (line, language) => {
+  const { name, quantity, unit } = readEntry(line, language);
+  return draftOf({ name: name ?? line.trim(), quantity, unit }, language);
+};
+
+/** The fields that a move changes. Only an estimated date follows it unasked. */
+export const fieldsAfterMove = (item, location) => ({
+  location,
+  expiresOn: item.expiryEstimated ? expiryAfterMove(item, location, currentDay()) : item.expiresOn,
+});

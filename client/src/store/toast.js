@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+import { currentTranslator } from './device';
+
+export const useToast = create(() => ({ toast: null }));
+
+/** `action` is `{ label, run }`. */
+export const showToast = (message, { tone = 'good', action } = {}) =>
+  useToast.setState({ toast: { message, tone, action } });
+
+export const hideToast = () => useToast.setState({ toast: null });
+
+/** Confirms a change that `commit` saved, and offers to take it back. */
+export const showUndoToast = (message, { undo }) =>
+  showToast(message, { action: { label: currentTranslator()('common.undo'), run: undo } });
