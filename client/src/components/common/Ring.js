@@ -5,9 +5,15 @@ import { palette, sizes, tones } from '../../constants/tokens';
 import Words from './Words';
 
 const CENTRE = sizes.ring / 2;
-const RADIUS = CENTRE - sizes.ringStroke / 2;
-const LENGTH = 2 * Math.PI * RADIUS;
-const CIRCLE = { cx: CENTRE, cy: CENTRE, r: RADIUS, strokeWidth: sizes.ringStroke, fill: 'none' };
+const ARC_RADIUS = CENTRE - sizes.ringStroke / 2;
+const LENGTH = 2 * Math.PI * ARC_RADIUS;
+const CIRCLE = {
+  cx: CENTRE,
+  cy: CENTRE,
+  r: ARC_RADIUS,
+  strokeWidth: sizes.ringStroke,
+  fill: 'none',
+};
 
 const Ring = ({ part, whole }) => (
   <View aria-hidden style={[layout.centred, styles.ring]}>

@@ -9,13 +9,13 @@ import Chip from '../common/Chip';
 import EmptyState from '../common/EmptyState';
 import Notice from '../common/Notice';
 import Words from '../common/Words';
-import RecipeCard from '../recipe/RecipeCard';
+import DishCard from '../recipe/DishCard';
 
 const NO_ANCHOR = { disabled: true };
 const idOf = ({ recipe }) => recipe.id;
 const renderCard = ({ item }) => (
   <View style={styles.spaced}>
-    <RecipeCard assessment={item} />
+    <DishCard assessment={item} />
   </View>
 );
 

@@ -8,7 +8,7 @@ import { differenceInWords } from '../../utils/whyWording';
 import { capitalised, joinFacts } from '../../utils/wording';
 import Button from '../common/Button';
 import Words from '../common/Words';
-import RecipeCard from '../recipe/RecipeCard';
+import DishCard from '../recipe/DishCard';
 
 const AlternativesSheet = ({ meal, mood }) => {
   const t = useWords();
@@ -29,7 +29,7 @@ const AlternativesSheet = ({ meal, mood }) => {
         {pick && <Words muted>{t('today.comparedWith', { title: pick.recipe.title })}</Words>}
       </View>
       {alternatives.map((alternative) => (
-        <RecipeCard
+        <DishCard
           key={alternative.recipe.id}
           assessment={alternative}
           slot={slot}
@@ -48,7 +48,7 @@ const AlternativesSheet = ({ meal, mood }) => {
               onPress={() => choose(alternative.recipe)}
             />
           </View>
-        </RecipeCard>
+        </DishCard>
       ))}
     </>
   );

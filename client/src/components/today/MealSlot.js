@@ -9,7 +9,7 @@ import { showUndoToast } from '../../store/toast';
 import Button from '../common/Button';
 import RoundIcon from '../common/RoundIcon';
 import Words from '../common/Words';
-import RecipeCard from '../recipe/RecipeCard';
+import DishCard from '../recipe/DishCard';
 import AlternativesSheet from './AlternativesSheet';
 import EmptySlot from './EmptySlot';
 
@@ -39,12 +39,12 @@ const MealSlot = ({ meal, mood, isLoading, isOffline }) => {
         {!pick && alternativesButton}
       </View>
       {pick ? (
-        <RecipeCard assessment={pick} slot={slot} mood={mood}>
+        <DishCard assessment={pick} slot={slot} mood={mood}>
           <View style={styles.actions}>
             <Button kind="quiet" icon="close" title={t('today.notToday')} onPress={dismiss} />
             {alternativesButton}
           </View>
-        </RecipeCard>
+        </DishCard>
       ) : (
         <EmptySlot blocker={blocker} isLoading={isLoading} isOffline={isOffline} />
       )}

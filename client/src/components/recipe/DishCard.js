@@ -22,7 +22,7 @@ export const timeAndEnergyOf = (t, { minutes, kcalPerServing }) =>
   ]);
 
 /** An assessed recipe: picture, title, how much of it is in stock, and why. Its children are actions. */
-const RecipeCard = ({ assessment, slot, mood, onBackFromWhy, children }) => {
+const DishCard = ({ assessment, slot, mood, onBackFromWhy, children }) => {
   const t = useWords();
   const { recipe, tally, toBuy } = assessment;
   const facts = timeAndEnergyOf(t, recipe);
@@ -71,4 +71,4 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: space.hair },
 });
 
-export default memo(RecipeCard);
+export default memo(DishCard);
