@@ -154,45 +154,6 @@ bangers-and-mash:
     土豆去皮切块，用盐水煮18分钟，沥干后加热牛奶和胡椒压成泥。
     香肠和洋葱丝用油中火煎18分钟至中心达71°C。
     锅中加水煮2分钟收汁，浇在土豆泥上。
-shrimp-and-grits:
-  category: skillet
-  cuisine: american
-  slots: [dinner]
-  moods: [comforting, adventurous]
-  servings: 2
-  minutes: 30
-  colour: golden
-  ingredients: [shrimp 250 g, cornmeal 110 g, bacon 3 slice, cheddar 50 g, water 600 ml, salt, black_pepper]
-  en: |
-    Shrimp and grits
-    Whisk the cornmeal into the boiling salted water and cook over low heat for 22 minutes, stirring. Add the grated cheddar.
-    Fry the chopped bacon over medium heat for 5 minutes, add the peeled shrimp and cook for 4 minutes, until opaque.
-    Pepper well and spoon over the grits with the pan juices.
-  fr: |
-    Crevettes et grits (semoule de maïs)
-    Versez la semoule dans l’eau bouillante salée et cuisez 22 minutes à feu doux en remuant. Ajoutez le cheddar râpé.
-    Rissolez le lard coupé 5 minutes, puis les crevettes décortiquées 4 minutes, jusqu’à ce qu’elles soient opaques.
-    Poivrez et servez sur la semoule avec le jus.
-  es: |
-    Gambas con sémola de maíz
-    Echa la sémola al agua hirviendo con sal y cuece 22 minutos a fuego bajo, removiendo. Añade el cheddar rallado.
-    Dora el beicon troceado 5 minutos y saltea las gambas peladas 4 minutos, hasta que estén opacas.
-    Pon pimienta y sirve sobre la sémola con el jugo.
-  ja: |
-    シュリンプ＆グリッツ
-    塩を加えた熱湯にコーンミールを入れ、混ぜながら弱火で22分煮てチェダーを加える。
-    刻んだベーコンを5分炒め、むきえびを加えて中まで白くなるよう4分炒める。
-    こしょうをふり、焼き汁ごとグリッツにのせる。
-  ko: |
-    슈림프 앤드 그리츠
-    끓는 소금물에 옥수숫가루를 풀어 약불로 22분 저어 익히고 체더를 섞는다.
-    썬 베이컨을 5분 볶고 깐 새우를 넣어 불투명해지게 4분 볶는다.
-    후추를 뿌려 육즙과 함께 그리츠에 올린다.
-  zh: |
-    培根虾仁玉米糊
-    玉米面搅入沸盐水，小火边搅边煮22分钟，加切达奶酪丝。
-    培根碎煎5分钟，加虾仁炒4分钟至完全变色。
-    撒胡椒，连汁浇在玉米糊上。
 one-pan-chicken-and-rice:
   category: rice
   cuisine: international
@@ -272,7 +233,7 @@ chili-con-carne:
     洋葱末用油炒5分钟，加牛肉末大火炒至71°C。
     加辣椒粉炒香，放番茄、红腰豆和盐。
     半盖炖35分钟至浓稠，配酸奶油。
-black-bean-and-corn-rice-skillet:
+bean-corn-and-rice-skillet:
   category: rice
   cuisine: american
   slots: [lunch, dinner]
@@ -467,3 +428,42 @@ beef-and-root-vegetable-stew:
     牛肉撒盐和胡椒，用油大火分批煎至深褐色，加洋葱丝炒8分钟。
     加水刮起锅底，加盖小火炖90分钟。
     加土豆块和胡萝卜块炖35分钟至软烂，压碎少许土豆增稠。
+cajun-shrimp-and-corn-skillet:
+  category: skillet
+  cuisine: american
+  slots: [lunch, dinner]
+  moods: [quick, light, adventurous]
+  servings: 2
+  minutes: 15
+  colour: orange
+  ingredients: [shrimp 300 g, corn 300 g, bell_pepper 1 piece, cajun_seasoning 2 tsp, olive_oil 2 tbsp, salt]
+  en: |
+    Cajun shrimp and corn skillet
+    Toss the peeled shrimp with the Cajun seasoning and salt.
+    Char the corn and diced bell pepper in the oil over high heat for 6 minutes.
+    Add the shrimp and cook for 4 minutes, until opaque.
+  fr: |
+    Poêlée cajun de crevettes et de maïs
+    Enrobez les crevettes décortiquées d’épices cajun et de sel.
+    Faites griller maïs et poivron en dés 6 minutes dans l’huile à feu vif.
+    Ajoutez les crevettes et cuisez 4 minutes, jusqu’à ce qu’elles soient opaques.
+  es: |
+    Gambas cajún con maíz
+    Mezcla las gambas peladas con las especias cajún y sal.
+    Tuesta el maíz y el pimiento en dados 6 minutos en el aceite a fuego fuerte.
+    Añade las gambas y saltea 4 minutos, hasta que estén opacas.
+  ja: |
+    えびとコーンのケイジャン炒め
+    むきえびにケイジャンスパイスと塩をまぶす。
+    コーンと角切りのパプリカを油で強火で6分炒める。
+    えびを加え、中まで白くなるよう4分炒める。
+  ko: |
+    케이준 새우 옥수수 볶음
+    깐 새우에 케이준 시즈닝과 소금을 버무린다.
+    옥수수와 깍둑 썬 파프리카를 기름에 센 불로 6분 볶는다.
+    새우를 넣고 불투명해지게 4분 볶는다.
+  zh: |
+    卡真玉米炒虾
+    虾仁拌上卡真调料和盐。
+    玉米粒和彩椒丁用油大火炒6分钟至微焦。
+    加虾仁炒4分钟至完全变色。

@@ -390,7 +390,7 @@ saltimbocca:
     小牛肉拍薄撒胡椒，用牙签固定上火腿和鼠尾草。
     用油每面煎2分钟至63°C，取出静置3分钟。
     锅中倒酒煮1分钟淋在肉上，再用原锅炒软菠菜作配菜。
-sea-bass-acqua-pazza:
+acqua-pazza:
   category: skillet
   cuisine: italian
   slots: [dinner]
@@ -508,85 +508,7 @@ beef-lasagna:
     牛肉末加盐和胡椒，大火炒7分钟至71°C，加意面酱和水煮5分钟。
     烤盘中交替铺肉酱、面皮和里科塔，顶层铺肉酱和马苏里拉。
     以190°C盖锡纸烤30分钟，揭开再烤15分钟，静置10分钟。
-farinata:
-  category: pancakes
-  cuisine: italian
-  slots: [lunch]
-  moods: [light, adventurous]
-  servings: 2
-  minutes: 90
-  colour: golden
-  ingredients: [chickpea_flour 130 g, onion 0.5 piece, rosemary 1 sprig, arugula 50 g optional, water 380 ml, olive_oil 3 tbsp, salt, black_pepper]
-  en: |
-    Farinata (baked chickpea pancake)
-    Whisk the chickpea flour with the water and salt and rest for 60 minutes.
-    Heat a wide ovenproof pan at 240°C, add the oil, pour in the batter and scatter with thinly sliced onion and rosemary.
-    Bake for 22 minutes, until set and golden. Pepper well and serve with the arugula.
-  fr: |
-    Farinata (galette de pois chiches)
-    Fouettez la farine avec l’eau et du sel et laissez reposer 60 minutes.
-    Chauffez un grand moule à 240°C, versez l’huile puis la pâte et parsemez d’oignon émincé et de romarin.
-    Cuisez 22 minutes, jusqu’à ce qu’elle soit prise et dorée. Poivrez et servez avec la roquette.
-  es: |
-    Farinata (fainá de garbanzo)
-    Bate la harina con el agua y sal y deja reposar 60 minutos.
-    Calienta un molde ancho a 240°C, vierte el aceite y la masa y reparte cebolla fina y romero.
-    Hornea 22 minutos, hasta que cuaje y se dore. Pon pimienta y sirve con la rúcula.
-  ja: |
-    ファリナータ（ひよこ豆の薄焼き）
-    ひよこ豆粉、水、塩を混ぜて60分休ませる。
-    240°Cで熱した広い型に油と生地を流し、薄切りの玉ねぎとローズマリーを散らす。
-    固まって色づくまで22分焼き、こしょうをふってルッコラを添える。
-  ko: |
-    파리나타 (병아리콩 전)
-    병아리콩 가루, 물, 소금을 섞어 60분 둔다.
-    240°C로 달군 넓은 팬에 기름과 반죽을 붓고 채 썬 양파와 로즈메리를 뿌린다.
-    노릇하게 굳도록 22분 굽고 후추를 뿌려 루콜라를 곁들인다.
-  zh: |
-    意式鹰嘴豆烤饼
-    鹰嘴豆粉加水和盐搅匀，静置60分钟。
-    宽烤盘以240°C烤热，倒入油和面糊，撒洋葱丝和迷迭香。
-    烤22分钟至凝固金黄，撒胡椒，配芝麻菜。
-melon-prosciutto-and-mozzarella:
-  category: salad
-  cuisine: italian
-  slots: [lunch]
-  moods: [quick, light]
-  servings: 2
-  minutes: 10
-  colour: orange
-  ingredients: [melon 0.5 piece, cured_ham 6 slice, mozzarella 125 g, arugula 50 g optional, olive_oil 1 tbsp, black_pepper]
-  en: |
-    Melon, prosciutto and mozzarella salad
-    Seed and peel the melon and cut it into thin wedges.
-    Arrange on the arugula with the torn mozzarella.
-    Drape the ham over and finish with the oil and pepper.
-  fr: |
-    Salade de melon, jambon cru et mozzarella
-    Épépinez et pelez le melon, puis coupez-le en fines tranches.
-    Disposez-le sur la roquette avec la mozzarella en morceaux.
-    Ajoutez le jambon, l’huile et du poivre.
-  es: |
-    Ensalada de melón, jamón y mozzarella
-    Despepita y pela el melón y córtalo en gajos finos.
-    Colócalo sobre la rúcula con la mozzarella troceada.
-    Pon el jamón encima y termina con el aceite y pimienta.
-  ja: |
-    生ハムメロンとモッツァレラのサラダ
-    メロンの種と皮を除き、薄いくし形に切る。
-    ちぎったモッツァレラとルッコラの上に並べる。
-    生ハムをのせ、油とこしょうをかける。
-  ko: |
-    멜론 프로슈토 모차렐라 샐러드
-    멜론의 씨와 껍질을 없애고 얇게 썬다.
-    찢은 모차렐라와 함께 루콜라 위에 담는다.
-    생햄을 얹고 기름과 후추를 뿌린다.
-  zh: |
-    蜜瓜火腿马苏里拉沙拉
-    蜜瓜去籽去皮，切薄角。
-    与撕块的马苏里拉一起摆在芝麻菜上。
-    铺上火腿，淋油撒胡椒。
-pepperoni-tortilla-pizza:
+salami-tortilla-pizza:
   category: pizza
   cuisine: american
   slots: [lunch, dinner]
@@ -625,3 +547,81 @@ pepperoni-tortilla-pizza:
     薄饼以220°C烤3分钟。
     翻面，薄薄抹上意面酱，放奶酪丝和萨拉米片。
     再烤6分钟至边缘金黄。
+pappa-al-pomodoro:
+  category: soup
+  cuisine: italian
+  slots: [lunch, dinner]
+  moods: [comforting, adventurous]
+  servings: 2
+  minutes: 30
+  colour: red
+  ingredients: [tomato 5 piece, bread 5 slice, garlic 2 clove, basil 3 sprig optional, water 350 ml, olive_oil 3 tbsp, salt]
+  en: |
+    Pappa al pomodoro (tomato and bread soup)
+    Fry the sliced garlic in the oil for 1 minute, grate in the tomatoes, add salt and simmer for 12 minutes.
+    Add the water and the torn bread, stale if you have it.
+    Stir over low heat for 10 minutes, until thick and soft, and tear in the basil.
+  fr: |
+    Pappa al pomodoro (soupe de pain à la tomate)
+    Faites revenir l’ail émincé 1 minute dans l’huile, ajoutez les tomates râpées, salez et cuisez 12 minutes.
+    Ajoutez l’eau et le pain en morceaux, rassis de préférence.
+    Remuez 10 minutes à feu doux, jusqu’à ce que la soupe soit épaisse, et ajoutez le basilic.
+  es: |
+    Pappa al pomodoro (sopa toscana de pan y tomate)
+    Sofríe el ajo laminado 1 minuto en el aceite, añade el tomate rallado y sal y cuece 12 minutos.
+    Agrega el agua y el pan troceado, mejor si está duro.
+    Remueve 10 minutos a fuego bajo, hasta que espese, y añade la albahaca.
+  ja: |
+    パッパ・アル・ポモドーロ（トマトのパンがゆ）
+    薄切りのにんにくを油で1分炒め、すりおろしたトマトと塩を加えて12分煮る。
+    水とちぎったパンを加える。
+    弱火で混ぜながら10分煮て、バジルをちぎり入れる。
+  ko: |
+    파파 알 포모도로 (토마토 빵 수프)
+    편 썬 마늘을 기름에 1분 볶고 간 토마토와 소금을 넣어 12분 끓인다.
+    물과 뜯은 빵을 넣는다.
+    약불에서 10분 걸쭉하게 젓고 바질을 뜯어 넣는다.
+  zh: |
+    托斯卡纳番茄面包汤
+    蒜片用油炒1分钟，加番茄泥和盐煮12分钟。
+    加水和撕碎的面包。
+    小火搅煮10分钟至浓稠，撕入罗勒。
+steak-tagliata:
+  category: salad
+  cuisine: italian
+  slots: [lunch, dinner]
+  moods: [quick]
+  servings: 2
+  minutes: 18
+  colour: brown
+  ingredients: [beef_steak 350 g, arugula 80 g, cherry_tomato 200 g, parmesan 30 g, olive_oil 2 tbsp, salt, black_pepper]
+  en: |
+    Steak tagliata with arugula
+    Season the steak and sear in half the oil over high heat for 4 minutes a side, to 63°C. Rest for 5 minutes.
+    Toss the arugula and halved tomatoes with the remaining oil and salt.
+    Slice the steak thinly, lay it on top with its juices and shave the parmesan over.
+  fr: |
+    Tagliata de bœuf à la roquette
+    Saisissez le steak assaisonné dans la moitié de l’huile, 4 minutes par face, jusqu’à 63°C. Laissez reposer 5 minutes.
+    Assaisonnez roquette et tomates coupées du reste d’huile et de sel.
+    Ajoutez la viande émincée, son jus et des copeaux de parmesan.
+  es: |
+    Tagliata de ternera con rúcula
+    Marca el filete salpimentado en la mitad del aceite, 4 minutos por lado, hasta 63°C. Deja reposar 5 minutos.
+    Aliña la rúcula y los tomates partidos con el resto del aceite y sal.
+    Pon encima la carne en láminas, su jugo y lascas de parmesano.
+  ja: |
+    牛肉のタリアータ
+    牛肉に塩こしょうし、油の半量で強火で片面4分ずつ63°Cまで焼き、5分休ませる。
+    ルッコラと半分に切ったトマトを残りの油と塩であえる。
+    薄く切った肉を肉汁ごとのせ、パルメザンを削る。
+  ko: |
+    소고기 탈리아타
+    고기에 소금, 후추를 뿌려 기름 절반에 센 불로 면마다 4분, 63°C가 되게 굽고 5분 둔다.
+    루콜라와 반 가른 토마토를 남은 기름과 소금에 버무린다.
+    얇게 썬 고기를 육즙째 올리고 파르메산을 저며 얹는다.
+  zh: |
+    意式芝麻菜牛排片
+    牛排撒盐和胡椒，用一半油大火每面煎4分钟至63°C，静置5分钟。
+    芝麻菜和对半切的小番茄拌余油和盐。
+    牛排切薄片，连汁铺上，刨上帕玛森。

@@ -560,7 +560,7 @@ smoked-salmon-pasta:
     Creamy smoked salmon pasta
     Boil the pasta in salted water until al dente, adding the peas for the last 3 minutes. Save a cup of the water.
     Melt the cream cheese over low heat with enough of the water to make a smooth sauce.
-    Add the pasta, peas and torn salmon, stir for 2 minutes until the fish is opaque, and add pepper.
+    Add the pasta, peas and torn smoked salmon, stir for 2 minutes until it is opaque, and add pepper.
   fr: |
     Pâtes crémeuses au saumon fumé
     Cuisez les pâtes al dente à l’eau salée, avec les petits pois les 3 dernières minutes. Gardez une tasse d’eau.

@@ -388,7 +388,7 @@ rice-and-peas-with-plantain:
     洗净的米加红腰豆、椰浆、水、百里香和盐烧开。
     加盖小火焖18分钟，再静置5分钟。
     熟大蕉切片，用油每面煎3分钟，放在饭上。
-corned-beef-and-cabbage-jamaican:
+jamaican-corned-beef-and-cabbage:
   category: skillet
   cuisine: caribbean
   slots: [lunch, dinner]
@@ -399,7 +399,7 @@ corned-beef-and-cabbage-jamaican:
   ingredients: [corned_beef 240 g, cabbage 350 g, tomato 1 piece, onion 1 piece, cooking_oil 1 tbsp, black_pepper]
   en: |
     Jamaican corned beef and cabbage
-    Fry the sliced onion and chopped tomato in the oil over medium heat for 4 minutes.
+    Fry the sliced onion and cut-up tomato in the oil over medium heat for 4 minutes.
     Add the shredded cabbage, cover and cook for 6 minutes, until just tender.
     Break in the corned beef, add plenty of pepper and stir for 4 minutes, until hot through.
   fr: |

@@ -284,7 +284,7 @@ imam-bayildi:
   en: |
     İmam bayıldı (stuffed eggplant)
     Halve and score the eggplants, brush with half the oil, salt them and roast at 200°C for 25 minutes.
-    Soften the sliced onions and garlic in the remaining oil for 12 minutes, add the chopped tomatoes and salt, and cook for 5 minutes.
+    Soften the sliced onions and garlic in the remaining oil for 12 minutes, add the cut-up tomatoes and salt, and cook for 5 minutes.
     Press hollows in the eggplants, fill them and bake, covered, for 25 minutes. Serve just warm.
   fr: |
     Imam bayildi (aubergines farcies)

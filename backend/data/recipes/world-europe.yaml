@@ -350,45 +350,6 @@ haluski:
     卷心菜和洋葱切块，加黄油和盐中火炒25分钟至金棕色。
     意面用盐水煮熟。
     沥干后与卷心菜拌匀，多撒胡椒。
-buckwheat-with-mushrooms:
-  category: skillet
-  cuisine: eastern_european
-  slots: [lunch, dinner]
-  moods: [light, adventurous]
-  servings: 2
-  minutes: 30
-  colour: brown
-  ingredients: [buckwheat 150 g, mushroom 300 g, onion 1 piece, dill 2 tbsp optional, water 320 ml, cooking_oil 2 tbsp, salt, black_pepper]
-  en: |
-    Kasha (buckwheat with mushrooms)
-    Toast the buckwheat in a dry pot for 3 minutes, add the water and salt, cover and cook over low heat for 15 minutes.
-    Fry the sliced onion and mushrooms in the oil over medium-high heat for 12 minutes, until well browned.
-    Fold together with the chopped dill and pepper.
-  fr: |
-    Kacha de sarrasin aux champignons
-    Grillez le sarrasin 3 minutes à sec, ajoutez eau et sel et cuisez 15 minutes à couvert, à feu doux.
-    Faites bien dorer oignon et champignons émincés 12 minutes dans l’huile.
-    Mélangez le tout avec l’aneth et du poivre.
-  es: |
-    Kasha de trigo sarraceno con setas
-    Tuesta el sarraceno 3 minutos en seco, añade el agua y sal y cuece tapado 15 minutos a fuego bajo.
-    Dora bien la cebolla y las setas laminadas 12 minutos en el aceite.
-    Mezcla todo con el eneldo y pimienta.
-  ja: |
-    そばの実ときのこのカーシャ
-    そばの実を3分からいりし、水と塩を加えてふたをし、弱火で15分炊く。
-    薄切りの玉ねぎときのこを油で12分、よく色づくまで炒める。
-    刻んだディル、こしょうと混ぜ合わせる。
-  ko: |
-    버섯 메밀 카샤
-    메밀을 마른 냄비에 3분 볶고 물과 소금을 넣어 덮고 약불로 15분 익힌다.
-    썬 양파와 버섯을 기름에 12분 갈색이 나게 볶는다.
-    다진 딜, 후추와 함께 섞는다.
-  zh: |
-    蘑菇荞麦饭
-    荞麦干炒3分钟，加水和盐，加盖小火焖15分钟。
-    洋葱丝和蘑菇片用油炒12分钟至焦黄。
-    加莳萝碎和胡椒拌匀。
 caldo-verde:
   category: soup
   cuisine: portuguese
@@ -506,7 +467,7 @@ baked-trout-with-dill-potatoes:
     土豆切块，用盐水煮16分钟。
     鳟鱼柳抹油、盐和胡椒，以200°C烤10分钟至鱼肉易散（63°C）。
     酸奶拌莳萝碎和盐，浇在鱼和土豆上。
-sopska-style-lecso:
+lecso:
   category: stew
   cuisine: eastern_european
   slots: [lunch, dinner]
@@ -518,7 +479,7 @@ sopska-style-lecso:
   en: |
     Lecsó (Hungarian pepper stew with eggs)
     Fry the sliced onion and peppers in the oil over medium heat for 10 minutes.
-    Add the chopped tomatoes, season and simmer for 15 minutes, until soft and thick.
+    Add the cut-up tomatoes, season and simmer for 15 minutes, until soft and thick.
     Stir in the beaten eggs and cook for 3 minutes, until set.
   fr: |
     Lecsó (ragoût hongrois de poivrons aux œufs)
@@ -545,3 +506,42 @@ sopska-style-lecso:
     洋葱丝和彩椒丝用油中火炒10分钟。
     加番茄丁、盐和胡椒，炖15分钟至浓稠。
     拌入蛋液，煮3分钟至凝固。
+tavce-gravce:
+  category: bake
+  cuisine: eastern_european
+  slots: [lunch, dinner]
+  moods: [comforting, adventurous]
+  servings: 2
+  minutes: 45
+  colour: orange
+  ingredients: [white_beans 480 g, onion 1 piece, bell_pepper 1 piece, paprika 1 tbsp, water 250 ml, cooking_oil 3 tbsp, salt]
+  en: |
+    Tavče gravče (Macedonian paprika beans)
+    Soften the sliced onion and bell pepper in the oil over medium heat for 10 minutes, then stir in the paprika.
+    Add the beans, water and salt, crushing a few beans to thicken.
+    Bake in a shallow dish at 200°C for 30 minutes, until a crust forms.
+  fr: |
+    Tavče gravče (haricots au four au paprika)
+    Faites fondre oignon et poivron émincés 10 minutes dans l’huile, puis ajoutez le paprika.
+    Ajoutez haricots, eau et sel, en écrasant quelques haricots.
+    Enfournez dans un plat 30 minutes à 200°C, jusqu’à ce qu’une croûte se forme.
+  es: |
+    Tavče gravče (alubias al horno con pimentón)
+    Pocha cebolla y pimiento en tiras 10 minutos en el aceite y añade el pimentón.
+    Agrega alubias, agua y sal y chafa unas pocas.
+    Hornea en una cazuela 30 minutos a 200°C, hasta que se forme costra.
+  ja: |
+    タフチェ・グラフチェ（白いんげん豆のオーブン焼き）
+    薄切りの玉ねぎとパプリカを油で中火で10分炒め、パプリカ粉を混ぜる。
+    豆、水、塩を加え、豆を少しつぶす。
+    浅い耐熱皿に移し、200°Cで30分、表面が色づくまで焼く。
+  ko: |
+    타브체 그라브체 (마케도니아식 콩 구이)
+    채 썬 양파와 파프리카를 기름에 중불로 10분 볶고 파프리카 가루를 섞는다.
+    콩, 물, 소금을 넣고 콩을 조금 으깬다.
+    얕은 그릇에 담아 200°C에서 겉이 노릇해지게 30분 굽는다.
+  zh: |
+    马其顿红椒焗白豆
+    洋葱丝和彩椒丝用油中火炒10分钟，拌入红椒粉。
+    加白豆、水和盐，压碎少许豆子。
+    倒入浅烤盘，以200°C烤30分钟至表面结壳。
