@@ -175,7 +175,7 @@ cantonese-fish-congee:
   category: porridge
   cuisine: chinese
   slots: [breakfast, lunch]
-  moods: [light, adventurous]
+  moods: [light]
   servings: 2
   minutes: 55
   colour: white
@@ -265,7 +265,6 @@ scallion-pancakes:
   servings: 2
   minutes: 55
   colour: golden
-  loved: true
   ingredients: [flour 200 g, spring_onion 4 piece, five_spice 0.5 tsp, cooking_oil 3 tbsp, water 125 ml, salt]
   en: |
     Scallion pancakes (cong you bing)
@@ -540,7 +539,7 @@ tomato-dough-drop-soup:
   en: |
     Geda tang (tomato and dough drop soup)
     Drip a little of the water into the flour, stirring with chopsticks, until it all forms tiny lumps.
-    Fry the chopped tomatoes in the oil over medium heat for 4 minutes, add the remaining water and bring to a boil.
+    Fry the tomatoes, cut small, in the oil over medium heat for 4 minutes, add the remaining water and bring to a boil.
     Sprinkle in the lumps, stirring, and simmer for 4 minutes.
     Drizzle in the beaten eggs, cook for 1 minute until set, and add salt and the sliced spring onion.
   fr: |

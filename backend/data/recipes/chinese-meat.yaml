@@ -175,7 +175,7 @@ three-cup-chicken:
   category: stew
   cuisine: chinese
   slots: [lunch, dinner]
-  moods: [comforting, adventurous]
+  moods: [comforting]
   servings: 2
   minutes: 30
   colour: brown
@@ -225,7 +225,6 @@ red-braised-pork-belly:
   servings: 4
   minutes: 90
   colour: brown
-  loved: true
   ingredients: [pork_belly 450 g, soy_sauce 4 tbsp, sugar 2 tbsp, shaoxing_wine 3 tbsp, star_anise 2 piece optional, rice 240 g, cooking_oil 2 tsp, water 600 ml]
   en: |
     Hong shao rou (red-braised pork belly)
@@ -314,7 +313,7 @@ twice-cooked-pork:
   category: stir_fry
   cuisine: chinese
   slots: [lunch, dinner]
-  moods: [adventurous, comforting]
+  moods: [comforting]
   servings: 2
   minutes: 45
   colour: red
@@ -501,7 +500,7 @@ chinese-tomato-beef-stew:
   en: |
     Chinese tomato and beef stew
     Cube the beef, cover with cold water, bring to a boil for 3 minutes and rinse.
-    Fry the sliced ginger and two thirds of the chopped tomatoes in the oil over medium heat for 6 minutes, until pulpy.
+    Fry the sliced ginger and two thirds of the tomatoes, cut small, in the oil over medium heat for 6 minutes, until pulpy.
     Add the beef and measured water, cover and simmer for 80 minutes.
     Add the peeled, cubed potatoes, remaining tomatoes and salt. Simmer for 25 minutes, until all is tender.
   fr: |

@@ -129,7 +129,7 @@ claypot-rice-with-chinese-sausage:
   category: rice
   cuisine: chinese
   slots: [lunch, dinner]
-  moods: [comforting, adventurous]
+  moods: [comforting]
   servings: 2
   minutes: 55
   colour: brown
@@ -611,7 +611,7 @@ pork-and-napa-cabbage-jiaozi:
     Chop the napa cabbage finely, salt it for 10 minutes and squeeze dry.
     Beat the pork with the soy sauce and grated ginger until sticky, then mix in the napa cabbage.
     Spoon the filling onto the wrappers, wet the rims, fold and pinch shut.
-    Boil in batches for 7 minutes, until plump and cooked through (71°C). Dip in the black vinegar.
+    Boil in batches for 7 minutes, until plump and cooked through (71°C). Serve with the black vinegar.
   fr: |
     Jiaozi (raviolis au porc et au chou chinois)
     Hachez finement le chou, faites-le dégorger 10 minutes au sel et pressez-le.
@@ -733,7 +733,7 @@ shanghai-stir-fried-rice-cakes:
   category: stir_fry
   cuisine: chinese
   slots: [lunch, dinner]
-  moods: [quick, adventurous]
+  moods: [quick]
   servings: 2
   minutes: 20
   colour: brown

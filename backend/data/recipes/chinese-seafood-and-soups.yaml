@@ -6,7 +6,6 @@ cantonese-steamed-fish:
   servings: 2
   minutes: 20
   colour: white
-  loved: true
   ingredients: [white_fish 320 g, ginger 20 g, spring_onion 3 piece, soy_sauce 2 tbsp, rice 130 g, cooking_oil 1.5 tbsp]
   en: |
     Cantonese steamed fish with ginger and spring onion

@@ -49,7 +49,7 @@ hot-and-sour-shredded-potatoes:
   category: stir_fry
   cuisine: chinese
   slots: [lunch, dinner]
-  moods: [quick, adventurous]
+  moods: [quick]
   servings: 2
   minutes: 20
   colour: golden
@@ -347,7 +347,7 @@ lotus-root-and-snow-pea-stir-fry:
   category: stir_fry
   cuisine: chinese
   slots: [lunch, dinner]
-  moods: [light, adventurous]
+  moods: [light]
   servings: 2
   minutes: 25
   colour: green
@@ -387,7 +387,7 @@ hot-and-sour-soup:
   category: soup
   cuisine: chinese
   slots: [lunch, dinner]
-  moods: [light, adventurous]
+  moods: [light]
   servings: 2
   minutes: 25
   colour: brown

@@ -10,7 +10,7 @@ egg-bhurji:
   en: |
     Egg bhurji (Indian scrambled eggs)
     Soften the finely chopped onion and green chili in the oil over medium heat for 4 minutes.
-    Add the chopped tomato, turmeric and salt and cook for 3 minutes, until pulpy.
+    Add the tomato, cut small, turmeric and salt and cook for 3 minutes, until pulpy.
     Stir in the beaten eggs for 2 minutes, until set in small curds. Serve with the toasted bread.
   fr: |
     Bhurji (œufs brouillés à l’indienne)
@@ -42,7 +42,7 @@ besan-chilla:
   category: pancakes
   cuisine: indian
   slots: [breakfast, lunch]
-  moods: [quick, light, adventurous]
+  moods: [quick, light]
   servings: 2
   minutes: 20
   colour: golden
@@ -90,7 +90,7 @@ vegetable-upma:
   en: |
     Vegetable upma (savoury semolina)
     Toast the semolina in a dry pan over medium heat for 4 minutes, until fragrant, and tip out.
-    Pop the mustard seeds in the oil, then fry the curry leaves and chopped onion and ginger for 3 minutes.
+    Heat the mustard seeds in the oil until they crackle, then fry the curry leaves and chopped onion and ginger for 3 minutes.
     Add the mixed vegetables, water and salt and boil for 3 minutes.
     Rain in the semolina, stirring. Cover, cook on low for 3 minutes and fluff.
   fr: |
@@ -269,7 +269,7 @@ curd-rice:
     Curd rice (South Indian yogurt rice)
     Simmer the rice in the water, covered, for 20 minutes, until very soft. Mash lightly and spread out to cool for 10 minutes.
     Stir in the yogurt, finely diced cucumber and salt.
-    Heat the mustard seeds in the oil over medium heat for 30 seconds, until they pop, pour over and serve at once.
+    Heat the mustard seeds in the oil over medium heat for 30 seconds, until they crackle, pour over and serve at once.
   fr: |
     Riz au yaourt de l’Inde du Sud
     Cuisez le riz 20 minutes dans l’eau à couvert, jusqu’à ce qu’il soit très tendre. Écrasez-le un peu et laissez tiédir 10 minutes, étalé.
@@ -380,7 +380,7 @@ chicken-biryani:
   category: rice
   cuisine: indian
   slots: [lunch, dinner]
-  moods: [comforting, adventurous]
+  moods: [comforting]
   servings: 4
   minutes: 75
   colour: orange

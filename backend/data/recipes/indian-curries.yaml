@@ -11,7 +11,7 @@ dal-tadka:
   en: |
     Dal tadka (red lentils with sizzled garlic)
     Rinse the lentils and simmer in the water with the turmeric for 20 minutes, until they collapse. Cook the rice meanwhile.
-    Fry the sliced garlic in the oil over medium heat for 1 minute, until golden. Add the cumin, then the chopped tomatoes, and cook for 4 minutes.
+    Fry the sliced garlic in the oil over medium heat for 1 minute, until golden. Add the cumin, then the tomatoes, cut small, and cook for 4 minutes.
     Stir it all into the lentils, salt well and serve with the rice.
   fr: |
     Dal tadka (lentilles corail à l’ail frit)
@@ -52,7 +52,7 @@ chana-masala:
   en: |
     Chana masala (chickpea curry)
     Cook the rice. Brown the finely chopped onion in the oil over medium heat for 8 minutes.
-    Add the grated ginger and garam masala for 1 minute, then the chopped tomatoes and salt for 6 minutes, until the oil separates.
+    Add the grated ginger and garam masala for 1 minute, then the tomatoes, cut small, and salt for 6 minutes, until the oil separates.
     Add the chickpeas and water and simmer for 12 minutes, crushing a few to thicken. Serve with the rice.
   fr: |
     Chana masala (curry de pois chiches)
@@ -138,7 +138,7 @@ aloo-gobi:
   en: |
     Aloo gobi (potato and cauliflower curry)
     Cut the peeled potatoes into 2 cm cubes and the cauliflower into florets. Fry both in the oil over medium-high heat for 8 minutes, until browned in spots.
-    Stir in the curry powder and salt for 1 minute, then the chopped tomato and water.
+    Stir in the curry powder and salt for 1 minute, then the tomato, cut small, and water.
     Cover and cook on low for 15 minutes, until tender, then uncover and let it dry out for 2 minutes.
   fr: |
     Aloo gobi (curry de pommes de terre et chou-fleur)
@@ -224,7 +224,7 @@ baingan-bharta:
   en: |
     Baingan bharta (smoky mashed eggplant curry)
     Prick the eggplants and broil for 25 minutes, turning, until blackened and collapsed. Peel and mash. Cook the rice meanwhile.
-    Fry the chopped onion and green chili in the oil over medium heat for 5 minutes. Add the cumin and chopped tomatoes for 5 minutes.
+    Fry the chopped onion and green chili in the oil over medium heat for 5 minutes. Add the cumin and tomatoes, cut small, for 5 minutes.
     Stir in the eggplant and salt, fry for 6 minutes and serve with the rice.
   fr: |
     Baingan bharta (curry d’aubergines fumées)
@@ -404,7 +404,7 @@ keema-matar:
     Keema matar (ground meat and pea curry)
     Cook the rice. Brown the chopped onion in the oil over medium heat for 7 minutes.
     Add the meat and fry over high heat for 5 minutes, breaking it up, then stir in the curry powder and salt.
-    Add the chopped tomatoes and water, cover and simmer for 12 minutes, until the meat is cooked through (74°C).
+    Add the tomatoes, cut small, and water, cover and simmer for 12 minutes, until the meat is cooked through (74°C).
     Add the peas, cook uncovered for 4 minutes and serve with the rice.
   fr: |
     Keema matar (curry de viande hachée aux petits pois)
@@ -441,7 +441,7 @@ kerala-fish-molee:
   category: curry
   cuisine: indian
   slots: [lunch, dinner]
-  moods: [adventurous, comforting]
+  moods: [comforting]
   servings: 2
   minutes: 25
   colour: golden
@@ -487,7 +487,7 @@ kerala-pumpkin-olan:
   category: curry
   cuisine: indian
   slots: [lunch, dinner]
-  moods: [comforting, adventurous]
+  moods: [comforting]
   servings: 2
   minutes: 30
   colour: cream

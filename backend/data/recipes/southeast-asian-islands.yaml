@@ -6,7 +6,6 @@ nasi-goreng:
   servings: 2
   minutes: 15
   colour: brown
-  loved: true
   ingredients: [cooked_rice 400 g, egg 2 piece, shallot 3 piece, chili 1 piece, kecap_manis 2 tbsp, cucumber 0.5 piece optional, cooking_oil 2 tbsp, salt]
   en: |
     Nasi goreng (Indonesian fried rice)
@@ -137,8 +136,8 @@ lamb-satay-with-sweet-soy:
   en: |
     Lamb satay with sweet soy (sate kambing)
     Cook the rice. Cut the lamb into 2 cm cubes, toss with salt, pepper and half the kecap manis, and thread onto soaked skewers.
-    In a clean bowl, mix the remaining kecap manis with the sliced shallots and chili and the diced tomato.
-    Grill over high heat for 8 minutes, turning, until charred and 63°C inside. Rest for 3 minutes and serve with the relish and rice.
+    In a clean bowl, mix the remaining kecap manis with the sliced shallots and chili and the tomato, cut small.
+    Grill over high heat for 8 minutes, turning, until charred and 63°C inside. Rest for 3 minutes and serve with the sauce and rice.
   fr: |
     Satay d’agneau au soja sucré (sate kambing)
     Faites cuire le riz. Coupez l’agneau en dés de 2 cm, enrobez de sel, de poivre et de la moitié du kecap manis, et enfilez sur des piques trempées.
@@ -221,11 +220,11 @@ telur-balado:
   colour: red
   ingredients: [egg 4 piece, red_chili 4 piece, shallot 3 piece, tomato 1 piece, rice 130 g, cooking_oil 2 tbsp, salt]
   en: |
-    Telur balado (eggs in chili and tomato relish)
+    Telur balado (eggs in spicy sauce)
     Cook the rice. Boil the eggs for 10 minutes, cool, peel, dry and prick them.
     Roll them in the oil over medium heat for 3 minutes, until blistered, and lift out.
     Blend the seeded chilies, shallots and tomato coarsely with salt and fry for 8 minutes, until the oil separates.
-    Turn the eggs in the relish and serve with the rice.
+    Turn the eggs in the sauce and serve with the rice.
   fr: |
     Telur balado (œufs au piment et à la tomate)
     Faites cuire le riz. Cuisez les œufs 10 minutes, refroidissez, écalez, séchez et piquez-les.
@@ -474,7 +473,7 @@ tortang-talong:
   category: eggs
   cuisine: filipino
   slots: [breakfast, lunch, dinner]
-  moods: [adventurous, comforting]
+  moods: [comforting]
   servings: 2
   minutes: 35
   colour: golden
@@ -483,7 +482,7 @@ tortang-talong:
     Tortang talong (Filipino eggplant omelette)
     Cook the rice. Prick the slender eggplants and broil for 15 minutes, turning, until blackened and soft.
     Peel them, leaving the stems on, and flatten with a fork. Soak in the eggs, beaten with salt and pepper.
-    Fry in the oil over medium heat with the leftover egg poured over, for 3 minutes a side, until golden and set. Serve with the rice and ketchup.
+    Fry in the oil over medium heat with the remaining egg poured over, for 3 minutes a side, until golden and set. Serve with the rice and ketchup.
   fr: |
     Tortang talong (omelette philippine à l’aubergine)
     Faites cuire le riz. Piquez des aubergines fines et passez-les 15 minutes sous le gril en les tournant, jusqu’à ce qu’elles soient noires et tendres.

@@ -89,7 +89,7 @@ thai-green-chicken-curry:
   category: curry
   cuisine: thai
   slots: [lunch, dinner]
-  moods: [comforting, adventurous]
+  moods: [comforting]
   servings: 4
   minutes: 30
   colour: green
@@ -222,7 +222,7 @@ thai-pineapple-fried-rice:
   category: rice
   cuisine: thai
   slots: [lunch, dinner]
-  moods: [quick, adventurous]
+  moods: [quick]
   servings: 2
   minutes: 15
   colour: golden
@@ -349,7 +349,7 @@ thai-red-curry-with-salmon:
   category: curry
   cuisine: thai
   slots: [lunch, dinner]
-  moods: [quick, adventurous]
+  moods: [quick]
   servings: 2
   minutes: 20
   colour: red
@@ -389,7 +389,7 @@ water-spinach-and-tofu-stir-fry:
   category: stir_fry
   cuisine: thai
   slots: [lunch, dinner]
-  moods: [quick, adventurous]
+  moods: [quick]
   servings: 2
   minutes: 20
   colour: green
@@ -524,7 +524,7 @@ vietnamese-tofu-in-tomato-sauce:
   en: |
     Vietnamese tofu in tomato sauce
     Cook the rice. Dry and cube the tofu, brown it in the oil over medium-high heat for 8 minutes and lift out.
-    Fry the white parts of the spring onions for 30 seconds, then the chopped tomatoes with salt for 5 minutes, until they collapse.
+    Fry the white parts of the spring onions for 30 seconds, then the tomatoes, cut small, with salt for 5 minutes, until they collapse.
     Add the tofu and water and simmer for 6 minutes. Finish with pepper and the sliced green tops, and serve with the rice.
   fr: |
     Tofu à la tomate à la vietnamienne
@@ -564,7 +564,7 @@ shrimp-summer-rolls:
   en: |
     Goi cuon (shrimp summer rolls)
     Simmer the peeled shrimp for 3 minutes, until opaque, then cool and halve lengthwise. Boil the thin noodles for 3 minutes and rinse cold.
-    Dip each sheet of rice paper in warm water for 3 seconds and lay on lettuce, mint, noodles and shrimp.
+    Wet each sheet of rice paper in warm water for 3 seconds and lay on lettuce, mint, noodles and shrimp.
     Fold in the sides and roll tightly. Thin the hoisin sauce with the measured water for dipping.
   fr: |
     Rouleaux de printemps aux crevettes
@@ -636,7 +636,7 @@ xoi-lac:
   category: rice
   cuisine: vietnamese
   slots: [breakfast]
-  moods: [comforting, adventurous]
+  moods: [comforting]
   servings: 2
   minutes: 60
   colour: cream
