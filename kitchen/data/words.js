@@ -1,0 +1,16 @@
+// The words that stand around food names, by the part that each plays. `|` or a new line parts them.
+//   plain    changes nothing: sizes, cuts, packaging, praise, brands
+//   product  a kind of product or dish that the vocabulary lacks, whatever food is named beside it
+//   nonfood  shows that the thing is not for people to eat
+//   parts    a cut or a vague name that gives way to the food beside it: "salmon steak"
+//   with, in, for   start a tail that is not the head; and, pause   join or part two names
+//   without, free   rule out the word after, or before; flavour, use   demote the word before
+// The rest are the FORMS of words/foodRules.js.
+import en from './words/en.js';
+import es from './words/es.js';
+import fr from './words/fr.js';
+import ja from './words/ja.js';
+import ko from './words/ko.js';
+import zh from './words/zh.js';
+
+export default { en, fr, es, ja, ko, 'zh-Hans': zh };

@@ -1,0 +1,79 @@
+import { BLENDS, FORMS, PACKED, PACKING } from '../data/words/foodRules.js';
+import { describeIngredient, lineageOf } from '../vocabulary.js';
+import { among, isKindOf } from './foodGroups.js';
+import { isHeadFirst } from './phrases.js';
+
+const isPacking = among(PACKING);
+const isCheese = among('@cheese');
+const isPacked = among(PACKED);
+
+const codeOfKey = (key, lexicon) => lexicon.entriesOf(key)[0]?.code;
+
+/** Finds a longer name whose words stand apart or are inverted: "Tomatoes, Diced", "豚肉(バラ)". */
+const joinWords = (head, rest, lexicon) => {
+  const near = rest
+    .filter(({ key, place }) => key && place === 'main')
+    .sort((a, b) => Math.abs(a.at - head.at) - Math.abs(b.at - head.at));
+  const pairs = near.flatMap((first) =>
+    near.filter(({ at }) => at === first.at + 1).map((second) => [first, second]),
+  );
+  for (const used of [...pairs, ...near.map((phrase) => [phrase])]) {
+    const words = used.map(({ key }) => key).join('');
+    const keys = [words + head.key, head.key + words];
+    if (isHeadFirst(lexicon.language)) keys.reverse();
+    // Two whole foods side by side stay in their order: "butter, peanut" turns, "cheese garlic" doesn't.
+    const mayTurn = !used[0].code || used[0].isPart || used[0].clause !== head.clause;
+    const key = keys.slice(0, mayTurn ? 2 : 1).find((joined) => codeOfKey(joined, lexicon));
+    if (key) {
+      const longer = { ...head, key, code: codeOfKey(key, lexicon) };
+      const left = rest.filter((phrase) => !used.includes(phrase));
+      const isNews = longer.code !== head.code && !(head.code && isKindOf(head.code, longer.code));
+      if (isNews) return joinWords(longer, left, lexicon);
+    }
+  }
+  return { head, rest };
+};
+
+/** "Pasta penne", "ricotta cheese": of a food and its kind, the kind is meant. */
+const narrow = (code, others) =>
+  others.reduce((best, other) => {
+    const isNarrower = isKindOf(other, best) || (best === 'cheese' && isCheese(other));
+    return isNarrower ? other : best;
+  }, code);
+
+/** Some foods change with what is named beside them: "hazelnut milk" is no milk. */
+const blend = (code, others) => {
+  const rules = BLENDS[code] ?? [];
+  const strangers = others.filter((other) => !lineageOf(code).includes(other));
+  const rule = rules.find(([sources]) => strangers.some(among(sources)));
+  return rule ? rule[1] : code;
+};
+
+const suits = (food, { lacks }) =>
+  ![...food.allergens, ...food.notFor].includes(lacks) && lacks !== undefined;
+
+/** The food as canned, dried, vegan and so on; null where that is a food that we don't know. */
+const inForm = (code, name) => {
+  const form = FORMS[name];
+  if (!code || suits(describeIngredient(code), form)) return code;
+  if (Object.values(form.becomes).includes(code)) return code;
+  const listed = lineageOf(code).find((kind) => form.becomes[kind]);
+  if (listed) return form.becomes[listed];
+  if (form.stays) return among(form.stays)(code) ? code : null;
+  return form.spoils && among(form.spoils)(code) ? null : code;
+};
+
+/** The code that a head comes to, once the words around it are taken in. */
+export const refineHead = (found, lexicon) => {
+  const { head, rest } = joinWords(found.head, found.rest, lexicon);
+  if (!head.code) return null;
+  const codesOf = (phrases) => phrases.map(({ code }) => code).filter(Boolean);
+  const main = rest.filter(({ place }) => place === 'main');
+  const forms = rest
+    .filter(({ role, place }) => FORMS[role] && (place === 'main' || FORMS[role].anywhere))
+    .map(({ role }) => role);
+  const isInLiquid = rest.some(({ role }) => role === 'in') && codesOf(rest).some(isPacking);
+  if (isInLiquid && isPacked(head.code)) forms.push('canned');
+  const blended = blend(narrow(head.code, codesOf(main)), codesOf(rest));
+  return forms.reduce(inForm, blended);
+};
