@@ -50,32 +50,32 @@ ful-medames:
   ingredients: [fava_beans 400 g, tomato 1 piece, garlic 2 clove, lemon 0.5 piece, cumin 1 tsp, parsley 2 tbsp optional, olive_oil 3 tbsp, water 150 ml, salt]
   en: |
     Ful medames (Egyptian stewed fava beans)
-    Drain canned fava beans and simmer with the water, cumin and salt over medium heat for 10 minutes, until very soft.
+    Simmer the fava beans, canned and drained or fresh and skinned, with the water, cumin and salt over medium heat for 10 minutes, until very soft.
     Mash roughly with the crushed garlic and squeeze in the lemon.
     Dice the tomato, scatter it on top with the parsley and pour the oil over.
   fr: |
     Foul medames (fèves à l’égyptienne)
-    Égouttez des fèves en conserve et faites-les mijoter 10 minutes à feu moyen avec l’eau, le cumin et du sel.
+    Faites mijoter les fèves, en conserve et égouttées ou fraîches et pelées, 10 minutes à feu moyen avec l’eau, le cumin et du sel, jusqu’à ce qu’elles soient fondantes.
     Écrasez-les grossièrement avec l’ail pilé et pressez le citron dessus.
     Garnissez de tomate en dés et de persil, puis arrosez d’huile.
   es: |
     Ful medames (habas guisadas egipcias)
-    Escurre unas habas en conserva y cuécelas con el agua, el comino y sal 10 minutos a fuego medio, hasta que estén muy tiernas.
+    Cuece las habas, en conserva y escurridas o frescas y peladas, con el agua, el comino y sal 10 minutos a fuego medio, hasta que estén muy tiernas.
     Aplástalas un poco con el ajo majado y exprime el limón.
     Cubre con el tomate en dados y el perejil y riega con el aceite.
   ja: |
     フール・メダンメス（エジプト風そら豆の煮込み）
-    水煮のそら豆の汁を切り、水、クミン、塩と中火で10分、やわらかく煮る。
+    そら豆（水煮は汁を切り、生は薄皮をむく）を水、クミン、塩と中火で10分、やわらかく煮る。
     つぶしたにんにくを加えて粗くつぶし、レモンを搾る。
     角切りのトマトとパセリをのせ、油を回しかける。
   ko: |
     풀 메다메스 (이집트식 누에콩 조림)
-    통조림 누에콩의 물을 빼고 물, 쿠민, 소금과 중불에서 10분 푹 끓인다.
+    누에콩(통조림은 물을 빼고 생것은 속껍질을 벗긴다)을 물, 쿠민, 소금과 중불에서 10분 푹 끓인다.
     다진 마늘을 넣어 굵게 으깨고 레몬을 짜 넣는다.
     깍둑 썬 토마토와 파슬리를 올리고 기름을 두른다.
   zh: |
     埃及炖蚕豆
-    罐装蚕豆沥干，加水、孜然和盐，中火煮10分钟至软烂。
+    蚕豆（罐装的沥干，新鲜的剥皮）加水、孜然和盐，中火煮10分钟至软烂。
     加入蒜泥粗略压碎，挤入柠檬汁。
     放上番茄丁和欧芹，淋上油。
 
@@ -234,7 +234,7 @@ adasi:
     헹군 렌틸콩, 깍둑 썬 감자, 물을 넣고 뚜껑을 덮어 35분 푹 끓인다.
     소금으로 간하고 조금 으깨 걸쭉하게 만든다.
   zh: |
-    波斯早餐扁豆羹
+    波斯早餐小扁豆羹
     洋葱末用油中火炒8分钟至深金黄色，拌入姜黄粉。
     加入洗净的小扁豆、土豆丁和水，加盖煮35分钟至软烂。
     加盐，稍稍压碎使其浓稠。
@@ -305,12 +305,12 @@ chakalaka-beans:
     Incorpora las alubias y cuece 4 minutos.
   ja: |
     チャカラカ（南アフリカ風豆のカレー煮）
-    刻んだ玉ねぎとピーマンを油で中火で5分炒め、カレー粉を混ぜる。
+    刻んだ玉ねぎとパプリカを油で中火で5分炒め、カレー粉を混ぜる。
     粗くおろしたにんじん、刻んだトマト、塩を加え、ふたをして10分煮る。
     豆を加えて4分煮る。
   ko: |
     차칼라카 (남아공식 카레 콩볶음)
-    다진 양파와 피망을 기름에 중불로 5분 볶고 카레 가루를 섞는다.
+    다진 양파와 파프리카를 기름에 중불로 5분 볶고 카레 가루를 섞는다.
     채 친 당근, 다진 토마토, 소금을 넣고 뚜껑을 덮어 10분 익힌다.
     콩을 넣고 4분 끓인다.
   zh: |
@@ -327,7 +327,7 @@ tofu-breakfast-burrito:
   servings: 2
   minutes: 15
   colour: golden
-  ingredients: [tofu 250 g, tortilla 2 piece, salsa 6 tbsp, avocado 1 piece, cooking_oil 1 tbsp, salt]
+  ingredients: [tofu 250 g, flour_tortilla 2 piece, salsa 6 tbsp, avocado 1 piece, cooking_oil 1 tbsp, salt]
   en: |
     Tofu breakfast burrito
     Crumble the drained tofu into the oil, add salt and fry over medium-high heat for 7 minutes, until browned. Stir in the salsa for 1 minute.
@@ -429,7 +429,7 @@ chickpea-fatteh:
     ちぎったピタを油で中火で4分炒め、最後に松の実を加えて色づける。
     器にピタ、湯を切った豆、ヨーグルトの順に重ね、松の実をのせてすぐ食べる。
   ko: |
-    파테 (병아리콩 요거트 피타 볼)
+    팟테 (병아리콩 요거트 피타 볼)
     병아리콩을 소금물에 8분 삶는다. 요거트에 타히니, 다진 마늘, 소금을 섞는다.
     찢은 피타를 기름에 중불로 4분 볶다가 마지막에 잣을 넣어 노릇하게 한다.
     그릇에 피타, 건진 콩, 요거트를 차례로 담고 잣을 올려 바로 먹는다.

@@ -84,39 +84,45 @@ potatoes-obrien:
   slots: [breakfast, lunch]
   moods: [comforting, light]
   servings: 2
-  minutes: 30
+  minutes: 35
   colour: golden
-  ingredients: [potato 3 piece, bell_pepper 1 piece, onion 1 piece, paprika 1 tsp optional, cooking_oil 2 tbsp, salt]
+  ingredients: [potato 3 piece, egg 2 piece, bell_pepper 1 piece, onion 1 piece, paprika 1 tsp optional, cooking_oil 2 tbsp, salt]
   en: |
-    Potatoes O’Brien (home fries with peppers)
+    Potatoes O’Brien (home fries with peppers) and eggs
     Dice the potatoes, boil in salted water for 5 minutes, drain and let them steam dry.
     Fry in the oil over medium-high heat for 10 minutes, turning only when a crust has formed.
     Add the diced bell pepper, onion, paprika and salt, and fry for 7 minutes, until tender.
+    Make hollows, crack in the eggs, cover and cook on low for 5 minutes, until set.
   fr: |
-    Pommes de terre sautées O’Brien aux poivrons
+    Pommes de terre sautées O’Brien aux poivrons et aux œufs
     Coupez les pommes de terre en dés, cuisez-les 5 minutes à l’eau salée, égouttez et laissez sécher.
     Rissolez-les dans l’huile 10 minutes à feu assez vif, en ne les retournant qu’une fois dorées.
-    Ajoutez le poivron et l’oignon en dés, le paprika et du sel, et cuisez 7 minutes, jusqu’à tendreté.
+    Ajoutez le poivron et l’oignon en dés, le paprika et du sel, et cuisez 7 minutes, jusqu’à ce que tout soit tendre.
+    Creusez des puits, cassez-y les œufs, couvrez et laissez prendre 5 minutes à feu doux.
   es: |
-    Patatas O’Brien con pimiento y cebolla
+    Patatas O’Brien con pimiento y huevo
     Corta las patatas en dados, hiérvelas 5 minutos con sal, escúrrelas y deja que se sequen.
     Fríelas en el aceite 10 minutos a fuego medio-alto, moviéndolas solo cuando hagan costra.
     Añade el pimiento y la cebolla en dados, el pimentón y sal, y saltea 7 minutos, hasta que estén tiernos.
+    Haz huecos, casca los huevos dentro, tapa y deja cuajar 5 minutos a fuego bajo.
   ja: |
-    ポテト・オブライエン（ピーマン入り炒めポテト）
+    ポテト・オブライエン（パプリカ入り炒めポテト）の卵のせ
     じゃがいもを角切りにして5分塩ゆでし、湯を切って水分を飛ばす。
     油で強めの中火で10分、焼き目がついてから返しながら焼く。
-    角切りのピーマンと玉ねぎ、パプリカパウダー、塩を加え、やわらかくなるまで7分炒める。
+    角切りのパプリカと玉ねぎ、パプリカパウダー、塩を加え、やわらかくなるまで7分炒める。
+    くぼみを作って卵を割り入れ、ふたをして弱火で固まるまで5分焼く。
   ko: |
-    포테이토 오브라이언 (피망 감자볶음)
+    포테이토 오브라이언 (달걀을 올린 파프리카 감자볶음)
     감자를 깍둑 썰어 소금물에 5분 삶고 건져 물기를 날린다.
     기름에 중강불로 10분, 겉이 노릇해진 뒤에 뒤집어 가며 굽는다.
-    깍둑 썬 피망과 양파, 파프리카 가루, 소금을 넣고 부드러워질 때까지 7분 볶는다.
+    깍둑 썬 파프리카와 양파, 파프리카 가루, 소금을 넣고 부드러워질 때까지 7분 볶는다.
+    홈을 파서 달걀을 깨 넣고 뚜껑을 덮어 약불에서 굳을 때까지 5분 익힌다.
   zh: |
-    美式甜椒洋葱煎土豆
+    美式甜椒煎土豆配蛋
     土豆切丁，用盐水煮5分钟，沥干晾去水汽。
     用油中大火煎10分钟，结出脆壳再翻动。
     加入甜椒丁、洋葱丁、红椒粉和盐，炒7分钟至软。
+    拨出小坑，打入鸡蛋，加盖小火焖5分钟至凝固。
 
 bubble-and-squeak:
   category: skillet
@@ -255,7 +261,7 @@ sweet-potato-black-bean-hash:
   fr: |
     Poêlée de patate douce aux haricots noirs
     Taillez les patates douces et l’oignon en dés de 1 cm. Cuisez-les dans l’huile avec du sel, à couvert, 10 minutes à feu moyen.
-    Découvrez, montez le feu et dorez 4 minutes, jusqu’à tendreté.
+    Découvrez, montez le feu et dorez 4 minutes, jusqu’à ce que tout soit tendre.
     Ajoutez le cumin et les haricots et chauffez 3 minutes. Garnissez de lamelles d’avocat.
   es: |
     Salteado de boniato y frijoles negros
@@ -428,13 +434,13 @@ callaloo-with-plantain:
     同じフライパンで刻んだ玉ねぎ、トマト、唐辛子をタイムと5分炒める。
     ほうれん草と塩を加え、ふたをして3分蒸す。プランテンを添える。
   ko: |
-    자메이카 칼랄루식 시금치와 플랜틴
-    잘 익은 플랜틴의 껍질을 벗겨 썰고 기름에 중불로 한 면에 3분씩 구워 꺼낸다.
+    자메이카 칼랄루식 시금치와 플랜테인
+    잘 익은 플랜테인의 껍질을 벗겨 썰고 기름에 중불로 한 면에 3분씩 구워 꺼낸다.
     같은 팬에 다진 양파, 토마토, 고추를 타임과 함께 5분 볶는다.
-    시금치와 소금을 넣고 뚜껑을 덮어 3분 익힌다. 플랜틴을 곁들인다.
+    시금치와 소금을 넣고 뚜껑을 덮어 3분 익힌다. 플랜테인을 곁들인다.
   zh: |
     牙买加风味焖菠菜配大蕉
-    熟大蕉去皮切片，用油中火每面煎3分钟至金黄，盛出。
+    熟透的大蕉去皮切片，用油中火每面煎3分钟至金黄，盛出。
     原锅炒切碎的洋葱、番茄、辣椒和百里香5分钟。
     加入菠菜和盐，加盖焖3分钟至软，配大蕉食用。
 
@@ -455,7 +461,7 @@ katogo:
   fr: |
     Katogo (plantain ougandais à l’arachide)
     Faites fondre l’oignon et les tomates hachés dans l’huile 6 minutes à feu moyen.
-    Ajoutez les plantains verts pelés et tronçonnés, l’eau et du sel. Couvrez et laissez mijoter 22 minutes, jusqu’à tendreté.
+    Ajoutez les plantains verts pelés et tronçonnés, l’eau et du sel. Couvrez et laissez mijoter 22 minutes, jusqu’à ce qu’ils soient tendres.
     Délayez le beurre de cacahuète avec une louche de jus, incorporez-le et laissez épaissir 5 minutes.
   es: |
     Katogo (plátano ugandés en salsa de cacahuete)
@@ -468,9 +474,9 @@ katogo:
     皮をむいてぶつ切りにした青いプランテン、水、塩を加え、ふたをしてやわらかくなるまで22分煮る。
     ピーナッツバターを煮汁で溶いて加え、とろりとするまで5分煮る。
   ko: |
-    카토고 (우간다식 플랜틴 땅콩 조림)
+    카토고 (우간다식 플랜테인 땅콩 조림)
     다진 양파와 토마토를 기름에 중불로 6분 볶는다.
-    껍질 벗겨 토막 낸 풋플랜틴과 물, 소금을 넣고 뚜껑을 덮어 부드러워질 때까지 22분 끓인다.
+    껍질 벗겨 토막 낸 풋플랜테인과 물, 소금을 넣고 뚜껑을 덮어 부드러워질 때까지 22분 끓인다.
     땅콩버터를 국물에 개어 넣고 걸쭉해질 때까지 5분 끓인다.
   zh: |
     乌干达花生酱炖大蕉
@@ -508,9 +514,9 @@ brussels-sprout-chorizo-hash:
     角切りのチョリソーを油で中火で3分炒め、いもを加えて6分、チョリソーが71°Cになるまで焼く。
     芽キャベツを加え、強火で5分、焦げ目がつくまで炒める。
   ko: |
-    방울양배추 초리소 해시
+    방울양배추 초리조 해시
     감자를 작게 깍둑 썰어 소금물에 6분 삶아 건진다. 방울양배추는 채 썬다.
-    깍둑 썬 초리소를 기름에 중불로 3분 볶고 감자를 넣어 초리소가 71°C가 될 때까지 6분 굽는다.
+    깍둑 썬 초리조를 기름에 중불로 3분 볶고 감자를 넣어 초리조가 71°C가 될 때까지 6분 굽는다.
     방울양배추를 넣고 센 불에서 군데군데 그을도록 5분 볶는다.
   zh: |
     抱子甘蓝辣肠煎土豆
@@ -574,7 +580,7 @@ saltfish-buljol:
     Warm the oil and pour it over, squeeze in the lime, add pepper and serve with the sliced avocado.
   fr: |
     Buljol (chiquetaille de morue à l’avocat)
-    Rincez la morue et faites-la bouillir 10 minutes. Égouttez et recommencez dans une eau neuve, jusqu’à ce qu’elle s’effeuille et soit dessalée.
+    Rincez la morue et faites-la bouillir 10 minutes. Égouttez et recommencez dans de l’eau propre, jusqu’à ce qu’elle s’effeuille et soit dessalée.
     Effilochez-la sans peau ni arêtes et mêlez-la aux tomates, à l’oignon et au poivron en petits dés.
     Arrosez d’huile chaude et de citron vert, poivrez et servez avec l’avocat en lamelles.
   es: |
@@ -585,12 +591,12 @@ saltfish-buljol:
   ja: |
     ブルジョル（トリニダード風塩だらのサラダ）
     塩だらを洗って10分ゆでる。湯を替えてもう一度ゆで、身がほぐれ塩気がほどよくなるまで塩抜きする。
-    皮と骨を除いてほぐし、細かく切ったトマト、玉ねぎ、ピーマンと混ぜる。
+    皮と骨を除いてほぐし、細かく切ったトマト、玉ねぎ、パプリカと混ぜる。
     温めた油をかけてライムを搾り、こしょうをふって薄切りのアボカドを添える。
   ko: |
     불졸 (트리니다드식 염장 대구 샐러드)
     염장 대구를 헹궈 10분 삶는다. 물을 갈아 살이 부서지고 짠맛이 알맞아질 때까지 한 번 더 삶는다.
-    껍질과 가시를 빼고 찢어 잘게 썬 토마토, 양파, 피망과 섞는다.
+    껍질과 가시를 빼고 찢어 잘게 썬 토마토, 양파, 파프리카와 섞는다.
     데운 기름을 붓고 라임을 짠 뒤 후추를 뿌려 썬 아보카도와 낸다.
   zh: |
     特立尼达咸鳕鱼拌牛油果

@@ -236,7 +236,7 @@ shrimp-and-grits:
     기름째 그리츠에 얹고 쪽파를 뿌린다.
   zh: |
     鲜虾芝士玉米糊
-    把玉米粉搅入加盐的沸水，小火煮20分钟，常搅动，再拌入奶酪丝。
+    把玉米面搅入加盐的沸水，小火煮20分钟，常搅动，再拌入奶酪丝。
     培根碎中火煎5分钟，加入虾仁和黑胡椒，炒4分钟至不透明。
     连油一起浇在玉米糊上，撒葱花。
 
@@ -276,7 +276,7 @@ jamaican-cornmeal-porridge:
     설탕을 넣고 뜨겁게 낸다.
   zh: |
     牙买加椰香玉米粥
-    细玉米粉用三分之一的水调匀，其余的水加肉桂粉和少许盐烧开。
+    细玉米面用三分之一的水调匀，其余的水加肉桂粉和少许盐烧开。
     依次搅入玉米糊和椰浆，小火边搅边煮15分钟至细滑。
     加糖，趁热吃。
 
@@ -316,7 +316,7 @@ nordic-rice-porridge:
     설탕과 계핏가루를 뿌린다.
   zh: |
     北欧牛奶米粥
-    米饭、牛奶和少许盐用中火煮至微沸，压散饭团。
+    米饭、牛奶和少许盐用中火煮至微沸，把结块的米饭压散。
     转小火煮15分钟，常搅动，至浓稠且完全热透。
     撒上糖和肉桂粉。
 
@@ -533,22 +533,22 @@ sweet-potato-breakfast-bowl:
     Sweet potato breakfast bowl with toasted nuts
     Peel and dice the sweet potatoes and boil for 12 minutes, until very soft.
     Meanwhile toast the nuts in a dry pan over medium heat for 3 minutes and chop them.
-    Drain, and whip with the cinnamon, a pinch of salt and a little cooking water. Top with the nuts and maple syrup.
+    Lift out the sweet potatoes and whip with the cinnamon, a pinch of salt and a little of their water. Top with the nuts and maple syrup.
   fr: |
     Bol de patate douce à l’érable
     Pelez les patates douces, coupez-les en dés et cuisez-les 12 minutes à l’eau, jusqu’à ce qu’elles soient fondantes.
     Torréfiez les fruits à coque à sec 3 minutes à feu moyen et hachez-les.
-    Égouttez et fouettez avec la cannelle, une pincée de sel et un peu d’eau de cuisson. Garnissez de fruits à coque et de sirop d’érable.
+    Prélevez les patates douces et fouettez-les avec la cannelle, une pincée de sel et un peu d’eau de cuisson. Garnissez de fruits à coque et de sirop d’érable.
   es: |
     Bol de boniato con frutos secos
     Pela y trocea los boniatos y hiérvelos 12 minutos, hasta que estén muy tiernos.
     Tuesta los frutos secos en seco 3 minutos a fuego medio y pícalos.
-    Escurre y bate con la canela, una pizca de sal y un poco del agua de cocción. Cubre con los frutos secos y el sirope.
+    Saca los boniatos y bátelos con la canela, una pizca de sal y un poco del agua de cocción. Cubre con los frutos secos y el sirope.
   ja: |
     さつまいもとナッツの朝食ボウル
     さつまいもの皮をむいて角切りにし、やわらかくなるまで12分ゆでる。
     ナッツを中火で3分からいりして刻む。
-    いもの湯を切り、シナモン、塩少々、ゆで汁少々となめらかに練る。ナッツとメープルシロップをかける。
+    いもを取り出し、シナモン、塩少々、ゆで汁少々となめらかに練る。ナッツとメープルシロップをかける。
   ko: |
     고구마 견과 볼
     고구마의 껍질을 벗겨 깍둑 썰고 12분 푹 삶는다.
@@ -558,7 +558,7 @@ sweet-potato-breakfast-bowl:
     坚果红薯泥早餐碗
     红薯去皮切丁，煮12分钟至软烂。
     坚果用干锅中火焙3分钟，切碎。
-    红薯沥干，加肉桂粉、少许盐和少量煮薯水搅成泥，撒坚果，淋枫糖浆。
+    红薯捞出，加肉桂粉、少许盐和少量煮薯水搅成泥，撒坚果，淋枫糖浆。
 
 savoury-oatmeal-with-bacon:
   category: porridge

@@ -128,7 +128,7 @@ sausage-breakfast-burrito:
   servings: 2
   minutes: 15
   colour: golden
-  ingredients: [tortilla 2 piece, sausage 2 piece, egg 3 piece, cheese 40 g, salsa 3 tbsp optional, salt]
+  ingredients: [flour_tortilla 2 piece, sausage 2 piece, egg 3 piece, cheese 40 g, salsa 3 tbsp optional, salt]
   en: |
     Sausage and egg breakfast burrito
     Skin and crumble the sausages and fry over medium heat for 6 minutes, until browned and at 71°C.
@@ -168,7 +168,7 @@ ugandan-rolex:
   servings: 2
   minutes: 15
   colour: golden
-  ingredients: [egg 4 piece, tortilla 2 piece, cabbage 80 g, tomato 1 piece, cooking_oil 1 tbsp, salt]
+  ingredients: [egg 4 piece, flour_tortilla 2 piece, cabbage 80 g, tomato 1 piece, cooking_oil 1 tbsp, salt]
   en: |
     Rolex (Ugandan rolled omelette wrap)
     Beat the eggs with salt and the very finely shredded cabbage.
@@ -208,7 +208,7 @@ turkey-cream-cheese-breakfast-wrap:
   servings: 2
   minutes: 8
   colour: cream
-  ingredients: [deli_turkey 6 slice, tortilla 2 piece, cream_cheese 60 g, spinach 40 g, black_pepper]
+  ingredients: [deli_turkey 6 slice, flour_tortilla 2 piece, cream_cheese 60 g, spinach 40 g, black_pepper]
   en: |
     Warm turkey, spinach and cream cheese wrap
     Spread the tortillas with the cream cheese and add pepper.
@@ -358,7 +358,7 @@ sausage-onion-bap:
     香肠洋葱夹包
     香肠和洋葱丝用油中火翻煎14分钟，至洋葱焦软、香肠达到71°C。
     香肠纵向剖开，切面煎1分钟。
-    面包抹芥末酱，夹入香肠和洋葱。
+    面包抹黄芥末酱，夹入香肠和洋葱。
 
 egg-in-a-hole:
   category: toast
@@ -462,7 +462,7 @@ ham-cheese-breakfast-quesadilla:
   es: |
     Quesadilla de huevo con jamón
     Bate los huevos con pimienta y el jamón picado. Revuélvelos en el aceite 2 minutos a fuego medio, hasta que cuajen.
-    Cubre media tortilla con queso rallado y huevo, y dobla.
+    Cubre la mitad de cada tortilla con queso rallado y huevo, y dobla.
     Limpia la sartén y dora 2 minutos por lado, hasta que se funda el queso.
   ja: |
     ハムと卵の朝食ケサディーヤ

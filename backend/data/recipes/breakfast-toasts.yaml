@@ -275,7 +275,7 @@ welsh-rarebit:
     뜨거운 오븐 그릴에서 보글거리고 노릇해질 때까지 4분 굽는다.
   zh: |
     威尔士芥末芝士吐司
-    奶酪擦丝，与芥末酱、牛奶和黑胡椒拌成糊。
+    奶酪擦丝，与黄芥末酱、牛奶和黑胡椒拌成糊。
     面包略烤，把奶酪糊抹满到边缘。
     用烤箱上火烤4分钟，至冒泡焦黄。
 
@@ -295,7 +295,7 @@ french-toast:
     Fry in the butter over medium heat for 3 minutes a side, until golden and set in the middle.
     Serve hot with the maple syrup.
   fr: |
-    Pain doré à la cannelle et à l’érable
+    Pain perdu à la cannelle
     Fouettez les œufs avec le lait, la cannelle et une pincée de sel. Trempez-y le pain 30 secondes par face.
     Dorez-le dans le beurre 3 minutes par face à feu moyen, jusqu’à ce que le cœur soit pris.
     Servez chaud avec le sirop d’érable.
@@ -560,45 +560,45 @@ smashed-pea-toast:
     加油、薄荷碎、盐和柠檬汁压碎。
     抹在烤脆的面包上，擦少许柠檬皮屑。
 
-mackerel-on-rye:
+kartoffelmad:
   category: toast
   cuisine: nordic
   slots: [breakfast, lunch]
-  moods: [quick, adventurous, light]
+  moods: [adventurous, light]
   servings: 2
-  minutes: 8
-  colour: brown
-  ingredients: [canned_mackerel 150 g, rye_bread 4 slice, cucumber 0.5 piece, mayonnaise 1.5 tbsp, black_pepper]
+  minutes: 30
+  colour: cream
+  ingredients: [potato 250 g, rye_bread 4 slice, mayonnaise 2 tbsp, onion 0.5 piece, chives 1 tbsp optional, cooking_oil 1 tbsp, salt, black_pepper]
   en: |
-    Makrelmad (Danish mackerel on rye)
-    Toast the rye bread for 2 minutes and cover with thin slices of cucumber.
-    Drain the mackerel and lay it on top in large flakes.
-    Finish with a stripe of mayonnaise and plenty of pepper.
+    Kartoffelmad (Danish potato on rye)
+    Boil the potatoes in their skins in salted water for 20 minutes, until tender. Cool in cold water, peel and slice.
+    Meanwhile slice the onion thinly and fry in the oil over medium heat for 10 minutes, until brown and crisp at the edges.
+    Spread the rye bread with the mayonnaise, overlap the potato on top and finish with salt, pepper, the onion and the snipped chives.
   fr: |
-    Makrelmad (tartine danoise au maquereau)
-    Grillez le pain de seigle 2 minutes et couvrez-le de fines rondelles de concombre.
-    Égouttez le maquereau et disposez-le en gros morceaux.
-    Terminez par un trait de mayonnaise et poivrez bien.
+    Kartoffelmad (tartine danoise à la pomme de terre)
+    Cuisez les pommes de terre avec leur peau 20 minutes à l’eau salée, jusqu’à ce qu’elles soient tendres. Rafraîchissez-les, pelez-les et tranchez-les.
+    Pendant ce temps, faites frire l’oignon finement émincé dans l’huile 10 minutes à feu moyen, jusqu’à ce qu’il soit bien doré.
+    Tartinez le pain de seigle de mayonnaise, disposez-y les rondelles, salez, poivrez et parsemez d’oignon et de ciboulette ciselée.
   es: |
-    Makrelmad (tosta danesa de caballa)
-    Tuesta el pan de centeno 2 minutos y cúbrelo con rodajas finas de pepino.
-    Escurre la caballa y ponla encima en trozos grandes.
-    Termina con una línea de mayonesa y bastante pimienta.
+    Kartoffelmad (tosta danesa de patata)
+    Cuece las patatas con piel 20 minutos en agua con sal, hasta que estén tiernas. Enfríalas en agua, pélalas y córtalas en rodajas.
+    Mientras, fríe la cebolla en juliana fina en el aceite 10 minutos a fuego medio, hasta que esté bien dorada.
+    Unta el pan de centeno con la mayonesa, coloca la patata, salpimienta y corona con la cebolla y el cebollino picado.
   ja: |
-    デンマーク風さば缶のオープンサンド
-    ライ麦パンを2分焼き、薄切りのきゅうりを並べる。
-    さばの汁気を切り、大きくほぐしてのせる。
-    マヨネーズを絞り、こしょうを多めにふる。
+    デンマーク風じゃがいものオープンサンド
+    じゃがいもは皮ごと、やわらかくなるまで20分塩ゆでする。冷水で冷まして皮をむき、輪切りにする。
+    その間に油を熱し、薄切りの玉ねぎを中火で10分、縁がカリッと色づくまで炒める。
+    ライ麦パンにマヨネーズを塗ってじゃがいもを並べ、塩、こしょうをふり、玉ねぎと刻んだチャイブをのせる。
   ko: |
-    덴마크식 고등어 호밀빵
-    호밀빵을 2분 굽고 얇게 썬 오이를 깐다.
-    고등어의 국물을 빼고 큼직하게 부숴 올린다.
-    마요네즈를 짜고 후추를 넉넉히 뿌린다.
+    덴마크식 감자 오픈 샌드위치
+    감자를 껍질째 소금물에 20분 푹 삶는다. 찬물에 식혀 껍질을 벗기고 동글게 썬다.
+    그동안 가늘게 채 썬 양파를 기름에 중불로 10분, 가장자리가 바삭하고 갈색이 나도록 볶는다.
+    호밀빵에 마요네즈를 바르고 감자를 겹쳐 올린 뒤 소금, 후추, 양파, 송송 썬 차이브를 뿌린다.
   zh: |
-    丹麦鲭鱼黑麦面包
-    黑麦面包烤2分钟，铺上黄瓜薄片。
-    罐装鲭鱼沥干，掰成大块放上。
-    挤一道蛋黄酱，多撒些黑胡椒。
+    丹麦土豆开放式三明治
+    土豆带皮用盐水煮20分钟至软，过凉后去皮切片。
+    同时把洋葱切细丝，用油中火煎10分钟，至焦黄、边缘酥脆。
+    黑麦面包抹上蛋黄酱，叠放土豆片，撒盐、黑胡椒、洋葱和细香葱末。
 
 berry-french-toast-bake:
   category: bake

@@ -86,37 +86,43 @@ piperade-with-eggs:
   servings: 2
   minutes: 35
   colour: red
-  ingredients: [egg 4 piece, bell_pepper 2 piece, tomato 3 piece, onion 1 piece, olive_oil 3 tbsp, salt]
+  ingredients: [egg 4 piece, bell_pepper 2 piece, tomato 3 piece, onion 1 piece, cured_ham 4 slice, olive_oil 3 tbsp, salt]
   en: |
-    Piperade (Basque peppers with eggs)
+    Piperade (Basque peppers with eggs and ham)
     Slice the bell peppers and onion, and soften them in the oil over medium heat for 12 minutes.
     Chop the tomatoes, add them with salt and simmer for 12 minutes, until jammy.
     Stir in the beaten eggs and turn gently over low heat for 3 minutes, until set.
+    Sear the cured ham in a dry pan for 30 seconds a side and lay it on top.
   fr: |
-    Piperade aux œufs
+    Piperade aux œufs et au jambon cru
     Émincez les poivrons et l’oignon, et faites-les fondre dans l’huile 12 minutes à feu moyen.
     Ajoutez les tomates concassées, salez et laissez compoter 12 minutes.
     Versez les œufs battus et remuez 3 minutes à feu doux, jusqu’à ce qu’ils soient pris.
+    Poêlez le jambon cru à sec 30 secondes par face et posez-le dessus.
   es: |
-    Piperrada con huevos
+    Piperrada con huevos y jamón
     Corta en tiras los pimientos y la cebolla y póchalos en el aceite 12 minutos a fuego medio.
     Añade los tomates picados y sal y cocina 12 minutos, hasta que espese.
     Vierte los huevos batidos y remueve 3 minutos a fuego bajo, hasta que cuajen.
+    Marca el jamón en una sartén sin aceite 30 segundos por lado y ponlo encima.
   ja: |
-    卵のピペラード
+    卵と生ハムのピペラード
     パプリカと玉ねぎを細切りにし、油で中火で12分炒める。
     刻んだトマトと塩を加え、とろりとするまで12分煮る。
     溶き卵を加え、弱火で3分、固まるまでやさしく混ぜる。
+    生ハムを油をひかずに片面30秒ずつ焼き、上にのせる。
   ko: |
-    달걀 피페라드
+    달걀 생햄 피페라드
     파프리카와 양파를 채 썰어 기름에 중불로 12분 볶는다.
     다진 토마토와 소금을 넣고 되직해지도록 12분 졸인다.
     푼 달걀을 넣고 약불에서 3분간 살살 저어 굳힌다.
+    생햄을 마른 팬에 한 면당 30초 구워 위에 올린다.
   zh: |
-    巴斯克甜椒炒蛋
+    巴斯克甜椒炒蛋配火腿
     甜椒和洋葱切丝，用油中火炒12分钟至软。
     加番茄丁和盐，煮12分钟至浓稠。
     倒入蛋液，小火轻翻3分钟至凝固。
+    生火腿用干锅每面煎30秒，铺在上面。
 
 crepes-with-jam:
   category: pancakes
@@ -167,7 +173,7 @@ galette-complete:
   servings: 2
   minutes: 45
   colour: brown
-  ingredients: [buckwheat_flour 100 g, egg 3 piece, ham 2 slice, cheese 70 g, water 220 ml, cooking_oil 1 tbsp, salt]
+  ingredients: [buckwheat_flour 70 g, egg 3 piece, ham 2 slice, cheese 70 g, water 140 ml, cooking_oil 1 tbsp, salt]
   en: |
     Galette complète (buckwheat crêpe with ham and egg)
     Beat the buckwheat flour with the water, salt and a third of the eggs. Rest for 30 minutes.
@@ -465,7 +471,7 @@ cheese-souffle:
     Derrite el resto, añade la harina y luego la leche y cuece 3 minutos batiendo. Fuera del fuego, agrega el queso rallado, las yemas, sal y pimienta.
     Incorpora las claras a punto de nieve. Hornea en el molde 30 minutos sin abrir, hasta que suba y cuaje, y sirve enseguida.
   ja: |
-    チーズスフレ（食事用）
+    スフレ・オ・フロマージュ（塩味のチーズスフレ）
     オーブンを190°Cに温め、深い型にバター少々を塗る。
     残りのバターで小麦粉を炒め、牛乳を加えて混ぜながら3分煮る。火を止め、おろしたチーズ、卵黄、塩、こしょうを混ぜる。
     固く泡立てた卵白をさっくり混ぜて型に入れ、扉を開けずに30分焼く。ふくらんで固まったらすぐ食べる。
@@ -512,7 +518,7 @@ socca:
   ko: |
     소카 (니스식 병아리콩 전)
     병아리콩 가루, 물, 소금, 기름 절반을 섞어 30분 둔다. 그동안 넓은 팬을 넣고 오븐을 240°C로 달군다.
-    팬에 남은 기름을 두르고 반죽을 부은 뒤 채 썬 양파와 로즈메리를 뿌린다.
+    팬에 남은 기름을 두르고 반죽을 부은 뒤 채 썬 양파와 로즈마리를 뿌린다.
     윗단에서 15분, 굳고 군데군데 그을릴 때까지 구워 후추를 듬뿍 뿌린다.
   zh: |
     尼斯鹰嘴豆薄饼

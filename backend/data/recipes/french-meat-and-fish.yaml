@@ -18,7 +18,7 @@ beef-bourguignon:
     Bœuf bourguignon
     Dorez en cocotte les lardons et les champignons en quartiers 8 minutes à feu assez vif, puis réservez au frais.
     Ajoutez l’huile et colorez le bœuf en cubes 10 minutes, en plusieurs fois. Ajoutez oignons et carottes émincés, puis la farine.
-    Mouillez de vin et d’eau, ajoutez thym, sel et poivre. Couvrez et mijotez 150 minutes, jusqu’à ce que la viande soit fondante.
+    Mouillez de vin et d’eau, ajoutez thym, sel et poivre. Couvrez et laissez mijoter 150 minutes, jusqu’à ce que la viande soit fondante.
     Remettez lardons et champignons, et laissez réduire 15 minutes à découvert.
   es: |
     Ternera a la borgoñona
@@ -63,7 +63,7 @@ coq-au-vin:
     Coq au vin
     Rissolez les lardons en cocotte 4 minutes à feu assez vif, puis dorez les morceaux de poulet 10 minutes dans leur graisse. Retirez le poulet.
     Faites revenir oignons et champignons en quartiers 7 minutes, farinez, puis ajoutez vin, eau, sel et poivre.
-    Remettez le poulet, couvrez et mijotez 40 minutes, jusqu’à au moins 74°C à cœur. Réduisez 10 minutes à découvert.
+    Remettez le poulet, couvrez et laissez mijoter 40 minutes, jusqu’à au moins 74°C à cœur. Réduisez 10 minutes à découvert.
   es: |
     Coq au vin (pollo al vino tinto)
     Fríe el beicon en una olla 4 minutos a fuego medio-alto y dora en su grasa el pollo troceado 10 minutos. Saca el pollo.
@@ -103,7 +103,7 @@ poulet-basquaise:
     Poulet basquaise
     Salez et poivrez les morceaux de poulet, dorez-les dans l’huile 10 minutes à feu assez vif et réservez.
     Faites fondre poivrons, oignons et ail émincés 8 minutes dans la cocotte, puis ajoutez les tomates et le poulet.
-    Couvrez et mijotez 30 minutes, jusqu’à 74°C à cœur. Servez avec le riz, cuit environ 12 minutes à l’eau.
+    Couvrez et laissez mijoter 30 minutes, jusqu’à 74°C à cœur. Servez avec le riz, cuit environ 12 minutes à l’eau.
   es: |
     Pollo a la vasca con pimientos
     Salpimienta el pollo troceado, dóralo en el aceite 10 minutos a fuego medio-alto y sácalo.
@@ -136,32 +136,32 @@ creamy-tarragon-chicken:
   ingredients: [chicken_breast 320 g, cream 150 ml, tarragon 3 sprig, pasta 140 g, cooking_oil 1 tbsp, salt, black_pepper]
   en: |
     Creamy tarragon chicken with pasta
-    Boil the pasta in salted water for about 10 minutes, until tender, saving a ladle of the water.
+    Boil the pasta in salted water for about 10 minutes, until tender. Drain, saving a ladle of the water.
     Meanwhile, slice the chicken into thin cutlets, add salt and pepper, and fry in the oil over medium-high heat for 3 minutes a side.
     Add the cream, chopped tarragon and saved water. Simmer for 5 minutes, until the chicken reaches 74°C, and spoon over the pasta.
   fr: |
     Poulet à la crème et à l’estragon
-    Cuisez les pâtes environ 10 minutes à l’eau salée et gardez une louche d’eau.
+    Cuisez les pâtes environ 10 minutes à l’eau salée et égouttez-les en gardant une louche d’eau.
     Détaillez le poulet en escalopes, salez, poivrez et dorez-les dans l’huile 3 minutes par face à feu assez vif.
-    Ajoutez la crème, l’estragon ciselé et l’eau réservée. Mijotez 5 minutes, jusqu’à 74°C à cœur, et servez sur les pâtes.
+    Ajoutez la crème, l’estragon ciselé et l’eau réservée. Laissez mijoter 5 minutes, jusqu’à 74°C à cœur, et servez sur les pâtes.
   es: |
     Pollo a la crema de estragón con pasta
-    Cuece la pasta en agua con sal unos 10 minutos y guarda un cazo del agua.
+    Cuece la pasta en agua con sal unos 10 minutos, escúrrela y guarda un cazo del agua.
     Filetea el pollo, salpiméntalo y dóralo en el aceite 3 minutos por lado a fuego medio-alto.
     Añade la nata, el estragón picado y el agua. Cuece 5 minutos, hasta 74°C en el centro, y sirve sobre la pasta.
   ja: |
-    鶏むね肉のエストラゴンクリーム煮
-    パスタを約10分塩ゆでし、ゆで汁をお玉一杯取っておく。
+    鶏むね肉のタラゴンクリーム煮
+    パスタを約10分塩ゆでし、ゆで汁をお玉一杯残して湯をきる。
     鶏肉をそぎ切りにして塩、こしょうをふり、油で強めの中火で片面3分ずつ焼く。
-    生クリーム、刻んだエストラゴン、ゆで汁を加えて5分煮て、中心が74°Cになったらパスタにかける。
+    生クリーム、刻んだタラゴン、ゆで汁を加えて5分煮て、中心が74°Cになったらパスタにかける。
   ko: |
     타라곤 크림 치킨과 파스타
-    파스타를 소금물에 약 10분 삶고 면수 한 국자를 남긴다.
+    파스타를 소금물에 약 10분 삶고 면수 한 국자를 남겨 건진다.
     닭가슴살을 얇게 저며 소금, 후추를 뿌리고 기름에 중강불로 한 면당 3분 굽는다.
     생크림, 다진 타라곤, 면수를 넣고 5분, 속이 74°C가 되도록 끓여 파스타에 얹는다.
   zh: |
     龙蒿奶油鸡配意面
-    意面在盐水中煮约10分钟至熟，留一勺面汤。
+    意面在盐水中煮约10分钟至熟，留一勺面汤后沥干。
     鸡胸片成薄片，撒盐和黑胡椒，用油中大火每面煎3分钟。
     加淡奶油、龙蒿碎和面汤煮5分钟，至鸡肉达74°C，浇在意面上。
 
@@ -222,8 +222,8 @@ blanquette-de-veau:
     Stir in the crème fraîche, drained veal and vegetables, heat through and serve on the rice.
   fr: |
     Blanquette de veau
-    Portez le veau en morceaux à frémissement dans l’eau salée et écumez. Ajoutez carottes et oignon émincés, couvrez et mijotez 75 minutes.
-    Ajoutez les champignons en quartiers pour 15 minutes : la viande doit être tendre. Cuisez le riz à part environ 12 minutes.
+    Portez le veau en morceaux à frémissement dans l’eau salée et écumez. Ajoutez carottes et oignon émincés, couvrez et laissez mijoter 75 minutes.
+    Ajoutez les champignons en quartiers et poursuivez 15 minutes : la viande doit être tendre. Cuisez le riz à part environ 12 minutes.
     Cuisez la farine 1 minute dans le beurre, mouillez de presque tout le bouillon en fouettant et laissez épaissir 10 minutes.
     Ajoutez la crème, la viande et les légumes égouttés, réchauffez et servez avec le riz.
   es: |
@@ -268,7 +268,7 @@ pot-au-feu:
   fr: |
     Pot-au-feu
     Portez lentement le bœuf à frémissement dans l’eau. Écumez, salez, poivrez et laissez à peine frémir 135 minutes.
-    Ajoutez carottes, poireaux et navets en gros morceaux. Après 20 minutes, ajoutez les pommes de terre pelées et laissez attendrir 30 minutes.
+    Ajoutez carottes, poireaux et navets en gros morceaux. Après 20 minutes, ajoutez les pommes de terre pelées et laissez cuire 30 minutes, jusqu’à ce que tout soit tendre.
     Servez le bouillon, puis la viande tranchée et les légumes avec la moutarde.
   es: |
     Pot-au-feu (cocido francés de ternera)
@@ -289,7 +289,7 @@ pot-au-feu:
     法式清炖牛肉蔬菜锅
     牛肉冷水下锅慢慢煮开，撇沫，加盐和黑胡椒，微火炖135分钟。
     加入大块的胡萝卜、韭葱和芜菁，20分钟后放去皮土豆，再炖30分钟至软。
-    先喝汤，再把切片的牛肉和蔬菜蘸芥末酱吃。
+    先喝汤，再把切片的牛肉和蔬菜蘸黄芥末酱吃。
 
 steak-frites-with-shallots:
   category: skillet
@@ -350,7 +350,7 @@ normandy-pork-chops:
     Côtes de porc à la normande
     Salez et poivrez les côtes, dorez-les dans l’huile 3 minutes par face à feu assez vif et réservez.
     Dorez les pommes en quartiers 5 minutes, versez le cidre et réduisez de moitié.
-    Ajoutez la crème et la viande, et mijotez 5 minutes, jusqu’à 63°C à cœur. Laissez reposer 3 minutes.
+    Ajoutez la crème et la viande, et laissez mijoter 5 minutes, jusqu’à 63°C à cœur. Laissez reposer 3 minutes.
   es: |
     Chuletas de cerdo con manzana y sidra
     Salpimienta las chuletas, dóralas en el aceite 3 minutos por lado a fuego medio-alto y sácalas.
@@ -389,7 +389,7 @@ french-sausages-with-lentils:
   fr: |
     Saucisses aux lentilles
     Dorez les saucisses dans l’huile 6 minutes à feu moyen, puis faites revenir avec elles l’oignon et les carottes coupés 5 minutes.
-    Ajoutez les lentilles rincées et l’eau, couvrez et mijotez 35 minutes, jusqu’à ce qu’elles soient tendres et les saucisses à 71°C.
+    Ajoutez les lentilles rincées et l’eau, couvrez et laissez mijoter 35 minutes, jusqu’à ce qu’elles soient tendres et les saucisses à 71°C.
     Réduisez le jus au besoin, puis salez et poivrez.
   es: |
     Lentejas con salchichas a la francesa
@@ -407,7 +407,7 @@ french-sausages-with-lentils:
     헹군 렌틸콩과 물을 넣고 덮어 35분, 콩이 무르고 소시지 속이 71°C가 되도록 끓인다.
     국물이 많으면 졸이고 마지막에 소금, 후추로 간한다.
   zh: |
-    法式香肠炖扁豆
+    法式香肠炖小扁豆
     香肠用油中火煎6分钟，加洋葱丁和胡萝卜丁炒5分钟。
     加洗净的小扁豆和水，加盖炖35分钟，至豆软、香肠中心达71°C。
     汤多就略收干，最后加盐和黑胡椒。
@@ -429,7 +429,7 @@ rabbit-with-mustard:
   fr: |
     Lapin à la moutarde
     Salez les morceaux de lapin et dorez-les dans l’huile 10 minutes à feu assez vif. Faites suer avec eux les échalotes émincées 3 minutes.
-    Ajoutez le vin et la moitié de la moutarde. Couvrez et mijotez 50 minutes, en retournant une fois, jusqu’à au moins 74°C à cœur.
+    Ajoutez le vin et la moitié de la moutarde. Couvrez et laissez mijoter 50 minutes, en retournant une fois, jusqu’à au moins 74°C à cœur.
     Cuisez les pâtes environ 10 minutes. Liez la sauce avec la crème et le reste de moutarde, réchauffez et servez ensemble.
   es: |
     Conejo a la mostaza
@@ -449,8 +449,8 @@ rabbit-with-mustard:
   zh: |
     法式芥末炖兔肉
     兔肉块撒盐，用油中大火煎10分钟，加红葱头片炒3分钟。
-    加酒和一半芥末酱，加盖小火炖50分钟，中途翻面，至肉软且中心不低于74°C。
-    意面煮约10分钟。锅中拌入法式酸奶油和剩余芥末酱，热透后配意面。
+    加白葡萄酒和一半黄芥末酱，加盖小火炖50分钟，中途翻面，至肉软且中心不低于74°C。
+    意面煮约10分钟。锅中拌入法式酸奶油和剩余黄芥末酱，热透后配意面。
 
 duck-breast-with-sarladaise-potatoes:
   category: skillet
@@ -469,7 +469,7 @@ duck-breast-with-sarladaise-potatoes:
   fr: |
     Magret de canard et pommes sarladaises
     Quadrillez la peau, salez, poivrez et posez le magret côté peau dans une poêle froide. Cuisez 12 minutes à feu moyen en transvasant la graisse dans une sauteuse.
-    Dorez-y les pommes de terre en fines rondelles 20 minutes à feu moyen. Ajoutez ail et persil hachés et du sel pour 2 minutes.
+    Dorez-y les pommes de terre en fines rondelles 20 minutes à feu moyen. Ajoutez ail et persil hachés et du sel, et faites sauter 2 minutes.
     Entre-temps, retournez le magret et cuisez-le environ 10 minutes à feu doux, jusqu’à 74°C. Laissez reposer, tranchez et servez ensemble.
   es: |
     Magret de pato con patatas al ajo y perejil
@@ -509,8 +509,8 @@ lamb-navarin:
   fr: |
     Navarin d’agneau printanier
     Colorez l’agneau en morceaux dans l’huile 10 minutes à feu vif, puis faites revenir le concentré 1 minute.
-    Ajoutez l’eau, salez, poivrez, couvrez et mijotez 50 minutes.
-    Ajoutez pommes de terre, carottes et navets en morceaux et laissez attendrir 30 minutes. Terminez avec les petits pois, 6 minutes à découvert.
+    Ajoutez l’eau, salez, poivrez, couvrez et laissez mijoter 50 minutes.
+    Ajoutez pommes de terre, carottes et navets en morceaux et laissez cuire 30 minutes, jusqu’à ce que tout soit tendre. Terminez avec les petits pois, 6 minutes à découvert.
   es: |
     Navarín de cordero con verduras de primavera
     Dora el cordero troceado en el aceite 10 minutos a fuego fuerte y rehoga el tomate concentrado 1 minuto.
@@ -549,7 +549,7 @@ choucroute-garnie:
   fr: |
     Choucroute garnie
     Rincez et pressez la choucroute. Faites revenir le lard et l’oignon émincé en cocotte 6 minutes à feu moyen.
-    Ajoutez la choucroute, le vin, l’eau et du poivre, couvrez et mijotez 45 minutes.
+    Ajoutez la choucroute, le vin, l’eau et du poivre, couvrez et laissez mijoter 45 minutes.
     Enfouissez-y les pommes de terre pelées, coupées en deux, et les saucisses. Cuisez 35 minutes, jusqu’à ce que tout soit tendre et les saucisses à 71°C.
   es: |
     Chucrut alsaciano con salchichas
@@ -568,8 +568,8 @@ choucroute-garnie:
     껍질 벗겨 반 가른 감자와 소시지를 묻고 35분, 감자가 익고 소시지가 71°C가 되도록 끓인다.
   zh: |
     阿尔萨斯酸菜香肠锅
-    酸菜冲洗后挤干。培根和洋葱丝在锅中以中火炒6分钟。
-    加酸菜、酒、水和黑胡椒，加盖小火炖45分钟。
+    德国酸菜冲洗后挤干。培根和洋葱丝在锅中以中火炒6分钟。
+    加酸菜、白葡萄酒、水和黑胡椒，加盖小火炖45分钟。
     埋入去皮对切的土豆和香肠，炖35分钟，至土豆软、香肠中心达71°C。
 
 moules-marinieres:
@@ -609,7 +609,7 @@ moules-marinieres:
   zh: |
     法式白葡萄酒煮青口
     青口刷净去足丝，破壳或轻敲不闭合的丢掉。
-    大锅中用黄油中火炒红葱头末3分钟，倒酒煮开。
+    大锅中用黄油中火炒红葱头末3分钟，倒白葡萄酒煮开。
     放入青口，加盖大火焖5分钟至开口，丢掉未开的。撒欧芹和黑胡椒，配面包。
 
 fish-meuniere:
@@ -689,7 +689,7 @@ salmon-with-creamed-leeks:
   zh: |
     奶油韭葱焖三文鱼
     韭葱洗净切细，加油、水和盐，加盖中小火焖15分钟至软烂。
-    拌入法式酸奶油和芥末酱，放上撒了盐和黑胡椒的三文鱼。
+    拌入法式酸奶油和黄芥末酱，放上撒了盐和黑胡椒的三文鱼。
     加盖小火焖10分钟，至鱼肉不透明且易散（63°C）。
 
 sea-bream-baked-with-fennel:

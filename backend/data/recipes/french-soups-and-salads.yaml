@@ -36,7 +36,7 @@ french-onion-soup:
   zh: |
     法式洋葱汤
     洋葱切丝，用黄油中火炒40分钟，勤翻动，至深褐色。
-    倒酒铲起锅底焦香，加蔬菜高汤、盐和黑胡椒，煮15分钟。
+    倒白葡萄酒铲起锅底焦香，加蔬菜高汤、盐和黑胡椒，煮15分钟。
     盛入烤碗，放烤过的法棍片和奶酪丝，以240°C焗6分钟。
 
 potage-parmentier:
@@ -56,7 +56,7 @@ potage-parmentier:
   fr: |
     Soupe poireaux-pommes de terre aux croûtons
     Lavez et émincez les poireaux, puis faites-les suer 8 minutes à feu doux dans la moitié de l’huile.
-    Ajoutez les pommes de terre pelées en dés, l’eau et du sel. Laissez attendrir 20 minutes, puis mixez brièvement.
+    Ajoutez les pommes de terre pelées en dés, l’eau et du sel. Laissez cuire 20 minutes, jusqu’à ce que tout soit tendre, puis mixez brièvement.
     Dorez le pain en cubes 4 minutes dans le reste d’huile, parsemez-en la soupe et poivrez.
   es: |
     Crema de puerro y patata con picatostes
@@ -96,7 +96,7 @@ pumpkin-and-chestnut-veloute:
   fr: |
     Velouté de courge aux châtaignes
     Faites fondre l’oignon haché dans l’huile 5 minutes à feu moyen.
-    Ajoutez la courge pelée en cubes, presque toutes les châtaignes cuites et pelées, l’eau et du sel. Laissez attendrir 25 minutes.
+    Ajoutez la courge pelée en cubes, presque toutes les châtaignes cuites et pelées, l’eau et du sel. Laissez cuire 25 minutes, jusqu’à ce que tout soit tendre.
     Mixez finement, poivrez et émiettez le reste des châtaignes dessus.
   es: |
     Crema de calabaza y castañas
@@ -136,7 +136,7 @@ soupe-au-pistou:
   fr: |
     Soupe au pistou
     Coupez menu les courgettes, les haricots verts et les tomates, et cuisez-les 20 minutes dans l’eau salée frémissante.
-    Ajoutez les haricots blancs et les pâtes, cassées si elles sont longues, et laissez attendrir 10 minutes.
+    Ajoutez les haricots blancs et les pâtes, cassées si elles sont longues, et laissez cuire 10 minutes, jusqu’à ce que tout soit tendre.
     Pilez l’ail et le basilic, montez à l’huile et mêlez à la soupe hors du feu.
   es: |
     Sopa provenzal de verduras al pistou
@@ -216,7 +216,7 @@ french-watercress-soup:
   fr: |
     Velouté de cresson
     Faites suer les échalotes ciselées dans l’huile 3 minutes à feu moyen.
-    Ajoutez les pommes de terre pelées en dés, l’eau et du sel, et laissez attendrir 18 minutes.
+    Ajoutez les pommes de terre pelées en dés, l’eau et du sel, et laissez cuire 18 minutes, jusqu’à ce que tout soit tendre.
     Plongez-y le cresson bien lavé 3 minutes, puis mixez avec la crème.
   es: |
     Crema de berros
@@ -273,7 +273,7 @@ salade-nicoise:
     니수아즈 샐러드
     달걀을 10분 삶아 식힌 뒤 까서 네 쪽으로 자른다.
     토마토를 웨지로 썰어 소금을 살짝 뿌리고 샐러드 채소 위에 놓는다.
-    큼직하게 부순 참치, 달걀, 올리브, 안초비를 올리고 기름과 후추를 뿌린다.
+    큼직하게 부순 참치, 달걀, 올리브, 앤초비를 올리고 기름과 후추를 뿌린다.
   zh: |
     尼斯沙拉
     鸡蛋煮10分钟，过凉剥壳，切成四瓣。
@@ -318,7 +318,7 @@ salade-lyonnaise:
     里昂沙拉
     培根丁中火煎5分钟，加面包丁再煎3分钟至脆。
     鸡蛋打入微沸的水中，煮5分钟至凝固。
-    芥末酱、醋和油调匀，拌入沙拉菜，放上热培根、面包丁和水波蛋。
+    黄芥末酱、醋和油调匀，拌入沙拉菜，放上热培根、面包丁和水波蛋。
 
 warm-goat-cheese-salad:
   category: salad
@@ -395,9 +395,9 @@ french-lentil-salad:
     다진 샬롯을 식초와 소금에 재웠다가 머스터드와 기름을 섞는다.
     콩과 당근의 물기를 빼 따뜻할 때 버무리고 다진 파슬리를 넣는다.
   zh: |
-    法式温扁豆沙拉
+    法式温小扁豆沙拉
     小扁豆和胡萝卜丁加足量冷水，煮25分钟至软而不烂。
-    红葱头末用醋和盐略腌，再加芥末酱和油搅匀。
+    红葱头末用醋和盐略腌，再加黄芥末酱和油搅匀。
     豆和胡萝卜沥干，趁热拌入酱汁，撒欧芹碎。
 
 endive-and-blue-cheese-salad:
@@ -468,7 +468,7 @@ breton-mackerel-and-potato-salad:
     さば缶とじゃがいものブルターニュ風サラダ
     じゃがいもを塩ゆでにし、串が通るまで22分火を通す。
     その間に玉ねぎを薄い輪切りにして酢に漬ける。
-    熱いうちに皮をむいて切り、玉ねぎ、酢、油、こしょうであえ、さばをほぐしてのせる。
+    じゃがいもは熱いうちに皮をむいて切り、玉ねぎ、酢、油、こしょうであえ、さばをほぐしてのせる。
   ko: |
     브르타뉴식 고등어 감자 샐러드
     감자를 소금물에 칼이 쑥 들어갈 때까지 22분 삶는다.
@@ -553,7 +553,7 @@ beetroot-and-lambs-lettuce-salad:
     비트 마셰 달걀 샐러드
     달걀을 10분 삶아 식히고 껍데기를 깐다.
     미리 익혀 껍질 벗긴 비트를 깍둑 썰어 식초, 기름, 소금, 후추에 버무린다.
-    먹기 직전에 마셰을 섞고 달걀을 부숴 올린다.
+    먹기 직전에 콘샐러드잎(마셰)을 섞고 달걀을 부숴 올린다.
   zh: |
     甜菜根野苣鸡蛋沙拉
     鸡蛋煮10分钟，过凉剥壳。

@@ -197,7 +197,7 @@ tomato-and-mustard-tart:
   zh: |
     番茄芥末酥皮挞
     烤箱预热至200°C。番茄切片撒盐，放厨房纸上控水15分钟。
-    酥皮铺入模具，扎孔，抹芥末酱，铺奶酪丝。
+    酥皮铺入模具，扎孔，抹黄芥末酱，铺奶酪丝。
     叠放番茄片，淋油撒黑胡椒，烤35分钟至挞底酥脆。
 
 pissaladiere:
@@ -230,10 +230,10 @@ pissaladiere:
     オーブンを220°Cに温める。生地を天板にのばし、玉ねぎを広げてこしょうをふる。
     アンチョビとオリーブを並べ、縁が色づくまで20分焼く。
   ko: |
-    피살라디에르 (양파 안초비 타르트)
+    피살라디에르 (양파 앤초비 타르트)
     양파를 채 썰어 처음엔 뚜껑을 덮고 기름에 약불로 45분, 옅은 금빛이 나도록 볶는다.
     오븐을 220°C로 예열한다. 도우를 팬에 펴고 양파를 덮어 후추를 뿌린다.
-    안초비와 올리브를 올리고 가장자리가 노릇해지도록 20분 굽는다.
+    앤초비와 올리브를 올리고 가장자리가 노릇해지도록 20분 굽는다.
   zh: |
     尼斯洋葱鳀鱼饼
     洋葱切丝，用油小火炒45分钟，起初加盖，至软烂微黄。
@@ -317,7 +317,7 @@ tartiflette:
   zh: |
     萨瓦奶酪焗土豆
     土豆煮20分钟，去皮切片。烤箱预热至200°C。
-    培根丁和洋葱丝中火炒8分钟，加酒、土豆和黑胡椒，倒入烤盘。
+    培根丁和洋葱丝中火炒8分钟，加白葡萄酒、土豆和黑胡椒，倒入烤盘。
     瑞布罗申奶酪横剖两半，外皮朝上盖好，烤25分钟至冒泡金黄。
 
 gratin-dauphinois:
@@ -448,7 +448,7 @@ tomates-farcies:
   servings: 4
   minutes: 70
   colour: red
-  ingredients: [tomato 8 piece, ground_meat 500 g, rice 180 g, onion 1 piece, garlic 2 clove, parsley 15 g optional, water 330 ml, olive_oil 2 tbsp, salt, black_pepper]
+  ingredients: [tomato 8 piece, ground_meat 500 g, rice 180 g, onion 1 piece, garlic 2 clove, parsley 15 g optional, water 200 ml, olive_oil 2 tbsp, salt, black_pepper]
   en: |
     Tomates farcies (stuffed tomatoes on rice)
     Heat the oven to 180°C. Cut lids off the tomatoes, scoop out and chop the pulp, and mix it in a dish with the rice, boiling water and salt.
@@ -531,37 +531,37 @@ salt-cod-brandade:
   ingredients: [salt_cod 400 g, potato 800 g, milk 300 ml, garlic 4 clove, olive_oil 7 tbsp, black_pepper]
   en: |
     Brandade (salt cod and potato gratin)
-    Use salt cod that is already soaked and desalted. Boil the peeled potatoes for 20 minutes, until soft.
+    Use desalted salt cod; if it is still salted, soak it in the fridge a day ahead, changing the water often. Boil the peeled potatoes for 20 minutes, until soft.
     Poach the salt cod and garlic in the milk over low heat for 10 minutes, until it flakes, then remove the skin and bones.
     Mash the salt cod, garlic and potatoes, beating in the oil, pepper and enough of the milk to make it supple.
     Spread in a dish and bake at 220°C for 15 minutes, until golden.
   fr: |
     Brandade de morue parmentière
-    Prenez de la morue déjà dessalée. Cuisez les pommes de terre pelées 20 minutes à l’eau.
+    Prenez de la morue dessalée, ou faites-la tremper au frais dès la veille en changeant souvent l’eau. Cuisez les pommes de terre pelées 20 minutes à l’eau.
     Pochez la morue et l’ail dans le lait 10 minutes à feu doux, jusqu’à ce qu’elle s’effeuille, puis ôtez peau et arêtes.
     Écrasez morue, ail et pommes de terre en incorporant l’huile, du poivre et assez de lait pour assouplir.
     Étalez dans un plat et dorez à 220°C pendant 15 minutes.
   es: |
     Brandada de bacalao gratinada
-    Usa bacalao ya desalado. Cuece las patatas peladas 20 minutos, hasta que estén tiernas.
+    Usa bacalao desalado, o remójalo en la nevera desde la víspera cambiando el agua a menudo. Cuece las patatas peladas 20 minutos, hasta que estén tiernas.
     Escalfa el bacalao y los ajos en la leche 10 minutos a fuego bajo, hasta que se separe en lascas, y quita piel y espinas.
     Aplasta bacalao, ajos y patatas, ligando con el aceite, pimienta y la leche que admita.
     Extiende en una fuente y gratina a 220°C durante 15 minutos.
   ja: |
     ブランダード（塩だらとじゃがいものグラタン）
-    たらは塩抜き済みのものを使う。皮をむいたじゃがいもを20分ゆでる。
+    たらは塩抜き済みのものを使う（塩漬けのままなら前日から冷蔵庫で水に浸し、何度か水を替える）。皮をむいたじゃがいもを20分ゆでる。
     たらとにんにくを牛乳で弱火で10分、身がほぐれるまで煮て、皮と骨を除く。
     たら、にんにく、じゃがいもをつぶし、油、こしょう、煮汁適量を加えてなめらかに練る。
     耐熱皿に広げ、220°Cで15分こんがり焼く。
   ko: |
     브랑다드 (염장 대구 감자 그라탱)
-    대구는 미리 소금기를 뺀 것을 쓴다. 껍질 벗긴 감자를 20분 삶는다.
+    대구는 소금기를 뺀 것을 쓴다(염장 상태면 전날부터 냉장고에서 물을 자주 갈며 담가 둔다). 껍질 벗긴 감자를 20분 삶는다.
     대구와 마늘을 우유에 넣고 약불로 10분, 살이 부서질 때까지 익혀 껍질과 가시를 없앤다.
     대구, 마늘, 감자를 으깨며 기름, 후추, 끓인 우유 적당량을 섞어 부드럽게 만든다.
     그릇에 펴 담고 220°C에서 15분 노릇하게 굽는다.
   zh: |
     法式咸鳕鱼焗土豆泥
-    选用已泡去盐分的咸鳕鱼。土豆去皮煮20分钟至软。
+    选用已泡去盐分的咸鳕鱼（未泡的需提前一天冷藏浸泡，勤换水）。土豆去皮煮20分钟至软。
     鳕鱼和蒜在牛奶中小火煮10分钟，至鱼肉能散开，去皮去刺。
     鱼、蒜和土豆一起压碎，搅入油、黑胡椒和适量煮鱼的牛奶，至柔滑。
     铺入烤盘，以220°C烤15分钟至金黄。
@@ -598,7 +598,7 @@ baked-camembert-with-potatoes:
   ko: |
     구운 카망베르와 감자, 사과
     감자를 한입 크기로 썰어 기름과 소금에 버무리고 200°C에서 20분 굽는다.
-    카망베르에 칼집을 내 작은 그릇에 담고 로즈메리와 후추를 올린다. 감자에는 웨지로 썬 사과를 더한다.
+    카망베르에 칼집을 내 작은 그릇에 담고 로즈마리와 후추를 올린다. 감자에는 웨지로 썬 사과를 더한다.
     함께 15분 구워 익은 감자와 사과를 녹은 치즈에 찍어 먹는다.
   zh: |
     烤卡芒贝尔配土豆苹果

@@ -56,7 +56,7 @@ gallo-pinto:
   fr: |
     Gallo pinto (riz aux haricots du Costa Rica)
     Faites revenir l’oignon et le poivron hachés dans l’huile 5 minutes à feu moyen.
-    Ajoutez les haricots, noirs ou rouges, l’eau et du sel, et mijotez 3 minutes en en écrasant quelques-uns.
+    Ajoutez les haricots, noirs ou rouges, l’eau et du sel, et laissez mijoter 3 minutes en en écrasant quelques-uns.
     Faites-y sauter le riz 4 minutes, jusqu’à ce qu’il soit brûlant à cœur. Ajoutez la coriandre ciselée.
   es: |
     Gallo pinto
@@ -95,7 +95,7 @@ bolon-de-verde:
     Brown in the oil over medium heat for 6 minutes, turning, until crusty.
   fr: |
     Bolón de verde (boules de plantain au fromage)
-    Pelez les plantains, choisis bien verts, tronçonnez-les et laissez-les attendrir 20 minutes à l’eau salée.
+    Pelez les plantains, choisis bien verts, tronçonnez-les et cuisez-les 20 minutes à l’eau salée, jusqu’à ce qu’ils soient tendres.
     Écrasez-les chauds avec le beurre et un peu d’eau de cuisson. Ajoutez le fromage émietté et formez de grosses boules.
     Dorez-les de tous côtés dans l’huile 6 minutes à feu moyen.
   es: |
@@ -109,8 +109,8 @@ bolon-de-verde:
     熱いうちにバターとゆで汁少々でつぶし、くずしたチーズを混ぜてこぶし大に丸める。
     油で中火で6分、転がしながらこんがり焼く。
   ko: |
-    볼론 데 베르데 (플랜틴 치즈볼)
-    풋 플랜틴의 껍질을 벗겨 토막 내고 소금물에 무르도록 20분 삶는다.
+    볼론 데 베르데 (플랜테인 치즈볼)
+    풋 플랜테인의 껍질을 벗겨 토막 내고 소금물에 무르도록 20분 삶는다.
     뜨거울 때 버터, 삶은 물 약간과 으깨고 부순 치즈를 섞어 주먹 크기로 뭉친다.
     기름에 중불로 6분 굴려 가며 노릇하게 굽는다.
   zh: |
@@ -256,8 +256,8 @@ arroz-con-pollo:
     Stir in the rice, mixed vegetables and salt. Cover and cook on low for 20 minutes, until the rice is tender and the chicken reaches 74°C.
   fr: |
     Arroz con pollo (riz vert péruvien au poulet)
-    Salez et poivrez les morceaux de poulet et dorez-les dans l’huile 10 minutes à feu assez vif. Ajoutez l’oignon et l’ail hachés pour 4 minutes.
-    Mixez la coriandre avec l’eau, versez et mijotez 10 minutes à couvert.
+    Salez et poivrez les morceaux de poulet et dorez-les dans l’huile 10 minutes à feu assez vif. Ajoutez l’oignon et l’ail hachés et faites revenir 4 minutes.
+    Mixez la coriandre avec l’eau, versez et laissez mijoter 10 minutes à couvert.
     Ajoutez le riz, les légumes et du sel. Couvrez et cuisez 20 minutes à feu doux, jusqu’à ce que le riz soit tendre et le poulet à 74°C.
   es: |
     Arroz con pollo peruano
@@ -338,7 +338,7 @@ moqueca:
     Moqueca (poisson brésilien au lait de coco)
     Coupez le poisson en gros morceaux, salez et arrosez de citron vert. Cuisez le riz environ 12 minutes à l’eau.
     Superposez en cocotte oignon, poivron et tomates en rondelles, avec l’huile et du sel. Couvrez et cuisez 10 minutes à feu moyen.
-    Ajoutez le poisson et le lait de coco, couvrez et mijotez 8 minutes, jusqu’à ce qu’il soit opaque (63°C). Parsemez de coriandre et servez avec le riz.
+    Ajoutez le poisson et le lait de coco, couvrez et laissez mijoter 8 minutes, jusqu’à ce qu’il soit opaque (63°C). Parsemez de coriandre et servez avec le riz.
   es: |
     Moqueca de pescado
     Corta el pescado en trozos grandes, sálalo y rocíalo con la lima. Hierve el arroz unos 12 minutos.
@@ -375,7 +375,7 @@ milanesa-napolitana:
     Fry in the oil over medium-high heat for 2 minutes a side, until golden, and lay on a baking sheet.
     Top with the passata, ham and mozzarella. Bake for 7 minutes, until melted and no pink is left in the beef.
   fr: |
-    Milanaise à la napolitaine argentine
+    Milanesa napolitana (escalope panée argentine gratinée)
     Chauffez le four à 220°C. Aplatissez le bœuf à 5 mm, salez et passez-le dans l’œuf battu, puis la chapelure.
     Dorez-le dans l’huile 2 minutes par face à feu assez vif et posez-le sur une plaque.
     Couvrez de coulis, de jambon et de mozzarella. Enfournez 7 minutes, jusqu’à ce que le fromage fonde et que la viande ne soit plus rosée.
@@ -408,7 +408,7 @@ argentine-beef-empanadas:
   servings: 4
   minutes: 80
   colour: golden
-  ingredients: [ground_beef 400 g, shortcrust_pastry 400 g, onion 2 piece, olive 60 g, cumin 2 tsp, paprika 2 tsp, cooking_oil 1 tbsp, salt]
+  ingredients: [ground_beef 300 g, shortcrust_pastry 400 g, onion 2 piece, olive 60 g, cumin 2 tsp, paprika 2 tsp, cooking_oil 1 tbsp, salt]
   en: |
     Argentine beef empanadas
     Soften the chopped onions in the oil over medium heat for 8 minutes. Add the beef, cumin, paprika and salt, and cook for 7 minutes, to 71°C.
@@ -457,7 +457,7 @@ porotos-granados:
   fr: |
     Porotos granados (haricots, courge et maïs)
     Faites fondre l’oignon haché dans l’huile 6 minutes à feu moyen, puis ajoutez le paprika.
-    Ajoutez la courge pelée en dés, les haricots, l’eau et du sel, et mijotez 18 minutes, jusqu’à ce qu’elle se défasse.
+    Ajoutez la courge pelée en dés, les haricots, l’eau et du sel, et laissez mijoter 18 minutes, jusqu’à ce qu’elle se défasse.
     Mixez le maïs avec le basilic et une louche de jus. Versez et laissez lier 10 minutes en remuant.
   es: |
     Porotos granados
@@ -536,8 +536,8 @@ vaca-atolada:
     Peel the cassava thickly, cut into chunks and remove the woody core. Boil in the stew uncovered for 40 minutes, until it falls apart and the beef is tender.
   fr: |
     Vaca atolada (plat de côtes au manioc)
-    Salez et poivrez la viande, et dorez-la dans l’huile 10 minutes à feu vif. Ajoutez oignon, ail et tomates hachés pour 5 minutes.
-    Versez l’eau, couvrez et mijotez 105 minutes. Dégraissez.
+    Salez et poivrez la viande, et dorez-la dans l’huile 10 minutes à feu vif. Ajoutez oignon, ail et tomates hachés et faites revenir 5 minutes.
+    Versez l’eau, couvrez et laissez mijoter 105 minutes. Dégraissez.
     Pelez largement le manioc, tronçonnez-le et ôtez sa fibre centrale. Faites-le bouillir avec la viande 40 minutes à découvert, jusqu’à ce que tout se défasse.
   es: |
     Vaca atolada (costilla de res con yuca)
@@ -581,7 +581,7 @@ tacu-tacu-with-onion-relish:
     Formez d’épais ovales et dorez-les 5 minutes par face dans le reste d’huile, jusqu’à ce qu’ils soient brûlants à cœur. Couvrez d’oignon mariné.
   es: |
     Tacu tacu con salsa criolla
-    Corta media cebolla en plumas, enjuágala y alíñala con sal, la mitad del ají picado y el jugo de la lima.
+    Corta la mitad de la cebolla en plumas, enjuágala y alíñala con sal, la mitad del ají picado y el jugo de la lima.
     Sofríe el resto de la cebolla picada y del ají en un tercio del aceite 4 minutos a fuego medio. Aplasta ahí los frejoles y mezcla el arroz y sal.
     Forma óvalos gruesos y dóralos en el resto del aceite 5 minutos por lado, hasta que tengan costra y humeen por dentro. Corona con la criolla.
   ja: |

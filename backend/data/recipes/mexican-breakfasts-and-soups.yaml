@@ -15,7 +15,7 @@ huevos-rancheros:
     Set an egg on each tortilla, spoon over the sauce and serve with the beans.
   fr: |
     Huevos rancheros (œufs à la sauce tomate pimentée)
-    Grillez tomates, oignon et piment à sec 8 minutes à feu vif. Mixez grossièrement, salez et mijotez 5 minutes dans un peu d’huile.
+    Grillez tomates, oignon et piment à sec 8 minutes à feu vif. Mixez grossièrement, salez et laissez mijoter 5 minutes dans un peu d’huile.
     Réchauffez les haricots. Passez les tortillas 15 secondes par face dans le reste d’huile, puis faites-y prendre les œufs 3 minutes à feu moyen.
     Posez un œuf sur chaque tortilla, nappez de sauce et servez avec les haricots.
   es: |
@@ -115,7 +115,7 @@ chilaquiles-rojos:
     칩을 넣어 1분만 버무리고 부순 치즈, 사워크림, 양파를 올린다.
   zh: |
     墨西哥红酱烩玉米片
-    番茄、烟熏辣椒、水、少许盐和大部分洋葱打成汁，其余洋葱切细丝。
+    番茄、奇波雷辣椒、水、少许盐和大部分洋葱打成汁，其余洋葱切细丝。
     油烧热，倒入酱汁，中火熬10分钟至颜色变深。
     放入玉米片拌1分钟至微软，撒奶酪碎，加酸奶油和洋葱丝。
 
@@ -196,7 +196,7 @@ enfrijoladas:
   zh: |
     牛油果豆酱玉米饼
     洋葱切丝，取大部分用一半的油中火炒6分钟至焦黄。
-    与豆、烟熏辣椒、水和盐打成酱，煮4分钟至能挂勺。
+    与豆、奇波雷辣椒、水和盐打成酱，煮4分钟至能挂勺。
     玉米饼用余油每面煎15秒，蘸满豆酱后对折，浇上剩余的酱，放牛油果片和生洋葱丝。
 
 papas-con-chorizo-tacos:
@@ -224,14 +224,14 @@ papas-con-chorizo-tacos:
     Fríe el chorizo sin piel y desmenuzado con la cebolla picada 6 minutos a fuego medio, hasta 71°C.
     Dora las papas en su grasa 6 minutos y sirve en las tortillas calientes.
   ja: |
-    じゃがいもとチョリソのタコス
+    じゃがいもとチョリソーのタコス
     じゃがいもを小さな角切りにして7分塩ゆでし、湯をきる。
-    皮を除いてほぐしたチョリソと刻んだ玉ねぎを中火で6分、71°Cになるまで炒める。
+    皮を除いてほぐしたチョリソーと刻んだ玉ねぎを中火で6分、71°Cになるまで炒める。
     その脂でじゃがいもを6分焼きつけ、温めたトルティーヤにはさむ。
   ko: |
-    감자 초리소 타코
+    감자 초리조 타코
     감자를 잘게 깍둑 썰어 소금물에 7분 삶아 건진다.
-    껍질 벗겨 부순 초리소와 다진 양파를 중불에 6분, 71°C가 되도록 볶는다.
+    껍질 벗겨 부순 초리조와 다진 양파를 중불에 6분, 71°C가 되도록 볶는다.
     그 기름에 감자를 6분 노릇하게 볶아 데운 토르티야에 담는다.
   zh: |
     土豆辣香肠塔可
@@ -297,7 +297,7 @@ sopa-de-fideo:
     Soupe mexicaine aux vermicelles et à la tomate
     Mixez finement les tomates, l’oignon et l’ail.
     Cassez les spaghettis menu et dorez-les dans l’huile 3 minutes à feu moyen. Ajoutez la purée et faites revenir 4 minutes.
-    Versez l’eau, salez et laissez attendrir 12 minutes à petits bouillons.
+    Versez l’eau, salez et laissez cuire 12 minutes à petits bouillons, jusqu’à ce que les pâtes soient tendres.
   es: |
     Sopa de fideo
     Licúa los tomates con la cebolla y el ajo.
@@ -336,7 +336,7 @@ calabacitas:
   fr: |
     Calabacitas (courgettes au maïs)
     Faites revenir l’oignon et le piment hachés avec le maïs dans l’huile 5 minutes à feu assez vif.
-    Ajoutez courgettes et tomates en dés, salez, couvrez et laissez attendrir 10 minutes à feu assez doux.
+    Ajoutez courgettes et tomates en dés, salez, couvrez et laissez cuire 10 minutes à feu assez doux, jusqu’à ce que tout soit tendre.
     Servez avec les tortillas, chauffées à sec 20 secondes par face.
   es: |
     Calabacitas con elote
@@ -377,7 +377,7 @@ mexican-picadillo:
     Picadillo mexicain
     Dorez le bœuf et l’oignon haché dans l’huile 8 minutes à feu assez vif, jusqu’à 71°C.
     Ajoutez pommes de terre et carottes en petits dés, puis les tomates mixées avec l’eau, du sel et du poivre.
-    Couvrez et laissez attendrir 20 minutes à feu doux. Servez avec les tortillas chaudes.
+    Couvrez et laissez cuire 20 minutes à feu doux, jusqu’à ce que tout soit tendre. Servez avec les tortillas chaudes.
   es: |
     Picadillo mexicano
     Dora la carne con la cebolla picada en el aceite 8 minutos a fuego medio-alto, hasta 71°C.
@@ -386,7 +386,7 @@ mexican-picadillo:
   ja: |
     ピカディージョ（ひき肉と野菜のトマト煮）
     ひき肉と刻んだ玉ねぎを油で強めの中火で8分、71°Cになるまで炒める。
-    小さな角切りのじゃがいもとにんじん、水、塩、こしょうと攪拌したトマトを加える。
+    小さな角切りのじゃがいもとにんじんを加える。トマトは水、塩、こしょうとミキサーにかけて注ぐ。
     ふたをしてやわらかくなるまで20分煮る。温めたトルティーヤを添える。
   ko: |
     피카디요 (다진 소고기 감자 조림)
@@ -417,7 +417,7 @@ camarones-a-la-diabla:
     Crevettes à la diable
     Cuisez le riz environ 12 minutes à l’eau salée et égouttez-le.
     Mixez tomates, chipotle, ail et sel, puis faites épaissir dans l’huile 10 minutes à feu moyen.
-    Ajoutez les crevettes décortiquées et mijotez 4 minutes, jusqu’à ce qu’elles soient opaques. Servez avec le riz.
+    Ajoutez les crevettes décortiquées et laissez mijoter 4 minutes, jusqu’à ce qu’elles soient opaques. Servez avec le riz.
   es: |
     Camarones a la diabla
     Hierve el arroz en agua con sal unos 12 minutos y escúrrelo.
@@ -436,7 +436,7 @@ camarones-a-la-diabla:
   zh: |
     墨西哥魔鬼辣虾
     大米在盐水中煮约12分钟至熟，沥干。
-    番茄、烟熏辣椒、蒜和盐打成酱，用油中火炒10分钟至浓稠色深。
+    番茄、奇波雷辣椒、蒜和盐打成酱，用油中火炒10分钟至浓稠色深。
     加虾仁煮4分钟至不透明，配米饭。
 
 veracruz-style-fish:
@@ -456,7 +456,7 @@ veracruz-style-fish:
   fr: |
     Poisson à la mode de Veracruz
     Faites fondre l’oignon et le jalapeño émincés dans l’huile 5 minutes à feu moyen.
-    Ajoutez les tomates concassées, les olives et les câpres, et mijotez 10 minutes.
+    Ajoutez les tomates concassées, les olives et les câpres, et laissez mijoter 10 minutes.
     Déposez-y le poisson légèrement salé, couvrez et cuisez 8 minutes, jusqu’à ce qu’il soit opaque (63°C).
   es: |
     Pescado a la veracruzana
@@ -470,7 +470,7 @@ veracruz-style-fish:
     軽く塩をした魚を入れてふたをし、身がほぐれるまで（63°C）8分煮る。
   ko: |
     베라크루스식 생선조림
-    채 썬 양파와 할라페뇨를 기름에 중불로 5분 볶는다.
+    채 썬 양파와 할라피뇨를 기름에 중불로 5분 볶는다.
     다진 토마토, 올리브, 케이퍼를 넣고 10분 끓인다.
     소금을 살짝 뿌린 생선을 넣고 덮어 속이 불투명하게(63°C) 8분 익힌다.
   zh: |

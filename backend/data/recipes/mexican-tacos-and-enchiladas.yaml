@@ -115,7 +115,7 @@ chicken-tinga-tacos:
     데운 토르티야에 썬 아보카도와 함께 담는다.
   zh: |
     烟熏辣鸡丝塔可
-    洋葱丝用油中火炒6分钟。番茄加烟熏辣椒和盐打成酱。
+    洋葱丝用油中火炒6分钟。番茄加奇波雷辣椒和盐打成酱。
     倒入酱汁和熟鸡丝，煮10分钟至浓稠热透（74°C）。
     与牛油果片一起包入热薄饼。
 
@@ -135,12 +135,12 @@ carnitas-tacos:
     Shred and serve in the warmed tortillas with the remaining onion and the cilantro, chopped.
   fr: |
     Tacos de carnitas (porc confit)
-    Mettez le porc en gros morceaux en cocotte avec l’ail, la moitié de l’oignon, l’eau, du sel et le jus de l’orange. Couvrez et laissez attendrir 100 minutes à feu doux.
+    Mettez le porc en gros morceaux en cocotte avec l’ail, la moitié de l’oignon, l’eau, du sel et le jus de l’orange. Couvrez et laissez mijoter 100 minutes à feu doux, jusqu’à ce que la viande soit fondante.
     Découvrez, faites évaporer environ 15 minutes, puis rissolez le porc dans sa graisse 10 minutes à feu moyen.
     Effilochez et servez dans les tortillas chaudes avec le reste d’oignon et la coriandre hachés.
   es: |
     Tacos de carnitas
-    Pon el cerdo en trozos grandes en una olla con el ajo, media cebolla, el agua, sal y el jugo de la naranja. Tapa y cuece suave 100 minutos, hasta que esté tierno.
+    Pon el cerdo en trozos grandes en una olla con el ajo, la mitad de la cebolla, el agua, sal y el jugo de la naranja. Tapa y cuece suave 100 minutos, hasta que esté tierno.
     Destapa, deja secar unos 15 minutos y dora la carne en su grasa 10 minutos a fuego medio.
     Deshébrala y sírvela en las tortillas calientes con el resto de la cebolla y el cilantro picados.
   ja: |
@@ -221,7 +221,7 @@ baja-fish-tacos:
     Égouttez et glissez dans les tortillas chaudes avec le chou et la mayonnaise.
   es: |
     Tacos de pescado estilo Baja
-    Corta fina la col y alíñala con sal y media lima. Exprime el resto en la mayonesa.
+    Corta fina la col y alíñala con sal y la mitad de la lima. Exprime el resto en la mayonesa.
     Bate la harina con el agua helada y sal. Capea el pescado en tiras y fríelo en 3 cm de aceite a 180°C durante 4 minutos, hasta que esté dorado y opaco (63°C).
     Escúrrelo y sírvelo en las tortillas calientes con la col y la mayonesa.
   ja: |
@@ -275,7 +275,7 @@ enchiladas-verdes:
     토르티야를 뜨거운 기름에 한 면당 10초 데우고 찢은 닭고기를 말아 그릇에 놓는다.
     소스와 간 치즈를 덮어 200°C에서 18분, 속이 74°C가 되도록 굽는다.
   zh: |
-    青酱焗鸡肉玉米卷
+    墨西哥绿酱焗鸡肉玉米卷
     去壳的墨西哥酸浆、辣椒和洋葱煮10分钟，加香菜、盐和一勺煮菜水打成酱。
     玉米饼在热油中每面过10秒，卷入熟鸡丝，排入烤盘。
     浇酱撒奶酪丝，以200°C烤18分钟，至中心达74°C。
@@ -356,6 +356,6 @@ skillet-tacos-al-pastor:
     고기를 잘게 썰어 파인애플, 다진 양파와 함께 데운 토르티야에 담는다.
   zh: |
     菠萝猪肉塔可
-    烟熏辣椒、牛至、盐和几块菠萝打成酱，拌入猪肉薄片，冷藏20分钟。
+    奇波雷辣椒、牛至、盐和几块菠萝打成酱，拌入猪肉薄片，冷藏20分钟。
     其余菠萝切丁，用油大火煎3分钟后盛出。猪肉煎7分钟，至焦香且无粉红色。
     猪肉切碎，与菠萝、洋葱末一起包入热玉米饼。

@@ -15,7 +15,7 @@ tortilla-de-patatas:
     Cook in a small oiled pan over medium-low heat for 5 minutes. Turn with a plate and cook for 4 minutes more, until set in the middle.
   fr: |
     Tortilla espagnole aux pommes de terre
-    Pelez et émincez les pommes de terre et l’oignon. Confisez-les dans 1 cm d’huile 20 minutes à feu assez doux, puis égouttez.
+    Pelez et émincez les pommes de terre et l’oignon. Faites-les confire dans 1 cm d’huile 20 minutes à feu assez doux, puis égouttez.
     Mêlez-les aux œufs battus et salés, et laissez reposer 5 minutes.
     Cuisez 5 minutes à feu assez doux dans une petite poêle huilée. Retournez avec une assiette et laissez prendre à cœur 4 minutes.
   es: |
@@ -188,12 +188,12 @@ huevos-a-la-flamenca:
     フラメンカエッグ
     オーブンを200°Cに温める。刻んだ玉ねぎを油で中火で6分炒める。
     トマト、グリーンピース、塩を加えて10分煮詰め、耐熱皿に分ける。
-    卵を割り入れて薄切りのチョリソを並べ、卵が固まるまで12分焼く。
+    卵を割り入れて薄切りのチョリソーを並べ、卵が固まるまで12分焼く。
   ko: |
     플라멩카 에그
     오븐을 200°C로 예열한다. 다진 양파를 기름에 중불로 6분 볶는다.
     토마토, 완두콩, 소금을 넣고 10분 졸여 오븐 그릇에 나눠 담는다.
-    달걀을 깨 넣고 얇게 썬 초리소를 둘러 달걀이 굳도록 12분 굽는다.
+    달걀을 깨 넣고 얇게 썬 초리조를 둘러 달걀이 굳도록 12분 굽는다.
   zh: |
     弗拉门戈烤蛋
     烤箱预热至200°C。洋葱碎用油中火炒6分钟。
@@ -225,14 +225,14 @@ shepherds-migas:
     Fríe bien los ajos chafados y el chorizo en dados en el aceite 5 minutos a fuego medio.
     Añade el pan y voltéalo 15 minutos, hasta que quede suelto y dorado. Sirve con las uvas.
   ja: |
-    ミガス（パンとチョリソの炒めもの）
+    ミガス（パンとチョリソーの炒めもの）
     パン（固くなったものがよい）を細かい角切りにし、水と塩少々をふって覆い、30分おく。
-    つぶしたにんにくと角切りのチョリソを油で中火で5分炒め、火を通す。
+    つぶしたにんにくと角切りのチョリソーを油で中火で5分炒め、火を通す。
     パンを加え、パラリと色づくまで15分炒める。ぶどうを添える。
   ko: |
-    미가스 (초리소 빵 볶음)
+    미가스 (초리조 빵 볶음)
     빵(굳은 것이 좋다)을 잘게 썰어 물과 소금을 조금 뿌리고 덮어 30분 둔다.
-    으깬 마늘과 깍둑 썬 초리소를 기름에 중불로 5분 볶아 익힌다.
+    으깬 마늘과 깍둑 썬 초리조를 기름에 중불로 5분 볶아 익힌다.
     빵을 넣고 고슬고슬 노릇해지도록 15분 볶는다. 포도를 곁들인다.
   zh: |
     牧羊人香肠炒面包粒
@@ -346,13 +346,13 @@ patatas-a-lo-pobre:
     Mezcla todo con el aceite y sal, tapa y pocha 25 minutos a fuego medio-bajo, moviendo a ratos, hasta que esté tierno.
     Destapa, dora 5 minutos a fuego fuerte y rocía con el vinagre.
   ja: |
-    じゃがいもとピーマンのオイル蒸し焼き
-    じゃがいもは皮をむいて5mm厚さに、ピーマンと玉ねぎは細切りにする。
+    じゃがいもとパプリカのオイル蒸し焼き
+    じゃがいもは皮をむいて5mm厚さに、パプリカと玉ねぎは細切りにする。
     油と塩をからめてふたをし、ときどき混ぜながら弱めの中火で25分、やわらかくなるまで火を通す。
     ふたを外して強火で5分焼きつけ、酢をふる。
   ko: |
-    파타타스 아 로 포브레 (감자 피망 볶음)
-    감자는 껍질을 벗겨 5mm 두께로, 피망과 양파는 채 썬다.
+    파타타스 아 로 포브레 (감자 파프리카 볶음)
+    감자는 껍질을 벗겨 5mm 두께로, 파프리카와 양파는 채 썬다.
     기름과 소금에 버무려 덮고 가끔 저으며 중약불에 25분 부드럽게 익힌다.
     뚜껑을 열고 센 불에 5분 노릇하게 구워 식초를 뿌린다.
   zh: |
@@ -428,12 +428,12 @@ gazpacho:
     Cuela, enfría 60 minutos y sirve con la verdura reservada bien picada.
   ja: |
     ガスパチョ
-    トマト、皮をむいたきゅうり、ピーマンをざく切りにし、飾り用に少しずつ取り分ける。
+    トマト、皮をむいたきゅうり、パプリカをざく切りにし、飾り用に少しずつ取り分ける。
     パン、にんにく、酢、水、塩と2分ミキサーにかけ、油を加えてなめらかにする。
     こして60分冷やし、細かく切った飾りの野菜をのせる。
   ko: |
     가스파초
-    토마토, 껍질 벗긴 오이, 피망을 썰고 고명용으로 조금씩 남긴다.
+    토마토, 껍질 벗긴 오이, 파프리카를 썰고 고명용으로 조금씩 남긴다.
     빵, 마늘, 식초, 물, 소금과 2분 갈고 기름을 넣어 부드럽게 더 간다.
     체에 내려 60분 차게 두고 남긴 채소를 잘게 썰어 올린다.
   zh: |
@@ -517,8 +517,8 @@ ajoblanco:
     마늘, 소금과 3분 아주 곱게 갈고 기름과 식초를 넣어 더 간다.
     60분 차게 두었다가 반 가른 포도를 올린다.
   zh: |
-    西班牙杏仁冷汤
-    去边面包和去皮杏仁在冷水中泡10分钟。
+    西班牙巴旦木冷汤
+    去边面包和去皮巴旦木在冷水中泡10分钟。
     加蒜和盐搅打3分钟至极细，再打入油和醋。
     冷藏60分钟，放上对切的葡萄。
 
@@ -589,12 +589,12 @@ ensalada-campera:
   ja: |
     スペインの田舎風ポテトサラダ
     じゃがいもを皮ごと25分ゆで、最後の10分は卵も一緒にゆでる。
-    冷水で冷まして皮と殻をむき、大きめに切る。トマトとピーマンは角切りにする。
+    冷水で冷まして皮と殻をむき、大きめに切る。トマトとパプリカは角切りにする。
     すべてをツナ、油、酢、塩とさっくりあえる。
   ko: |
     스페인 시골풍 감자 샐러드
     감자를 껍질째 25분 삶고 마지막 10분은 달걀도 함께 삶는다.
-    찬물에 식혀 껍질을 벗기고 큼직하게 썬다. 토마토와 피망은 깍둑 썬다.
+    찬물에 식혀 껍질을 벗기고 큼직하게 썬다. 토마토와 파프리카는 깍둑 썬다.
     모두 참치, 기름, 식초, 소금과 살살 버무린다.
   zh: |
     西班牙乡村土豆沙拉
@@ -623,7 +623,7 @@ galician-octopus:
     Coupez le poulpe en rondelles dessus, puis ajoutez sel, paprika et huile.
   es: |
     Pulpo a la gallega
-    Mete el pulpo limpio, mejor descongelado, en agua hirviendo. Cuécelo suave unos 45 minutos, hasta que se pinche con facilidad, y sácalo.
+    Mete el pulpo limpio, más tierno si se ha congelado y descongelado, en agua hirviendo. Cuécelo suave unos 45 minutos, hasta que se pinche con facilidad, y sácalo.
     Cuece en la misma agua las patatas peladas en rodajas gruesas 15 minutos.
     Corta el pulpo con tijera sobre las patatas y aliña con sal, el pimentón y el aceite.
   ja: |

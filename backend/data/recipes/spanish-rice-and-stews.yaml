@@ -36,12 +36,12 @@ seafood-paella:
     해산물 파에야
     넓은 팬에 썬 오징어를 기름에 중강불로 5분 볶고 다진 마늘과 간 토마토를 넣어 6분 졸인다.
     쌀을 섞고 뜨거운 생선 육수, 사프란, 소금을 넣어 젓지 않고 10분 끓인다.
-    새우와 씻은 홍합을 박고 약불에 9분, 물기가 없고 새우가 익고 홍합이 벌어질 때까지 익힌다. 안 벌어진 것은 버린다.
+    새우와 씻은 홍합을 눌러 넣고 약불에 9분, 물기가 없고 새우가 익고 홍합이 벌어질 때까지 익힌다. 안 벌어진 것은 버린다.
     면포를 덮어 5분 뜸 들인다.
   zh: |
     西班牙海鲜饭
     宽锅中用油以中大火炒鱿鱼块5分钟，加蒜末和番茄泥，炒6分钟至色深。
-    拌入大米，加热鱼高汤、藏红花和盐，不搅动煮10分钟。
+    拌入大米，倒入热的鱼高汤、藏红花和盐，不搅动煮10分钟。
     压入虾和刷净的青口，小火煮9分钟，至汤干、虾熟、青口张开，丢掉未开的。
     盖布焖5分钟。
 
@@ -123,7 +123,7 @@ vegetable-paella:
     西班牙洋蓟蔬菜饭
     洋蓟削至只剩嫩心，切角，与甜椒丝用油中大火煎8分钟。
     加番茄泥炒5分钟至收干，拌入红椒粉和大米。
-    加热蔬菜高汤和盐，不搅动煮18分钟至汤干，加盖焖5分钟。
+    倒入热的蔬菜高汤，加盐，不搅动煮18分钟至汤干，加盖焖5分钟。
 
 fideua:
   category: pasta
@@ -158,7 +158,7 @@ fideua:
     새우 피데우아 (파스타 파에야)
     스파게티를 3cm로 부러뜨려 넓은 팬에서 기름 절반에 중불로 4분 노릇하게 볶아 덜어 둔다.
     남은 기름에 다진 마늘, 간 토마토, 파프리카 가루를 6분 볶고 면, 뜨거운 생선 육수, 소금을 넣는다.
-    젓지 않고 8분 끓인 뒤 새우를 박아 새우가 익고 물기가 없어지도록 5분 더 끓인다.
+    젓지 않고 8분 끓인 뒤 새우를 눌러 넣고 새우가 익고 물기가 없어지도록 5분 더 끓인다.
   zh: |
     西班牙鲜虾烩短面
     意面掰成3厘米的段，在宽锅中用一半的油中火炒4分钟至金黄，盛出。
@@ -183,7 +183,7 @@ lentejas-con-chorizo:
   fr: |
     Lentilles au chorizo
     Faites suer l’oignon et les carottes coupés dans l’huile 6 minutes à feu moyen. Ajoutez le chorizo en rondelles et le paprika.
-    Versez les lentilles rincées et l’eau, et mijotez 20 minutes à demi couvert.
+    Versez les lentilles rincées et l’eau, et laissez mijoter 20 minutes à demi couvert.
     Ajoutez les pommes de terre en morceaux, salez et cuisez 25 minutes, jusqu’à ce que tout soit tendre et lié.
   es: |
     Lentejas con chorizo
@@ -191,17 +191,17 @@ lentejas-con-chorizo:
     Echa las lentejas lavadas y el agua y cuece medio tapado 20 minutos.
     Añade las patatas chascadas y sal y cuece 25 minutos, hasta que todo esté tierno y el caldo espese.
   ja: |
-    レンズ豆とチョリソの煮込み
-    刻んだ玉ねぎとにんじんを油で中火で6分炒め、輪切りのチョリソとパプリカパウダーを混ぜる。
+    レンズ豆とチョリソーの煮込み
+    刻んだ玉ねぎとにんじんを油で中火で6分炒め、輪切りのチョリソーとパプリカパウダーを混ぜる。
     洗ったレンズ豆と水を加え、ふたをずらして20分煮る。
     ひと口大のじゃがいもと塩を加え、やわらかくとろみがつくまで25分煮る。
   ko: |
-    초리소 렌틸콩 스튜
-    다진 양파와 당근을 기름에 중불로 6분 볶고 썬 초리소와 파프리카 가루를 섞는다.
+    초리조 렌틸콩 스튜
+    다진 양파와 당근을 기름에 중불로 6분 볶고 썬 초리조와 파프리카 가루를 섞는다.
     헹군 렌틸콩과 물을 넣고 뚜껑을 반쯤 덮어 20분 끓인다.
     큼직하게 썬 감자와 소금을 넣고 모두 무르고 걸쭉해지도록 25분 끓인다.
   zh: |
-    西班牙辣香肠炖扁豆
+    西班牙辣香肠炖小扁豆
     洋葱丁和胡萝卜丁用油中火炒6分钟，拌入辣香肠片和红椒粉。
     加洗净的小扁豆和水，半盖锅盖炖20分钟。
     加土豆块和盐，再炖25分钟至软烂汤浓。
@@ -246,7 +246,7 @@ sevillian-spinach-and-chickpeas:
     原锅炒菠菜3分钟至软。
     加鹰嘴豆、捣好的糊和盐，煮8分钟至浓稠。
 
-quick-fabada:
+easy-fabada:
   category: stew
   cuisine: spanish
   slots: [lunch, dinner]
@@ -256,33 +256,33 @@ quick-fabada:
   colour: orange
   ingredients: [white_beans 900 g, chorizo 200 g, pancetta 150 g, onion 1 piece, water 750 ml, salt]
   en: |
-    Quick fabada (Asturian beans with chorizo)
+    Easy fabada (Asturian beans with chorizo)
     Put the whole chorizo, thickly cut pancetta and halved onion in the water. Simmer covered for 30 minutes, until the meats are cooked through.
     Blend the onion with a ladle of the beans and a little of the liquid, and return to the pot with the other beans.
     Simmer gently for 15 minutes, shaking the pot, until creamy. Slice the chorizo and taste for salt.
   fr: |
-    Fabada express (haricots blancs au chorizo)
+    Fabada simplifiée (haricots blancs au chorizo)
     Mettez le chorizo entier, la poitrine en gros morceaux et l’oignon coupé en deux dans l’eau. Laissez frémir 30 minutes à couvert, jusqu’à cuisson complète.
     Mixez l’oignon avec une louche de haricots et un peu de bouillon, puis reversez avec le reste des haricots.
     Laissez lier 15 minutes à feu doux en secouant la cocotte. Tranchez le chorizo et rectifiez le sel.
   es: |
-    Fabada rápida
+    Fabada fácil
     Pon en el agua el chorizo entero, la panceta en trozos y la cebolla partida. Cuece tapado 30 minutos, hasta que las carnes estén hechas.
     Tritura la cebolla con un cazo de alubias y un poco de caldo y devuélvelo a la olla con el resto de las alubias.
     Cuece suave 15 minutos, meneando la olla, hasta que ligue. Trocea el chorizo y ajusta de sal.
   ja: |
     手軽なファバーダ（白いんげん豆の煮込み）
-    水に丸ごとのチョリソ、厚切りのパンチェッタ、半分に切った玉ねぎを入れ、ふたをして中まで火が通るまで30分煮る。
+    水に丸ごとのチョリソー、厚切りのパンチェッタ、半分に切った玉ねぎを入れ、ふたをして中まで火が通るまで30分煮る。
     玉ねぎをお玉一杯の豆と煮汁少々で攪拌し、残りの豆と鍋に戻す。
-    鍋をゆすりながら弱火で15分、とろりとするまで煮る。チョリソを切り、塩で調える。
+    鍋をゆすりながら弱火で15分、とろりとするまで煮る。チョリソーを切り、塩で調える。
   ko: |
-    간단 파바다 (초리소 흰강낭콩 스튜)
-    물에 통 초리소, 두툼하게 썬 판체타, 반 가른 양파를 넣고 덮어 속까지 익도록 30분 끓인다.
+    간단 파바다 (초리조 흰강낭콩 스튜)
+    물에 통 초리조, 두툼하게 썬 판체타, 반 가른 양파를 넣고 덮어 속까지 익도록 30분 끓인다.
     양파를 콩 한 국자, 국물 약간과 갈아 남은 콩과 함께 냄비에 넣는다.
-    냄비를 흔들며 약불에 15분 걸쭉하게 끓인다. 초리소를 썰고 소금으로 간한다.
+    냄비를 흔들며 약불에 15분 걸쭉하게 끓인다. 초리조를 썰고 소금으로 간한다.
   zh: |
-    快手阿斯图里亚斯炖豆
-    整根辣香肠、厚切咸五花肉和对切的洋葱放入水中，加盖煮30分钟至熟透。
+    简易阿斯图里亚斯炖豆
+    整根辣香肠、厚切意式培根和对切的洋葱放入水中，加盖煮30分钟至熟透。
     捞出洋葱，与一勺豆和少许汤打成泥，连同其余的豆倒回锅中。
     小火煮15分钟至浓稠，不时晃锅。香肠切片，加盐调味。
 
@@ -304,20 +304,20 @@ patatas-a-la-riojana:
     Pommes de terre au chorizo de la Rioja
     Faites fondre l’oignon haché dans l’huile 6 minutes à feu moyen, puis revenir le chorizo en rondelles 2 minutes.
     Pelez les pommes de terre, entaillez-les et cassez-les en morceaux pour libérer l’amidon. Ajoutez-les avec le paprika.
-    Versez l’eau, salez et mijotez 28 minutes, jusqu’à ce qu’elles soient tendres et le jus lié.
+    Versez l’eau, salez et laissez mijoter 28 minutes, jusqu’à ce qu’elles soient tendres et le jus lié.
   es: |
     Patatas a la riojana
     Pocha la cebolla picada en el aceite 6 minutos a fuego medio y rehoga el chorizo en rodajas 2 minutos.
     Pela y chasca las patatas para que suelten el almidón. Añádelas con el pimentón.
     Cubre con el agua, sala y cuece 28 minutos, hasta que estén tiernas y el caldo espese.
   ja: |
-    じゃがいもとチョリソのリオハ風煮込み
-    刻んだ玉ねぎを油で中火で6分炒め、輪切りのチョリソを加えて2分炒める。
+    じゃがいもとチョリソーのリオハ風煮込み
+    刻んだ玉ねぎを油で中火で6分炒め、輪切りのチョリソーを加えて2分炒める。
     じゃがいもは皮をむき、包丁を途中まで入れて割る。パプリカパウダーとともに加える。
     水と塩を加え、やわらかくとろみがつくまで28分煮る。
   ko: |
-    리오하식 감자 초리소 스튜
-    다진 양파를 기름에 중불로 6분 볶고 썬 초리소를 넣어 2분 볶는다.
+    리오하식 감자 초리조 스튜
+    다진 양파를 기름에 중불로 6분 볶고 썬 초리조를 넣어 2분 볶는다.
     감자는 껍질을 벗기고 칼을 반쯤 넣어 뚝뚝 쪼갠 뒤 파프리카 가루와 함께 넣는다.
     물과 소금을 넣고 무르고 걸쭉해지도록 28분 끓인다.
   zh: |
@@ -342,8 +342,8 @@ marmitako:
     Add the cubed tuna, cover and cook on the lowest heat for 4 minutes, until opaque throughout (63°C).
   fr: |
     Marmitako (ragoût basque de thon)
-    Faites fondre l’oignon et le poivron hachés dans l’huile 8 minutes à feu moyen. Ajoutez tomates râpées et paprika pour 4 minutes.
-    Ajoutez les pommes de terre pelées en morceaux, l’eau et du sel, et laissez attendrir 25 minutes.
+    Faites fondre l’oignon et le poivron hachés dans l’huile 8 minutes à feu moyen. Ajoutez tomates râpées et paprika, et cuisez 4 minutes.
+    Ajoutez les pommes de terre pelées en morceaux, l’eau et du sel, et laissez cuire 25 minutes, jusqu’à ce que tout soit tendre.
     Ajoutez le thon en cubes, couvrez et cuisez 4 minutes à feu très doux, jusqu’à ce qu’il soit opaque à cœur (63°C).
   es: |
     Marmitako
@@ -352,12 +352,12 @@ marmitako:
     Echa el atún en dados, tapa y deja 4 minutos al mínimo, hasta que esté opaco por dentro (63°C).
   ja: |
     マルミタコ（まぐろとじゃがいもの煮込み）
-    刻んだ玉ねぎとピーマンを油で中火で8分炒め、すりおろしたトマトとパプリカパウダーを加えて4分炒める。
+    刻んだ玉ねぎとパプリカを油で中火で8分炒め、すりおろしたトマトとパプリカパウダーを加えて4分炒める。
     皮をむいて乱切りにしたじゃがいも、水、塩を加え、やわらかくなるまで25分煮る。
     角切りのまぐろを加えてふたをし、とろ火で4分、中まで色が変わるまで（63°C）煮る。
   ko: |
     마르미타코 (참치 감자 스튜)
-    다진 양파와 피망을 기름에 중불로 8분 볶고 간 토마토와 파프리카 가루를 넣어 4분 볶는다.
+    다진 양파와 파프리카를 기름에 중불로 8분 볶고 간 토마토와 파프리카 가루를 넣어 4분 볶는다.
     껍질 벗겨 큼직하게 썬 감자, 물, 소금을 넣고 무르도록 25분 끓인다.
     깍둑 썬 참치를 넣고 덮어 가장 약한 불에 4분, 속까지 불투명하게(63°C) 익힌다.
   zh: |
@@ -403,7 +403,7 @@ hake-in-green-sauce:
   zh: |
     巴斯克欧芹汁烩鱼
     蒜末用油中小火煸2分钟，加面粉炒1分钟。
-    搅入酒和水，加豌豆、盐和一半欧芹碎，煮4分钟。
+    搅入白葡萄酒和水，加豌豆、盐和一半欧芹碎，煮4分钟。
     放入鱼，边晃锅边每面煮3分钟，至鱼肉变白易散（63°C），撒剩余欧芹。
 
 pollo-al-ajillo:
@@ -444,7 +444,7 @@ pollo-al-ajillo:
     西班牙蒜香鸡
     蒜带皮拍裂，用油中小火煎4分钟至金黄，捞出。
     鸡肉切小块，撒盐和黑胡椒，中大火煎12分钟。
-    加蒜和酒，半盖锅盖烧15分钟，至汁浓、鸡肉达74°C，配面包吃。
+    加蒜和白葡萄酒，半盖锅盖烧15分钟，至汁浓、鸡肉达74°C，配面包吃。
 
 albondigas-in-almond-sauce:
   category: stew
@@ -464,7 +464,7 @@ albondigas-in-almond-sauce:
     Albóndigas (boulettes en sauce aux amandes)
     Humectez et émiettez la moitié du pain. Malaxez avec la viande, l’œuf, un peu d’ail haché, du sel et du poivre, et formez des boulettes.
     Dorez les amandes et le reste du pain et de l’ail dans l’huile 3 minutes à feu moyen. Mixez-les avec le vin et l’eau.
-    Dorez les boulettes 6 minutes dans la même poêle, ajoutez la sauce, salez et mijotez 15 minutes, jusqu’à 71°C à cœur.
+    Dorez les boulettes 6 minutes dans la même poêle, ajoutez la sauce, salez et laissez mijoter 15 minutes, jusqu’à 71°C à cœur.
   es: |
     Albóndigas en salsa de almendras
     Humedece y desmiga la mitad del pan. Amasa con la carne, el huevo, un poco del ajo picado, sal y pimienta y forma bolitas.
@@ -481,9 +481,9 @@ albondigas-in-almond-sauce:
     아몬드와 남은 빵, 마늘을 기름에 중불로 3분 구워 건지고 와인, 물과 간다.
     같은 팬에 완자를 6분 굽고 소스와 소금을 넣어 15분, 속이 71°C가 되도록 끓인다.
   zh: |
-    西班牙杏仁汁肉丸
+    西班牙巴旦木酱肉丸
     一半面包打湿捏碎，与肉末、鸡蛋、少许蒜末、盐和黑胡椒揉匀，搓成小丸子。
-    杏仁和其余面包、蒜用油中火煎3分钟，捞出，加酒和水打成汁。
+    巴旦木和其余面包、蒜用油中火煎3分钟，捞出，加白葡萄酒和水打成汁。
     原锅煎肉丸6分钟，加酱汁和盐煮15分钟，至中心达71°C。
 
 macarrones-con-chorizo:
@@ -511,13 +511,13 @@ macarrones-con-chorizo:
     Mientras, cuece la pasta en agua con sal unos 9 minutos y escúrrela.
     Mezcla en una fuente, cubre con queso rallado y gratina a 230°C durante 7 minutos.
   ja: |
-    チョリソとトマトのマカロニ焼き
-    角切りのチョリソを油で中火で3分炒め、つぶしたトマトを加えて12分煮詰める。
+    チョリソーとトマトのマカロニ焼き
+    角切りのチョリソーを油で中火で3分炒め、つぶしたトマトを加えて12分煮詰める。
     その間にパスタを約9分塩ゆでし、湯をきる。
     耐熱皿で混ぜておろしたチーズをかけ、230°Cで7分こんがり焼く。
   ko: |
-    초리소 오븐 파스타
-    깍둑 썬 초리소를 기름에 중불로 3분 볶고 으깬 토마토를 넣어 12분 졸인다.
+    초리조 오븐 파스타
+    깍둑 썬 초리조를 기름에 중불로 3분 볶고 으깬 토마토를 넣어 12분 졸인다.
     그동안 파스타를 소금물에 약 9분 삶아 건진다.
     그릇에 섞어 담고 간 치즈를 덮어 230°C에서 7분 노릇하게 굽는다.
   zh: |
@@ -542,7 +542,7 @@ chard-with-potatoes-and-paprika:
     Add the vegetables and toss over medium heat for 2 minutes.
   fr: |
     Blettes et pommes de terre à l’ail et au paprika
-    Cuisez les pommes de terre pelées en morceaux et les côtes émincées 12 minutes à l’eau salée. Ajoutez les feuilles pour 5 minutes, puis égouttez bien.
+    Cuisez les pommes de terre pelées en morceaux et les côtes émincées 12 minutes à l’eau salée. Ajoutez les feuilles, poursuivez 5 minutes, puis égouttez bien.
     Dorez l’ail émincé dans l’huile 2 minutes à feu moyen. Hors du feu, ajoutez le paprika.
     Faites-y sauter les légumes 2 minutes à feu moyen.
   es: |
@@ -551,8 +551,8 @@ chard-with-potatoes-and-paprika:
     Dora el ajo laminado en el aceite 2 minutos a fuego medio. Fuera del fuego, añade el pimentón.
     Rehoga ahí las verduras 2 minutos a fuego medio.
   ja: |
-    ふだん草とじゃがいものにんにく炒め
-    皮をむいて切ったじゃがいもとふだん草の茎を12分塩ゆでし、葉を加えてさらに5分ゆでて水気をよくきる。
+    スイスチャードとじゃがいものにんにく炒め
+    皮をむいて切ったじゃがいもとスイスチャードの茎を12分塩ゆでし、葉を加えてさらに5分ゆでて水気をよくきる。
     薄切りのにんにくを油で中火で2分色づけ、火から外してパプリカパウダーを混ぜる。
     野菜を加え、中火で2分炒め合わせる。
   ko: |
@@ -583,7 +583,7 @@ habas-con-jamon:
   fr: |
     Fèves au jambon cru et à l’œuf
     Faites fondre les oignons nouveaux émincés dans l’huile 4 minutes à feu moyen.
-    Ajoutez les fèves écossées et l’eau, couvrez et laissez attendrir 15 minutes à feu doux.
+    Ajoutez les fèves écossées et l’eau, couvrez et laissez cuire 15 minutes à feu doux, jusqu’à ce qu’elles soient tendres.
     Mêlez-y le jambon en dés, cassez les œufs dessus et salez peu. Couvrez 5 minutes, jusqu’à ce qu’ils soient pris.
   es: |
     Habas con jamón y huevo
@@ -742,7 +742,7 @@ white-beans-with-clams:
     Add the clams and their strained liquid to the beans with the parsley, and taste for salt.
   fr: |
     Haricots blancs aux palourdes
-    Faites fondre l’oignon et l’ail hachés dans l’huile 8 minutes à feu moyen. Ajoutez les haricots et l’eau, et mijotez 10 minutes en en écrasant quelques-uns.
+    Faites fondre l’oignon et l’ail hachés dans l’huile 8 minutes à feu moyen. Ajoutez les haricots et l’eau, et laissez mijoter 10 minutes en en écrasant quelques-uns.
     Faites ouvrir les palourdes dégorgées avec le vin, 5 minutes à couvert sur feu vif ; jetez celles restées fermées.
     Ajoutez-les aux haricots avec leur jus filtré et le persil, et rectifiez le sel.
   es: |
@@ -763,5 +763,5 @@ white-beans-with-clams:
   zh: |
     蛤蜊烩白芸豆
     洋葱末和蒜末用油中火炒8分钟，加豆和水煮10分钟，压碎少许豆。
-    吐净沙的蛤蜊加酒，盖上锅盖大火焖5分钟至开口，丢掉未开的。
+    吐净沙的蛤蜊加白葡萄酒，盖上锅盖大火焖5分钟至开口，丢掉未开的。
     把蛤蜊、滤过的汤汁和欧芹加入豆中，加盐调味。
