@@ -110,6 +110,8 @@ const amountAt = (text, start, language) => {
     const number = digits
       ? readNumber(digits, language)
       : (grammar.numbers.get(word) ?? readHanNumber(han));
+    // "80/20" and "16/20" grade beef and shrimp.
+    if (!unit && /\/\d\d/.test(digits ?? '')) return null;
     // 三 and 두 begin many names: only a counter shows that they count.
     if (!unit && !digits && !/^[a-z]/.test(word ?? '')) return null;
     return number ? { number: number + half, unit, numberEnd, isWord: !digits } : null;

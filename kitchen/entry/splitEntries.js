@@ -1,3 +1,4 @@
+import { isThing } from '../names/findHead.js';
 import { readName } from '../names/matchIngredient.js';
 import { LIMITS } from '../terms.js';
 import { isKindOf } from '../names/foodGroups.js';
@@ -8,23 +9,20 @@ const BREAK = /[\n\r\u2028;；]+/;
 // A comma between digits is a decimal one, and one within brackets belongs to a note.
 const COMMA = /((?:(?<![\d０-９])[,，、]|[,，、](?![\d０-９]))(?![^(（]{0,80}[)）]))/;
 
+/** Whether a text is known words that name no thing: "Whole Peeled". */
+const isOnlyWords = (text, language) => {
+  const { phrases, share } = readName(text, language);
+  return share > 0.5 && !phrases.some(isThing);
+};
+
 /** Whether a part only says more about the one before it: "Whole Peeled", "500 g", "Cheese, Cheddar". */
 const describes = (part, before, language) => {
   const [entry, earlier] = [part, before].map((text) => readEntry(text, language));
   if (!entry.name || !earlier.name) return !entry.name;
   if (entry.quantity !== null && entry.code) return false;
   if (entry.code) return isKindOf(entry.code, earlier.code);
-  return (
-    readName(entry.name, language).phrases.some(
-      ({ role }) => role !== 'unknown' && role !== 'product',
-    ) && readName(entry.name, language).share > 0.5
-  );
+  return isOnlyWords(entry.name, language);
 };
-
-const isOnlyWords = (text, language) =>
-  readName(text, language).phrases.every(
-    ({ code, role }) => !code && role !== 'unknown' && role !== 'product',
-  );
 
 const splitLine = (line, language) => {
   const [first, ...pieces] = line.split(COMMA, MOST_ENTRIES * 2 - 1);

@@ -1,5 +1,13 @@
-import { CARRIERS, DISH_BASES, FLAVOURS, PACKING, SHORT_HEADS } from '../data/words/foodRules.js';
-import { isBasic, originsOf } from '../vocabulary.js';
+import {
+  BLENDED,
+  CARRIERS,
+  DISH_BASES,
+  FLAVOURS,
+  FORMS,
+  PACKING,
+  SHORT_HEADS,
+} from '../data/words/foodRules.js';
+import { originsOf } from '../vocabulary.js';
 import { among, isKindOf } from './foodGroups.js';
 import { isHeadFirst } from './phrases.js';
 import { isLatin } from './spelling.js';
@@ -7,12 +15,13 @@ import { isLatin } from './spelling.js';
 const isCarrier = among(CARRIERS);
 const isFlavour = among(FLAVOURS);
 const isDishBase = among(DISH_BASES);
+const isBlended = among(BLENDED);
 const isPacking = among(PACKING);
 const takesUnknownPrefix = among(SHORT_HEADS);
-export const isHousehold = among('@household');
+const isHousehold = among('@household');
 
-const isThing = ({ code, role }) => Boolean(code) || role === 'product';
-const isWord = (phrase) => phrase && (isThing(phrase) || phrase.role === 'unknown');
+export const isThing = ({ code, role }) => Boolean(code) || role === 'product';
+const isWord = (phrase) => isThing(phrase) || phrase.role === 'unknown';
 
 // What a word does to its neighbour: "no salt", "sugar free", "lemon flavour", "カレー用".
 const NEIGHBOURS = {
@@ -21,20 +30,27 @@ const NEIGHBOURS = {
   flavour: [-1, 'tail'],
   use: [-1, 'absent'],
 };
+const BRACKETED = 100;
 const TAILS = { with: 'tail', in: 'tail', for: 'absent' };
 
 /** Gives each phrase its clause, and its `place`: in the main wording, in a tail, or ruled out. */
 const placePhrases = (phrases) => {
-  let [clause, place, hasBegun] = [0, 'main', false];
+  let state = { clause: 0, place: 'main' };
+  let [outside, hasBegun] = [null, false];
   const placed = phrases.map((phrase, at) => {
-    if (phrase.role === 'pause' && hasBegun) clause += 1;
-    if (TAILS[phrase.role] && hasBegun) place = TAILS[phrase.role];
+    const { role } = phrase;
+    // After a bracket, the wording goes on where it left off.
+    if (role === 'open') [outside, state] = [outside ?? state, { ...state, clause: BRACKETED }];
+    if (role === 'close') [outside, state] = [null, outside ?? state];
+    if (role === 'pause' && hasBegun) state = { ...state, clause: state.clause + 1 };
+    if (TAILS[role] && hasBegun) state = { ...state, place: TAILS[role] };
     hasBegun ||= isWord(phrase) || phrase.isPart;
-    return { ...phrase, at, clause, place };
+    return { ...phrase, at, ...state };
   });
   for (const { role, at } of placed) {
     const [step, newPlace] = NEIGHBOURS[role] ?? [];
-    if (step && isWord(placed[at + step])) placed[at + step].place = newPlace;
+    const neighbour = step && placed[at + step];
+    if (neighbour && (isWord(neighbour) || FORMS[neighbour.role])) neighbour.place = newPlace;
   }
   return placed;
 };
@@ -50,12 +66,13 @@ const outranks = (other, head) => {
   if (head.role === 'product') return false;
   if (other.role === 'product') return isFlavour(head.code) || other.at > head.at;
   if (isHousehold(other.code) && other.size > 1) return !isHousehold(head.code);
-  return isCarrier(other.code) && isFlavour(head.code) && !isCarrier(head.code);
+  return isCarrier(other.code) && !isFlavour(other.code) && isFlavour(head.code);
 };
 
 const pickHead = (things, language) => {
   const inOrder = isHeadFirst(language) ? things : [...things].reverse();
-  const head = inOrder.find(({ clause }) => clause === things[0].clause);
+  const firstClause = Math.min(...things.map(({ clause }) => clause));
+  const head = inOrder.find(({ clause }) => clause === firstClause);
   const others = inOrder.filter((other) => other !== head);
   if (head.isPart) {
     const whole = others.find(({ code }) => code && isDishBase(code));
@@ -91,16 +108,27 @@ const isJoined = (head, other, placed) =>
 /** "Rice and beans" and "poulet au curry" name dishes. */
 const isMixture = (head, others, placed) =>
   others.some((other) => {
+    if (!other.code) return isJoined(head, other, placed);
     if (isPacking(other.code) || originsOf(other.code).includes(head.code)) return false;
     if (other.place === 'tail') return isDishBase(head.code);
-    const isAlike = isKindOf(head.code, other.code) || isBasic(head.code);
+    const isAlike = isKindOf(head.code, other.code) || isBlended(head.code);
     return !isCarrier(head.code) && !isAlike && isJoined(head, other, placed);
   });
+
+/** In "Chicken with Ginger Broth" the tail ends before the last word. */
+const liftLateHead = (phrases) => {
+  const things = phrases.filter(isThing);
+  const [late, ...tail] = things.filter(({ place }) => place === 'tail').reverse();
+  const isJoinedOn = phrases.some(({ role, at }) => role === 'and' && at === late?.at - 1);
+  const lacksHead = things.every(({ place, code }) => place === 'tail' || isFlavour(code));
+  if (tail.length > 0 && lacksHead && !isJoinedOn && isCarrier(late.code)) late.place = 'main';
+};
 
 /** The phrase that says what the thing is, and the rest that bear on it; null if that isn't clear. */
 export const findHead = (phrases, language) => {
   const placed = placePhrases(phrases);
   const present = placed.filter(({ place }) => place !== 'absent');
+  if (language === 'en') liftLateHead(present);
   const main = present.filter(({ place }) => place === 'main');
   const things = main.filter(
     (phrase) => isThing(phrase) && !isAccident(phrase, placed[phrase.at - 1]),
@@ -114,7 +142,7 @@ export const findHead = (phrases, language) => {
   const head = pickHead(things, language);
   const rest = present.filter((phrase) => phrase !== head);
   if (!head.code) return { head, rest };
-  const foods = rest.filter(({ code }) => code);
-  const isUnclear = isOvershadowed(head, main, language) || isMixture(head, foods, placed);
+  const isUnclear =
+    isOvershadowed(head, main, language) || isMixture(head, rest.filter(isThing), placed);
   return isUnclear ? null : { head, rest };
 };

@@ -1,5 +1,5 @@
 import { LIMITS } from '../terms.js';
-import { findHead } from './findHead.js';
+import { findHead, isThing } from './findHead.js';
 import { lexiconOf } from './lexicon.js';
 import { phrasesOf } from './phrases.js';
 import { refineHead } from './refineHead.js';
@@ -7,8 +7,12 @@ import { wordsNear } from './slips.js';
 import { isLatin, languagesOf, unitsOf } from './spelling.js';
 
 const MOST_UNITS = 48;
+const SHORTEST_FOREIGN_SLIP = 7;
+const ENOUGH_EXPLAINED = 0.6;
 
 const sizeOf = (phrases) => phrases.reduce((sum, { size }) => sum + size, 0);
+
+const namesAThing = ({ phrases }) => phrases.some(isThing);
 
 const readUnits = (units, typed, language) => {
   const lexicon = lexiconOf(language);
@@ -32,7 +36,9 @@ const readInEach = (typed, languages) => {
   for (const language of languages) {
     const reading = readUnits(unitsOf(typed, language).slice(0, MOST_UNITS), typed, language);
     readings.push(reading);
-    if (reading.share === 1 && reading.code) return [reading];
+    const isFirst = readings.length === 1;
+    const isSettled = reading.code || (isFirst && reading.share === 1 && namesAThing(reading));
+    if (isSettled && reading.share >= (isFirst ? ENOUGH_EXPLAINED : 1)) return [reading];
   }
   const [first, ...others] = readings;
   const better = others.filter(({ share }) => share > Math.max(first.share, 0.5));
@@ -69,7 +75,8 @@ export const readName = (text, language) => {
   const typed = text.slice(0, LIMITS.nameLength);
   const [best, ...others] = readInEach(typed, languagesOf(typed, language));
   let code = forgiveSlip(best, typed) ?? best.code;
-  if (!code && best.share === 0) {
+  // A short word is too often near something in another language: "carpet", "carpe".
+  if (!code && best.share === 0 && typed.length >= SHORTEST_FOREIGN_SLIP) {
     code = others.map((reading) => forgiveSlip(reading, typed)).find(Boolean) ?? null;
   }
   return { ...best, code };
@@ -78,7 +85,7 @@ export const readName = (text, language) => {
 /** The code of the food that a name means, or null. `language` only breaks ties. */
 export const matchIngredient = (text, language) => {
   const { code, phrases, language: read } = readName(text, language);
-  if (code || isLatin(read) || phrases.some((phrase) => phrase.code || phrase.role === 'product')) {
+  if (code || isLatin(read) || phrases.some(isThing)) {
     return code;
   }
   // A Latin name with a CJK size or note: "Nutella 2個".

@@ -6,7 +6,9 @@ const MOST_CHARACTERS = 16;
 
 export const isHeadFirst = (language) => language === 'fr' || language === 'es';
 
-const roleOfStray = (key, language) => {
+const roleOfStray = ({ key, text }, language) => {
+  if (/[([{<【「『〈《]/.test(text)) return 'open';
+  if (/[)\]}>】」』〉》]/.test(text)) return 'close';
   if (key === '') return 'pause';
   const isSize = /^(?:\d|[a-z]$)/.test(key);
   return isSize || (!isLatin(language) && /^[a-z]/.test(key)) ? 'plain' : 'unknown';
@@ -41,7 +43,7 @@ export const phrasesOf = (units, typed, lexicon) => {
     const words = units.slice(at, at + lengths[at]).map((unit) => unit.key);
     const key = words.join('');
     const { code, role } = (key && meaningOf(key, typed, lexicon)) || {
-      role: roleOfStray(key, lexicon.language),
+      role: roleOfStray(units[at], lexicon.language),
     };
     const { glued } = units[at];
     const previous = phrases.at(-1);
@@ -50,7 +52,7 @@ export const phrasesOf = (units, typed, lexicon) => {
       previous.size += 1;
     } else {
       const isPart = lexicon.partKeys.has(key);
-      phrases.push({ key, words, glued, size: words.length, code, role, isPart });
+      phrases.push({ key, glued, size: words.length, code, role, isPart });
     }
   }
   return phrases;

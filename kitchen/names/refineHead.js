@@ -1,13 +1,20 @@
-import { BLENDS, FORMS, PACKED, PACKING } from '../data/words/foodRules.js';
+import { BLENDS, FORMS, IMITATIONS, PACKED, PACKING } from '../data/words/foodRules.js';
 import { describeIngredient, lineageOf } from '../vocabulary.js';
 import { among, isKindOf } from './foodGroups.js';
 import { isHeadFirst } from './phrases.js';
 
 const isPacking = among(PACKING);
 const isCheese = among('@cheese');
+// "Cheese slices" are processed cheese only when no other cheese is named.
+const isAnyCheese = (code) => code === 'cheese' || code === 'processed_cheese';
+const isImitation = among(IMITATIONS);
 const isPacked = among(PACKED);
 
 const codeOfKey = (key, lexicon) => lexicon.entriesOf(key)[0]?.code;
+
+/** Whether a phrase stands where the language puts a head, or in a clause of its own. */
+const isBeyond = ({ at, clause }, head, { language }) =>
+  clause !== head.clause || (isHeadFirst(language) ? at < head.at : at > head.at);
 
 /** Finds a longer name whose words stand apart or are inverted: "Tomatoes, Diced", "豚肉(バラ)". */
 const joinWords = (head, rest, lexicon) => {
@@ -21,9 +28,14 @@ const joinWords = (head, rest, lexicon) => {
     const words = used.map(({ key }) => key).join('');
     const keys = [words + head.key, head.key + words];
     if (isHeadFirst(lexicon.language)) keys.reverse();
-    // Two whole foods side by side stay in their order: "butter, peanut" turns, "cheese garlic" doesn't.
-    const mayTurn = !used[0].code || used[0].isPart || used[0].clause !== head.clause;
-    const key = keys.slice(0, mayTurn ? 2 : 1).find((joined) => codeOfKey(joined, lexicon));
+    // "Sauce Tomato" and "Butter, Peanut" turn round; "white eggs" and "cheese garlic" don't.
+    const [{ code, role, isPart }] = used;
+    const mayTurn = isBeyond(used[0], head, lexicon) || isPart || (!code && role !== 'plain');
+    // The cut goes between the animal and 肉: 豚バラ肉.
+    const asCut = head.key.replace(/(?=肉$|고기$)/, words);
+    const key = [...keys.slice(0, mayTurn ? 2 : 1), ...(asCut === head.key ? [] : [asCut])].find(
+      (joined) => codeOfKey(joined, lexicon),
+    );
     if (key) {
       const longer = { ...head, key, code: codeOfKey(key, lexicon) };
       const left = rest.filter((phrase) => !used.includes(phrase));
@@ -37,7 +49,8 @@ const joinWords = (head, rest, lexicon) => {
 /** "Pasta penne", "ricotta cheese": of a food and its kind, the kind is meant. */
 const narrow = (code, others) =>
   others.reduce((best, other) => {
-    const isNarrower = isKindOf(other, best) || (best === 'cheese' && isCheese(other));
+    const isNarrower =
+      isKindOf(other, best) || (isAnyCheese(best) && isCheese(other) && !isAnyCheese(other));
     return isNarrower ? other : best;
   }, code);
 
@@ -63,15 +76,21 @@ const inForm = (code, name) => {
   return form.spoils && among(form.spoils)(code) ? null : code;
 };
 
+const givesForm = (phrase, head, lexicon) => {
+  const form = FORMS[phrase.role];
+  if (!form || (phrase.place !== 'main' && !form.anywhere)) return false;
+  return !form.asHead || isBeyond(phrase, head, lexicon);
+};
+
 /** The code that a head comes to, once the words around it are taken in. */
 export const refineHead = (found, lexicon) => {
   const { head, rest } = joinWords(found.head, found.rest, lexicon);
   if (!head.code) return null;
   const codesOf = (phrases) => phrases.map(({ code }) => code).filter(Boolean);
   const main = rest.filter(({ place }) => place === 'main');
-  const forms = rest
-    .filter(({ role, place }) => FORMS[role] && (place === 'main' || FORMS[role].anywhere))
-    .map(({ role }) => role);
+  const forms = rest.filter((phrase) => givesForm(phrase, head, lexicon)).map(({ role }) => role);
+  // "Vegan cheddar" is one phrase, and still says something of the "slices" after it.
+  if (codesOf(main).some(isImitation)) forms.push('vegan');
   const isInLiquid = rest.some(({ role }) => role === 'in') && codesOf(rest).some(isPacking);
   if (isInLiquid && isPacked(head.code)) forms.push('canned');
   const blended = blend(narrow(head.code, codesOf(main)), codesOf(rest));

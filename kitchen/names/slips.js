@@ -4,7 +4,7 @@ import { isLatin } from './spelling.js';
 
 const SHORTEST_WORD = 4;
 const SHORTEST_WITH_WRONG_LETTER = 6;
-const SHORTEST_WITH_TWO_SLIPS = 10;
+const SHORTEST_WITH_TWO_SLIPS = 12;
 
 const isSwap = (typed, word) => {
   const at = [...typed].findIndex((letter, index) => letter !== word[index]);

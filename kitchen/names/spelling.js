@@ -8,7 +8,7 @@ const HAN = /[\u3400-\u9fff]/;
 const LATIN_LANGUAGES = ['en', 'fr', 'es'];
 
 const UNIT =
-  /[a-z]+|\d+(?:[.,]\d+)*|[,;:/()[\]{}<>【】「」『』〈〉《》、。]| [-–—] |[々ぁ-ゖー\u3400-\u9fff가-힣]/g;
+  /[a-z]+|\d+(?:[.,/⁄]\d+)*|[,;:/()[\]{}<>【】「」『』〈〉《》、。]| [-–—] |[々ぁ-ゖー\u3400-\u9fff가-힣]/g;
 const NOT_IN_KEY = /[^a-z\d|々ぁ-ゖー\u3400-\u9fff가-힣]+/g;
 
 // Each step makes the spellings of one word alike: no little words, and one form for singular and plural.
@@ -16,6 +16,7 @@ const STEPS = {
   en: [
     [/'|\b(?:of|the)\b/g, ''],
     [/[&+]|\bn\b/g, ' and '],
+    [/chil(?:li|e)/g, 'chili'],
     [/(?:ies?|ys?)\b/g, 'i'],
     [/(lea|loa|hal)ves\b/g, '$1f'],
     [/(o|ch|sh|x|ss)es?\b|([a-rt-z])s\b/g, '$1$2'],
@@ -77,6 +78,6 @@ export const unitsOf = (text, language) => {
   return Array.from(stems.matchAll(UNIT), ({ 0: unit, index }) => {
     const glued = index === end;
     end = index + unit.length;
-    return { key: keyOfStems(unit), glued };
+    return { key: keyOfStems(unit), glued, text: unit };
   });
 };

@@ -221,7 +221,7 @@ export default {
     days: { pantry: 60 }, opened: { pantry: 10 }, kcal: 472, grams: { cup: 28 }, // SR 19056
   },
   crackers: {
-    en: 'crackers|saltines|water biscuits|cream crackers|ritz|oatcakes|matzo',
+    en: 'crackers|saltines|water biscuits|cream crackers|ritz|oatcakes|matzo|snack crackers|sandwich crackers',
     fr: 'crackers|craquelins|biscuits salés|tuc|biscuits apéritifs',
     es: 'galletas saladas|crackers|galletas de soda|galletitas de agua',
     ja: 'クラッカー|リッツ', ko: '크래커|참크래커|리츠', zh: '苏打饼干|咸饼干|梳打饼干',

@@ -349,7 +349,7 @@ export default {
     days: { pantry: 547 }, opened: { pantry: 180 }, kcal: 290, grams: { cup: 337 }, // SR 19304, FoodKeeper 384
   },
   plum_syrup: {
-    en: 'green plum syrup|maesil cheong|plum extract', fr: 'sirop de prune verte', es: 'sirope de ciruela verde',
+    en: 'green plum syrup|maesil cheong|plum extract|plum syrup', fr: 'sirop de prune verte', es: 'sirope de ciruela verde',
     ja: '梅シロップ|うめシロップ', ko: '매실청|매실액|매실액기스|매실원액', zh: '青梅糖浆|梅子酱',
     contains: ['plum', 'sugar'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'honey-pot',
     days: { pantry: 730 }, kcal: 220, grams: { cup: 310 },
@@ -369,7 +369,7 @@ export default {
     days: { pantry: 730 }, opened: { pantry: 360 }, kcal: 250, grams: { cup: 208 }, // FoodKeeper 527
   },
   flower_water: {
-    en: 'rose water|orange blossom water|rosewater',
+    en: 'rose water|orange blossom water|rosewater|flower water',
     fr: 'eau de fleur d’oranger|fleur d’oranger|eau de rose',
     es: 'agua de azahar|agua de rosas',
     ja: 'ローズウォーター', ko: '로즈워터', zh: '玫瑰水|橙花水',
@@ -533,7 +533,7 @@ export default {
     days: { pantry: 365 }, kcal: 614, grams: { cup: 250 }, // SR 12195, FoodKeeper 466
   },
   nut_butter: {
-    en: 'nut butter|cashew butter|hazelnut butter|pistachio cream',
+    en: 'nut butter|cashew butter|hazelnut butter|pistachio cream|sunflower butter|sunflower seed butter|sunbutter',
     fr: 'purée d’oléagineux|purée de noisette|beurre de cajou|crème de pistache',
     es: 'crema de frutos secos|crema de anacardos|crema de pistacho',
     ja: 'ナッツバター|カシューバター', ko: '넛버터|캐슈버터', zh: '坚果酱|腰果酱|开心果酱',

@@ -59,7 +59,7 @@ export default {
     days: { fridge: 180, freezer: 180 }, opened: { fridge: 24 }, kcal: 413, // SR 01023, FoodKeeper 3
   },
   emmental: {
-    en: 'Emmental|swiss cheese|emmenthal|jarlsberg|maasdam|Leerdammer', fr: 'emmental|emmental râpé|fromage suisse|Leerdammer|maasdam', es: 'emmental|queso emmental|queso suizo',
+    en: 'Emmental|swiss cheese|emmenthal|jarlsberg|maasdam|Leerdammer|emmentaler|swiss', fr: 'emmental|emmental râpé|fromage suisse|Leerdammer|maasdam', es: 'emmental|queso emmental|queso suizo',
     ja: 'エメンタール|エメンタールチーズ', ko: '에멘탈|에멘탈 치즈', zh: '埃门塔尔奶酪|大孔奶酪|瑞士奶酪',
     parent: 'cheese', standIns: ['gruyere', 'comte', 'gouda', 'cheddar', 'cheese'],
     days: { fridge: 180, freezer: 180 }, opened: { fridge: 24 }, kcal: 393, // SR 01040, FoodKeeper 3
@@ -170,7 +170,7 @@ export default {
     days: { fridge: 24 }, kcal: 366, grams: { piece: 19, slice: 19, cup: 113 }, // SR 01042, FoodKeeper 6
   },
   queso_fresco: {
-    en: 'queso fresco|queso blanco|panela cheese', fr: 'queso fresco', es: 'queso fresco|queso panela|queso blanco|queso de Burgos|queso ranchero',
+    en: 'queso fresco|queso blanco|panela cheese|fresh cheese', fr: 'queso fresco', es: 'queso fresco|queso panela|queso blanco|queso de Burgos|queso ranchero',
     ja: 'ケソフレスコ', ko: '케소 프레스코', zh: '墨西哥鲜奶酪',
     parent: 'cheese', standIns: ['feta', 'cotija'], art: 'white-cheese',
     days: { fridge: 14, freezer: 60 }, opened: { fridge: 5 }, kcal: 299, grams: { cup: 122, piece: 250, slice: 30 }, // SR 01228

@@ -1,6 +1,6 @@
 export default {
   egg: {
-    en: 'eggs|hen’s eggs|egg yolks|yolks|free range eggs', fr: 'œufs|oeufs|jaunes d’œufs|jaune d’œuf', es: 'huevos|yemas|yemas de huevo|blanquillos|huevos camperos',
+    en: 'eggs|hen’s eggs|egg yolks|yolks|free range eggs|egg wash', fr: 'œufs|oeufs|jaunes d’œufs|jaune d’œuf', es: 'huevos|yemas|yemas de huevo|blanquillos|huevos camperos',
     ja: '卵|たまご|玉子|鶏卵|生卵|卵黄|溶き卵|全卵', ko: '달걀|계란|유정란|특란|대란|왕란|노른자|달걀노른자', zh: '鸡蛋|蛋|土鸡蛋|鲜鸡蛋|蛋黄|蛋液|草鸡蛋|柴鸡蛋',
     allergens: ['egg'], section: 'dairy', place: 'fridge', unit: 'piece', art: 'egg',
     days: { fridge: 28 }, kcal: 143, grams: { piece: 50, cup: 243 }, // SR 01123, FoodKeeper 21
@@ -85,7 +85,7 @@ export default {
     days: { fridge: 10, freezer: 90 }, kcal: 40, grams: { cup: 245 }, // SR 01088, FoodKeeper 2
   },
   butter: {
-    en: 'butter|unsalted butter|salted butter|sweet cream butter|spreadable butter|Lurpak|bttr', fr: 'beurre|beurre doux|beurre demi-sel|beurre salé', es: 'mantequilla|mantequilla sin sal|mantequilla con sal',
+    en: 'butter|unsalted butter|salted butter|sweet cream butter|spreadable butter|Lurpak|bttr', fr: 'beurre|beurre doux|beurre demi-sel|beurre salé|noisette de beurre|noix de beurre', es: 'mantequilla|mantequilla sin sal|mantequilla con sal',
     ja: 'バター|無塩バター|有塩バター|発酵バター', ko: '버터|무염버터|가염버터', zh: '黄油|无盐黄油|白脱',
     contains: ['milk'], standIns: ['margarine', 'ghee', 'vegan_butter'], section: 'dairy', place: 'fridge', unit: 'g', art: 'butter',
     days: { fridge: 45, freezer: 225 }, kcal: 717, grams: { cup: 227, slice: 10 }, // SR 01001, FoodKeeper 1
@@ -156,7 +156,7 @@ export default {
     days: { fridge: 21 }, opened: { fridge: 14 }, kcal: 136, grams: { cup: 240 }, // SR 01067, FoodKeeper 8
   },
   yogurt: {
-    en: 'yogurt|yoghurt|plain yogurt|natural yogurt|natural yoghurt|yogourt|dahi|ygrt', fr: 'yaourt|yaourt nature|yogourt|yogourt nature|yaourt brassé', es: 'yogur|yogur natural|yogurt|yoghurt|yogures',
+    en: 'yogurt|yoghurt|plain yogurt|natural yogurt|natural yoghurt|yogourt|dahi|ygrt', fr: 'yaourt|yaourt nature|yogourt|yogourt nature|yaourt brassé|bifidus', es: 'yogur|yogur natural|yogurt|yoghurt|yogures|bífidus',
     ja: 'ヨーグルト|プレーンヨーグルト|無糖ヨーグルト|ブルガリアヨーグルト', ko: '플레인 요거트|요거트|요구르트|플레인 요구르트', zh: '酸奶|原味酸奶|无糖酸奶|老酸奶|酸牛奶|发酵乳',
     contains: ['milk'], standIns: ['plant_yogurt', 'sour_cream', 'fromage_blanc'], section: 'dairy', place: 'fridge', unit: 'g', art: 'yogurt',
     days: { fridge: 10, freezer: 45 }, opened: { fridge: 5 }, kcal: 61, grams: { piece: 125, cup: 245 }, // SR 01116, FoodKeeper 33

@@ -30,7 +30,7 @@ export default {
   },
   ham: {
     en: 'ham|cooked ham|deli ham|honey ham|smoked ham|black forest ham|honey roast ham|ham steak', fr: 'jambon|jambon blanc|jambon cuit|jambon de Paris|dés de jambon|jambon supérieur|jbon', es: 'jamón|jamón cocido|jamón york|jamón de york|jamón dulce|lacón|jamón de pierna',
-    ja: 'ハム|ロースハム|ボンレスハム', ko: '햄|슬라이스햄|샌드위치햄|김밥햄', zh: '火腿|火腿片|方腿|三明治火腿',
+    ja: 'ハム|ロースハム|ボンレスハム', ko: '햄|슬라이스햄|샌드위치햄|김밥햄|잠봉', zh: '火腿|火腿片|方腿|三明治火腿',
     contains: ['pork'], standIns: ['deli_turkey', 'deli_chicken'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
     days: { fridge: 14, freezer: 30 }, opened: { fridge: 3 }, kcal: 163, grams: { piece: 28, slice: 28, cup: 140 }, // SR 07029, FoodKeeper 515
   },
@@ -53,13 +53,13 @@ export default {
     days: { fridge: 60 }, opened: { fridge: 7 }, kcal: 300, grams: { slice: 8 },
   },
   deli_turkey: {
-    en: 'deli turkey|sliced turkey|turkey slices|smoked turkey|turkey ham|turkey lunch meat|oven roasted turkey', fr: 'blanc de dinde|jambon de dinde|dinde fumée', es: 'pechuga de pavo|fiambre de pavo|jamón de pavo|pavo en lonchas',
+    en: 'deli turkey|sliced turkey|turkey slices|smoked turkey|turkey ham|turkey lunch meat|oven roasted turkey|roasted turkey breast', fr: 'blanc de dinde|jambon de dinde|dinde fumée', es: 'pechuga de pavo|fiambre de pavo|jamón de pavo|pavo en lonchas',
     ja: 'ターキーハム|スモークターキー', ko: '칠면조 햄|터키햄', zh: '火鸡火腿|火鸡肉片',
     contains: ['turkey'], standIns: ['ham', 'deli_chicken', 'cooked_chicken'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
     days: { fridge: 14, freezer: 30 }, opened: { fridge: 3 }, kcal: 106, grams: { piece: 20, slice: 20, cup: 140 }, // SR 07081, FoodKeeper 514
   },
   deli_chicken: {
-    en: 'deli chicken|chicken slices|wafer thin chicken', fr: 'jambon de poulet|blanc de poulet en tranches|jambon de volaille', es: 'fiambre de pollo|jamón de pollo',
+    en: 'deli chicken|chicken slices|wafer thin chicken', fr: 'jambon de poulet|blanc de poulet en tranches|jambon de volaille', es: 'fiambre de pollo|jamón de pollo|pechuga de pollo lonchas',
     ja: '鶏ハム|チキンハム', ko: '닭가슴살 햄', zh: '鸡肉火腿',
     contains: ['chicken'], standIns: ['deli_turkey', 'ham'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
     days: { fridge: 14, freezer: 30 }, opened: { fridge: 3 }, kcal: 100, grams: { piece: 20, slice: 20 }, // FoodKeeper 517
@@ -89,7 +89,7 @@ export default {
     days: { fridge: 45 }, opened: { fridge: 5 }, kcal: 160, grams: { slice: 8 },
   },
   salami: {
-    en: 'salami|genoa salami|hard salami|soppressata|summer sausage', fr: 'saucisson|saucisson sec|salami|rosette|saucisse sèche', es: 'salami|salchichón|fuet|salame|espetec',
+    en: 'salami|genoa salami|hard salami|soppressata|summer sausage|cured sausage', fr: 'saucisson|saucisson sec|salami|rosette|saucisse sèche', es: 'salami|salchichón|fuet|salame|espetec',
     ja: 'サラミ|カルパス', ko: '살라미', zh: '萨拉米|莎乐美肠|意式香肠',
     contains: ['pork', 'beef', 'garlic'], standIns: ['chorizo'], allergens: ['milk'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
     days: { fridge: 21, freezer: 30 }, opened: { fridge: 14 }, kcal: 407, grams: { piece: 200, slice: 10, cup: 140 }, // SR 07071, FoodKeeper 104

@@ -6,7 +6,7 @@ export default {
     days: { freezer: 180 }, opened: { freezer: 60 }, kcal: 207, grams: { cup: 132 }, // SR 19095, FoodKeeper 317
   },
   ice_cream_bar: {
-    en: 'ice cream bars|ice cream sandwiches|ice cream cones|choc ices|Magnum|Cornetto', fr: 'bâtonnets glacés|cônes glacés|esquimaux', es: 'bombón helado|conos de helado|sándwich de helado',
+    en: 'ice cream bars|ice cream sandwiches|ice cream cones|chocolate ices|Magnum|Cornetto', fr: 'bâtonnets glacés|cônes glacés|esquimaux', es: 'bombón helado|conos de helado|sándwich de helado',
     ja: 'アイスバー|アイスモナカ|チョコアイス', ko: '아이스바|아이스콘', zh: '雪糕|甜筒',
     contains: ['ice_cream', 'chocolate'], allergens: ['gluten', 'tree_nuts', 'peanuts'], section: 'frozen', place: 'freezer', unit: 'piece', art: 'ice-cream',
     days: { freezer: 180 }, kcal: 310, grams: { piece: 75 }, // FoodKeeper 317

@@ -1,7 +1,7 @@
 export default {
   water: {
-    en: 'water|tap water|bottled water|mineral water|spring water|still water', fr: 'eau|eau minérale|eau de source|eau plate|Evian|Cristaline', es: 'agua|agua mineral|agua sin gas|agua purificada',
-    ja: '水|みず|お湯|湯|熱湯|ぬるま湯|ミネラルウォーター|天然水', ko: '물|생수|삼다수|정수', zh: '水|清水|开水|温水|矿泉水|纯净水|饮用水',
+    en: 'water|tap water|bottled water|mineral water|spring water|still water|ice water', fr: 'eau|eau minérale|eau de source|eau plate|Evian|Cristaline', es: 'agua|agua mineral|agua sin gas|agua purificada',
+    ja: '水|みず|お湯|湯|熱湯|ぬるま湯|ミネラルウォーター|天然水', ko: '물|생수|삼다수|정수|쌀뜨물', zh: '水|清水|开水|温水|矿泉水|纯净水|饮用水',
     basic: true, section: 'pantry', place: 'pantry', unit: 'ml', art: 'droplet',
     days: { pantry: 730, fridge: 730 }, kcal: 0, grams: { cup: 237 }, // FoodKeeper 413
   },
@@ -99,7 +99,7 @@ export default {
     days: { pantry: 360, fridge: 360 }, opened: { fridge: 2 }, kcal: 18, grams: { cup: 245 }, // SR 14090, FoodKeeper 660
   },
   soft_drink: {
-    en: 'soft drink|soda|pop|fizzy drink|Sprite|Fanta|7up|root beer|orange soda', fr: 'soda|boisson gazeuse|Orangina|Sprite|Fanta', es: 'refresco|gaseosa|Fanta|Sprite|soda',
+    en: 'soft drink|soda|pop|fizzy drink|Sprite|Fanta|7up|root beer|orange soda|fruit punch', fr: 'soda|boisson gazeuse|Orangina|Sprite|Fanta', es: 'refresco|gaseosa|Fanta|Sprite|soda',
     ja: '炭酸飲料|たんさんいんりょう|サイダー|ソーダ|ファンタ', ko: '탄산음료|사이다|칠성사이다|환타|음료수', zh: '汽水|碳酸饮料|雪碧|芬达|饮料',
     contains: ['sugar'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'cup-with-straw',
     days: { pantry: 270, fridge: 270 }, opened: { fridge: 2 }, kcal: 41, grams: { cup: 246, can: 355 }, // FoodKeeper 407
@@ -227,7 +227,7 @@ export default {
     days: { pantry: 730 }, kcal: 1, grams: { piece: 2, cup: 237 }, // FoodKeeper 412
   },
   herbal_tea: {
-    en: 'herbal tea|chamomile tea|peppermint tea|mint tea|rooibos|ginger tea|hibiscus tea', fr: 'tisane|infusion|camomille|verveine|rooibos', es: 'infusión|manzanilla|poleo menta|tila|rooibos|flor de Jamaica',
+    en: 'herbal tea|chamomile tea|peppermint tea|mint tea|rooibos|ginger tea|hibiscus tea|herbal infusion', fr: 'tisane|infusion|camomille|verveine|rooibos', es: 'infusión|manzanilla|poleo menta|tila|rooibos|flor de Jamaica',
     ja: 'ハーブティー|ルイボスティー|カモミールティー', ko: '허브차|캐모마일|루이보스|둥굴레차', zh: '花草茶|菊花茶|花茶',
     diluted: true, section: 'pantry', place: 'pantry', unit: 'pack', art: 'teacup-without-handle',
     days: { pantry: 730 }, kcal: 1, grams: { piece: 2, cup: 237 }, // FoodKeeper 410

@@ -40,7 +40,7 @@ export default {
     days: { pantry: 10, fridge: 16 }, kcal: 47, grams: { piece: 131, cup: 180 }, // SR 09200, FoodKeeper 256
   },
   mandarin: {
-    en: 'mandarins|mandarin orange|clementine|tangerine|satsuma|easy peelers', fr: 'clémentines|mandarines', es: 'mandarinas|clementinas',
+    en: 'mandarins|mandarin orange|clementine|tangerine|satsuma|easy peelers|tangelo|minneola', fr: 'clémentines|mandarines', es: 'mandarinas|clementinas',
     ja: 'みかん|蜜柑|温州みかん|デコポン|不知火|いよかん|ぽんかん', ko: '귤|감귤|밀감|한라봉|천혜향|레드향', zh: '橘子|桔子|柑橘|砂糖橘|沃柑|蜜橘|丑橘',
     standIns: ['orange'], section: 'produce', place: 'fridge', unit: 'piece', art: 'tangerine',
     days: { pantry: 10, fridge: 16 }, kcal: 53, grams: { piece: 76, cup: 195 }, // SR 09218, FoodKeeper 256

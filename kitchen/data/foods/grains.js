@@ -180,7 +180,7 @@ export default {
     kcal: 360, grams: { cup: 85 },
   },
   breakfast_cereal: {
-    en: 'breakfast cereal|cereal|cornflakes|corn flakes|cheerios|weetabix|bran flakes|rice krispies|shredded wheat|frosted flakes|special k|raisin bran|coco pops',
+    en: 'breakfast cereal|cereal|cornflakes|corn flakes|cheerios|weetabix|bran flakes|rice krispies|shredded wheat|frosted flakes|special k|raisin bran|coco pops|cinnamon toast crunch|oatmeal squares',
     fr: 'céréales|céréales du petit déjeuner|corn flakes|pétales de maïs|chocapic|miel pops',
     es: 'cereales|cereales de desayuno|copos de maíz|hojuelas de maíz|zucaritas|choco krispis',
     ja: 'シリアル|コーンフレーク|コーンフロスティ|オールブラン', ko: '시리얼|씨리얼|콘플레이크|콘푸로스트|콘푸라이트|첵스', zh: '早餐谷物|玉米脆片|谷物圈|早餐麦片',

@@ -115,10 +115,10 @@ export default {
     section: 'household', place: 'pantry', unit: 'piece', art: 'package',
   },
   appliances: {
-    en: 'small appliances|toaster|blender|rice cooker|coffee maker|coffee machine|air fryer|slow cooker|waffle maker|bread maker|milk frother|coffee grinder|electric kettle',
+    en: 'small appliances|toaster|blender|rice cooker|coffee maker|coffee machine|air fryer|slow cooker|waffle maker|bread maker|milk frother|coffee grinder|electric kettle|appliances',
     fr: 'petit électroménager|bouilloire|grille-pain|mixeur|cafetière|machine à café|friteuse|cuiseur à riz',
     es: 'pequeños electrodomésticos|hervidor|tostadora|batidora|licuadora|cafetera|freidora|arrocera',
-    ja: '家電|炊飯器|電気ケトル|トースター|ミキサー|コーヒーメーカー', ko: '소형가전|전기밥솥|전기포트|토스터|믹서기|에어프라이어|커피머신', zh: '小家电|电饭煲|电水壶|豆浆机|空气炸锅|咖啡机|榨汁机|面包机',
+    ja: '家電|炊飯器|電気ケトル|トースター|ミキサー|コーヒーメーカー', ko: '소형가전|전기밥솥|전기포트|토스터|믹서기|에어프라이어|커피머신', zh: '小家电|电饭煲|电水壶|豆浆机|空气炸锅|咖啡机|榨汁机|面包机|电饭锅',
     section: 'household', place: 'pantry', unit: 'piece', art: 'package',
   },
   dish_soap: {
@@ -374,7 +374,7 @@ export default {
     section: 'household', place: 'pantry', unit: 'pack', art: 'battery',
   },
   electricals: {
-    en: 'light bulbs|lightbulbs|led bulb|charger|usb cable|extension cord|flashlight|headphones',
+    en: 'light bulbs|lightbulbs|led bulb|charger|usb cable|extension cord|flashlight|headphones|electricals',
     fr: 'ampoules|chargeur|câble USB|rallonge|lampe de poche',
     es: 'bombillas|focos|cargador|cable USB|linterna',
     ja: '電球|でんきゅう|蛍光灯|充電器|懐中電灯', ko: '전구|형광등|충전기|멀티탭', zh: '灯泡|充电器|数据线|插线板|手电筒',
@@ -402,14 +402,14 @@ export default {
     section: 'household', place: 'pantry', unit: 'pack', art: 'package',
   },
   textiles: {
-    en: 'clothes and linen|socks|t-shirt|underwear|tights|towels|bath towel|pillow|bed sheets|slippers|umbrella|hangers|clothes pegs',
+    en: 'clothes and linen|socks|t-shirt|underwear|tights|towels|bath towel|pillow|bed sheets|slippers|umbrella|hangers|clothes pegs|textiles',
     fr: 'linge et vêtements|chaussettes|collants|serviette de bain|draps|oreiller|parapluie|cintres|pinces à linge',
     es: 'ropa|calcetines|camiseta|toallas|sábanas|almohada|paraguas|perchas',
     ja: '衣類|靴下|くつした|タオル|下着|スリッパ|ハンガー|ストッキング', ko: '의류|양말|수건|속옷|슬리퍼|우산|옷걸이', zh: '衣物|袜子|毛巾|内衣|拖鞋|雨伞|衣架',
     section: 'household', place: 'pantry', unit: 'piece', art: 'package',
   },
   garden_supplies: {
-    en: 'flowers and garden|bouquet|potting soil|compost|fertiliser|fertilizer|plant food|houseplant|weed killer|grass seed|cut flowers|bunch of flowers',
+    en: 'flowers and garden|bouquet|potting soil|compost|fertiliser|fertilizer|plant food|houseplant|weed killer|grass seed|cut flowers|bunch of flowers|garden supplies',
     fr: 'fleurs et jardin|bouquet de fleurs|terreau|engrais|plante verte',
     es: 'flores y jardín|ramo de flores|sustrato|abono|fertilizante|maceta',
     ja: '園芸用品|切り花|花束|培養土|肥料', ko: '원예용품|꽃다발|화분|비료|분갈이흙', zh: '园艺用品|鲜花|花束|营养土|肥料|花盆',

@@ -18,7 +18,7 @@ export default {
     parent: 'cabbage', standIns: ['cabbage', 'napa_cabbage'], kcal: 27, // SR 11114
   },
   coleslaw_mix: {
-    en: 'coleslaw mix|slaw mix', fr: 'mélange pour salade de chou', es: 'mezcla para ensalada de col',
+    en: 'coleslaw mix|slaw mix|broccoli slaw', fr: 'mélange pour salade de chou', es: 'mezcla para ensalada de col',
     ja: 'コールスローミックス', ko: '코울슬로믹스', zh: '卷心菜沙拉丝',
     contains: ['cabbage', 'carrot'], standIns: ['cabbage'], section: 'produce', place: 'fridge', unit: 'pack', art: 'cabbage',
     days: { fridge: 4 }, opened: { fridge: 2 }, kcal: 28, grams: { cup: 75 }, // FoodKeeper 415
@@ -128,7 +128,7 @@ export default {
     days: { fridge: 3, freezer: 330 }, kcal: 19, grams: { cup: 44, bunch: 200 }, // SR 11587, FoodKeeper 287
   },
   molokhia: {
-    en: 'molokhia|jute leaves', fr: 'corète|mloukhia', es: 'molokhia|hojas de yute',
+    en: 'molokhia|jute leaves|mulukhiyah', fr: 'corète|mloukhia', es: 'molokhia|hojas de yute',
     ja: 'モロヘイヤ', ko: '몰로키야', zh: '麻叶|帝王菜',
     standIns: ['spinach'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'leafy-green',
     days: { fridge: 3, freezer: 330 }, kcal: 34, grams: { cup: 28, bunch: 100 }, // SR 11231, FoodKeeper 287
@@ -176,7 +176,7 @@ export default {
     days: { fridge: 3, freezer: 330 }, kcal: 45, grams: { cup: 55, bunch: 250 }, // SR 11207, FoodKeeper 287
   },
   salad_greens: {
-    en: 'salad greens|mixed greens|salad leaves|mixed salad|spring mix|mesclun|baby greens|salad mix|mixed leaves|baby leaf salad',
+    en: 'salad greens|mixed greens|salad leaves|mixed salad|spring mix|mesclun|baby greens|salad mix|mixed leaves|baby leaf salad|salad blend',
     fr: 'salade verte|salade|mesclun|jeunes pousses|salade mélangée|mélange printanier',
     es: 'hojas de ensalada|mezcla de lechugas|brotes tiernos|ensalada mezcla|mézclum|ensalada gourmet',
     ja: 'ベビーリーフ|サラダミックス|ミックスリーフ', ko: '샐러드채소|어린잎채소|어린잎|쌈채소|베이비채소|샐러드믹스', zh: '沙拉菜|混合生菜|沙拉叶',
@@ -247,7 +247,7 @@ export default {
     days: { fridge: 5 }, kcal: 27, grams: { cup: 30, bunch: 100 },
   },
   microgreens: {
-    en: 'microgreens|alfalfa sprouts|alfalfa|broccoli sprouts',
+    en: 'microgreens|alfalfa sprouts|alfalfa|broccoli sprouts|sunflower sprouts|sprouts',
     fr: 'graines germées|micropousses|luzerne',
     es: 'germinados|brotes de alfalfa|microbrotes',
     ja: 'スプラウト|ブロッコリースプラウト|アルファルファ', ko: '새싹채소|새싹', zh: '芽苗菜|苜蓿芽',

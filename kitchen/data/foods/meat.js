@@ -267,7 +267,7 @@ export default {
     days: { fridge: 3, freezer: 120 }, kcal: 120, // SR 17164, FoodKeeper 76
   },
   ground_meat: {
-    en: 'ground meat|mince|minced meat|meatloaf mix|beef and pork mince|pork and beef mince', fr: 'viande hachée|haché|hachis|farce', es: 'carne picada|carne molida|carne picada mixta|picadillo|burger meat',
+    en: 'ground meat|mince|minced meat|meatloaf mix|beef and pork mince|pork and beef mince|ground beef and pork|ground pork and beef', fr: 'viande hachée|haché|hachis|farce', es: 'carne picada|carne molida|carne picada mixta|picadillo|burger meat',
     ja: 'ひき肉|挽き肉|挽肉|ひきにく|合いびき肉|合い挽き肉|合挽肉|合挽|合びき|あいびき肉|ミンチ|牛豚ひき肉|牛豚合挽', ko: '다진 고기|간 고기|다짐육|민찌', zh: '肉末|肉馅|绞肉|肉糜|肉沫|肉碎',
     contains: ['beef', 'pork'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'mince',
     days: { fridge: 1, freezer: 90 }, kcal: 250, grams: { cup: 225 }, // FoodKeeper 43
@@ -361,7 +361,7 @@ export default {
     days: { fridge: 2, freezer: 90 }, kcal: 286, grams: { piece: 28 }, // SR 07972
   },
   burger_patty: {
-    en: 'burger patties|burgers|beef burgers|hamburger patties|beef patties|hamburgers|quarter pounders|burger patty', fr: 'steaks hachés|steak haché|galettes de bœuf|burgers', es: 'hamburguesas|carne para hamburguesa|hamburguesas de ternera',
+    en: 'burger patties|burgers|beef burgers|hamburger patties|beef patties|hamburgers|quarter pounders|burger patty', fr: 'steaks hachés|steak haché|galettes de bœuf|burgers', es: 'hamburguesas|carne para hamburguesa|hamburguesas de ternera|burger',
     ja: 'ハンバーグ|パティ|ハンバーガーパティ', ko: '햄버거 패티|패티|함박스테이크|떡갈비', zh: '汉堡肉饼|肉饼|牛肉饼|汉堡排',
     contains: ['beef', 'pork', 'onion'], standIns: ['ground_beef'], allergens: ['gluten', 'egg', 'milk', 'soy', 'sulphites'], section: 'meat_fish', place: 'fridge', unit: 'piece', art: 'hamburger',
     days: { fridge: 1, freezer: 90 }, kcal: 254, grams: { piece: 113 }, // SR 23572, FoodKeeper 43

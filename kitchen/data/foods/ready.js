@@ -245,7 +245,7 @@ export default {
     days: { fridge: 4 }, kcal: 90, grams: { cup: 150 },
   },
   soup: {
-    en: 'soup|fresh soup|vegetable soup|minestrone|lentil soup|stew', fr: 'soupe|potage|velouté|soupe de légumes', es: 'sopa|crema de verduras|sopa de verduras|crema de calabaza',
+    en: 'soup|fresh soup|vegetable soup|minestrone|lentil soup|stew|chowder|clam chowder|bisque|gumbo', fr: 'soupe|potage|velouté|soupe de légumes', es: 'sopa|crema de verduras|sopa de verduras|crema de calabaza',
     ja: 'スープ|ポタージュ|コーンスープ|ミネストローネ', ko: '수프|스프|국|찌개', zh: '汤|浓汤|例汤',
     contains: ['stock', 'onion', 'garlic'], allergens: ['celery', 'gluten', 'milk'], notFor: ['pescatarian'], section: 'other', place: 'fridge', unit: 'ml', art: 'steaming-bowl',
     days: { fridge: 3, freezer: 60 }, kcal: 45, grams: { cup: 245, can: 400 }, // FoodKeeper 193

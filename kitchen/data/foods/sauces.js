@@ -38,7 +38,7 @@ export default {
     days: { pantry: 540 }, opened: { fridge: 180 }, kcal: 270, grams: { cup: 320 },
   },
   fish_sauce: {
-    en: 'fish sauce|nam pla|nuoc mam|thai fish sauce', fr: 'sauce de poisson|nuoc-mâm|sauce poisson', es: 'salsa de pescado',
+    en: 'fish sauce|nam pla|nuoc mam|thai fish sauce', fr: 'sauce de poisson|nuoc-mâm|sauce poisson|nuoc mam|sauce nuoc-mâm', es: 'salsa de pescado',
     ja: 'ナンプラー|魚醤|ぎょしょう|ニョクマム', ko: '액젓|멸치액젓|까나리액젓|피시소스|피쉬소스|참치액|참치액젓', zh: '鱼露',
     contains: ['anchovy'], standIns: ['soy_sauce'], allergens: ['fish'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
@@ -170,7 +170,7 @@ export default {
     days: { pantry: 365 }, kcal: 78, grams: { cup: 275 }, // SR 06971, FoodKeeper 362
   },
   seasoning_sauce: {
-    en: 'liquid seasoning|maggi|maggi seasoning', fr: 'arôme Maggi|arôme saveur', es: 'jugo Maggi|jugo sazonador',
+    en: 'liquid seasoning|maggi|maggi seasoning|seasoning sauce', fr: 'arôme Maggi|arôme saveur', es: 'jugo Maggi|jugo sazonador',
     ja: 'シーズニングソース', ko: '연두|요리에센스', zh: '鲜味汁|美极鲜',
     standIns: ['soy_sauce'], allergens: ['gluten', 'soy'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
@@ -234,7 +234,7 @@ export default {
     days: { fridge: 540 }, opened: { fridge: 365 }, kcal: 180, grams: { cup: 275 },
   },
   gochujang: {
-    en: 'gochujang|korean chili paste|korean red pepper paste|gochujang paste',
+    en: 'gochujang|korean chili paste|korean red pepper paste|gochujang paste|red pepper paste',
     fr: 'gochujang|pâte de piment coréenne',
     es: 'gochujang|pasta de chile coreana',
     ja: 'コチュジャン', ko: '고추장|찰고추장|태양초 고추장', zh: '韩式辣酱|韩国辣酱|韩式辣椒酱',
@@ -434,7 +434,7 @@ export default {
     days: { pantry: 365 }, opened: { fridge: 42 }, kcal: 110, grams: { cup: 255 },
   },
   aji_paste: {
-    en: 'ají amarillo paste|aji amarillo|aji panca',
+    en: 'ají amarillo paste|aji amarillo|aji panca|aji paste',
     fr: 'pâte d’ají amarillo',
     es: 'pasta de ají amarillo|pasta de ají panca|ají panca',
     ja: 'アヒ・アマリージョ', ko: '아히 아마리요', zh: '秘鲁黄辣椒酱',
@@ -495,7 +495,7 @@ export default {
     days: { pantry: 365 }, opened: { fridge: 7 }, kcal: 330, grams: { cup: 240 },
   },
   pasta_sauce: {
-    en: 'pasta sauce|marinara|marinara sauce|spaghetti sauce|pizza sauce|tomato basil sauce|tomato and basil sauce|arrabbiata sauce|tomato pasta sauce',
+    en: 'pasta sauce|marinara|marinara sauce|spaghetti sauce|pizza sauce|tomato basil sauce|tomato and basil sauce|arrabbiata sauce|tomato pasta sauce|vodka sauce',
     fr: 'sauce pour pâtes|sauce tomate basilic|sauce napolitaine|sauce provençale|sauce à pizza|sauce marinara',
     es: 'salsa para pasta|salsa marinara|salsa napolitana|salsa para pizza|sofrito',
     ja: 'パスタソース|ピザソース|マリナーラ', ko: '파스타소스|스파게티소스|피자소스|토마토 파스타소스', zh: '意面酱|意大利面酱|披萨酱|番茄意面酱',

@@ -38,7 +38,7 @@ export default {
     kcal: 96, grams: { piece: 115 }, // SR 15261
   },
   sea_bass: {
-    en: 'sea bass|seabass|branzino|striped bass|bass', fr: 'bar|loup de mer|filet de bar', es: 'lubina|róbalo|corvina',
+    en: 'sea bass|seabass|branzino|striped bass|bass|barramundi', fr: 'bar|loup de mer|filet de bar', es: 'lubina|róbalo|corvina',
     ja: 'すずき|鱸', ko: '농어', zh: '鲈鱼|海鲈鱼|鳜鱼|桂鱼',
     parent: 'white_fish', standIns: ['white_fish', 'sea_bream', 'snapper'],
     kcal: 97, grams: { piece: 130 }, // SR 15091

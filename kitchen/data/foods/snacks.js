@@ -2,7 +2,7 @@ export default {
   potato_chips: {
     en: 'potato chips|crisps|chips|pringles|lay’s|kettle chips|potato crisps|salt and vinegar crisps|cheese and onion crisps|sour cream and onion chips',
     fr: 'chips|croustilles|chips de pomme de terre|pringles',
-    es: 'patatas chips|papitas|patatas fritas de bolsa|sabritas|pringles|chips',
+    es: 'patatas chips|papitas|patatas fritas de bolsa|sabritas|pringles|chips|patatas fritas lisas|patatas fritas onduladas',
     ja: 'ポテトチップス|ポテチ|じゃがりこ|プリングルズ|チップスター', ko: '감자칩|포카칩|프링글스|포테이토칩|허니버터칩', zh: '薯片|乐事',
     contains: ['potato'], allergens: ['milk', 'gluten'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'french-fries',
     days: { pantry: 60 }, opened: { pantry: 10 }, kcal: 532, grams: { cup: 25 }, // SR 19411, FoodKeeper 392
@@ -123,7 +123,7 @@ export default {
     parent: 'cookies', contains: ['flour', 'sugar', 'butter', 'egg', 'oats', 'raisins'], kcal: 450,
   },
   ginger_cookies: {
-    en: 'ginger biscuits|gingerbread|ginger snaps|gingersnaps|speculoos|biscoff|ginger nuts',
+    en: 'ginger biscuits|gingerbread|ginger snaps|gingersnaps|speculoos|biscoff|ginger nuts|ginger cookies',
     fr: 'spéculoos|pain d’épices|biscuits au gingembre',
     es: 'galletas de jengibre|pan de jengibre',
     ja: 'ジンジャークッキー', ko: '생강쿠키|로투스', zh: '姜饼|焦糖饼干',
@@ -168,7 +168,7 @@ export default {
     days: { fridge: 30, freezer: 60 }, kcal: 450,
   },
   cereal_bar: {
-    en: 'cereal bars|granola bars|flapjacks|snack bars|breakfast bars|oat bars|nut bars|fruit bars',
+    en: 'cereal bars|granola bars|flapjacks|snack bars|breakfast bars|oat bars|nut bars|fruit bars|nutrition bar|energy bar',
     fr: 'barres de céréales|barres tendres',
     es: 'barritas de cereales|barras de cereal|barras de granola',
     ja: 'シリアルバー|グラノーラバー', ko: '시리얼바|그래놀라바|에너지바', zh: '谷物棒|燕麦棒|坚果棒',
@@ -325,7 +325,7 @@ export default {
     days: { pantry: 1, freezer: 60 }, kcal: 230, grams: { piece: 25 },
   },
   candy: {
-    en: 'sweets|candy|hard candy|lollipops|boiled sweets|skittles|candies|jelly beans',
+    en: 'sweets|candy|hard candy|lollipops|boiled sweets|skittles|candies|jelly beans|turkish delight',
     fr: 'bonbons|sucettes|confiseries',
     es: 'caramelos|dulces|piruletas|golosinas|chupa chups',
     ja: '飴|あめ|キャンディ|キャンディー|のど飴', ko: '사탕|캔디|막대사탕', zh: '糖果|硬糖|棒棒糖|水果糖',

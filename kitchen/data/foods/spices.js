@@ -53,7 +53,7 @@ export default {
     parent: 'paprika', standIns: ['paprika'],
   },
   chili_flakes: {
-    en: 'chili flakes|chilli flakes|red pepper flakes|crushed red pepper|crushed chillies|aleppo pepper|chile flakes',
+    en: 'chili flakes|chilli flakes|red pepper flakes|crushed red pepper|crushed chillies|aleppo pepper|chile flakes|pul biber',
     fr: 'flocons de piment|piment en flocons|piment d’Espelette|piment concassé',
     es: 'hojuelas de chile|copos de chile|chile triturado|ají molido',
     ja: 'チリフレーク|粗挽き唐辛子|一味唐辛子|一味|いちみ', ko: '크러쉬드 레드페퍼|칠리 플레이크|레드페퍼', zh: '辣椒碎|粗辣椒面',
@@ -79,7 +79,7 @@ export default {
     days: { pantry: 730 }, kcal: 282, grams: { cup: 128 }, // SR 02009, FoodKeeper 232
   },
   gochugaru: {
-    en: 'gochugaru|korean chili flakes|korean red pepper flakes|korean chili powder',
+    en: 'gochugaru|korean chili flakes|korean red pepper flakes|korean chili powder|red pepper powder',
     fr: 'gochugaru|piment coréen',
     es: 'gochugaru|chile coreano en polvo',
     ja: '韓国唐辛子|粉唐辛子|こなとうがらし|コチュカル', ko: '고춧가루|고추가루|고운 고춧가루|굵은 고춧가루', zh: '韩式辣椒粉|韩国辣椒粉',
@@ -90,7 +90,7 @@ export default {
     en: 'dried chilies|dried chili|dried chillies|dried chilli|dried red chilies|dried chiles|dried red chile peppers|chile de árbol',
     fr: 'piments séchés|piment sec',
     es: 'chiles secos|guindilla seca|chile de árbol|ají seco',
-    ja: '鷹の爪|たかのつめ|乾燥唐辛子|輪切り唐辛子', ko: '건고추|마른 고추|페페론치노|페퍼론치노', zh: '干辣椒|干红辣椒|辣椒干|干辣椒段',
+    ja: '鷹の爪|たかのつめ|乾燥唐辛子|輪切り唐辛子|赤唐辛子|赤とうがらし', ko: '건고추|마른 고추|페페론치노|페퍼론치노', zh: '干辣椒|干红辣椒|辣椒干|干辣椒段',
     contains: ['chili'], standIns: ['chili_flakes'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'hot-pepper',
     days: { pantry: 365 }, kcal: 324, grams: { piece: 0.5, cup: 37 }, // SR 11962
   },
@@ -210,7 +210,7 @@ export default {
     days: { pantry: 547 }, kcal: 271, grams: { cup: 27 }, // SR 02023, FoodKeeper 236
   },
   mixed_herbs: {
-    en: 'mixed herbs|italian seasoning|herbes de provence|dried herbs|italian herbs|bouquet garni|poultry seasoning',
+    en: 'mixed herbs|italian seasoning|herbes de provence|dried herbs|italian herbs|bouquet garni|poultry seasoning|summer savoury|summer savory',
     fr: 'herbes de Provence|bouquet garni|fines herbes|herbes séchées',
     es: 'hierbas provenzales|finas hierbas|hierbas italianas|hierbas de olor',
     ja: 'ミックスハーブ|ハーブミックス|エルブドプロバンス|ブーケガルニ', ko: '허브 믹스|이탈리안 시즈닝|말린 허브', zh: '混合香草|意式混合香料|普罗旺斯香草',
@@ -330,7 +330,7 @@ export default {
     days: { pantry: 547 }, kcal: 322, grams: { cup: 137 }, // SR 02075, FoodKeeper 233
   },
   cajun_seasoning: {
-    en: 'Cajun seasoning|creole seasoning|cajun spice|old bay|old bay seasoning|blackening seasoning',
+    en: 'Cajun seasoning|creole seasoning|cajun spice|old bay|old bay seasoning|blackening seasoning|cajun',
     fr: 'épices cajun',
     es: 'sazonador cajún|especias cajún',
     ja: 'ケイジャンスパイス|ケイジャンシーズニング', ko: '케이준 시즈닝', zh: '卡真调味料|卡津粉',

@@ -267,7 +267,7 @@ export default {
     days: { fridge: 5 }, kcal: 15, grams: { piece: 250, cup: 120, slice: 7 }, // SR 11205, FoodKeeper 283
   },
   zucchini: {
-    en: 'zucchini|courgette|summer squash|yellow squash|zucchini squash|marrow squash|pattypan squash|zoodles',
+    en: 'zucchini|courgette|summer squash|yellow squash|zucchini squash|marrow squash|pattypan squash|zoodles|italian squash',
     fr: 'courgettes|zucchini|pâtisson',
     es: 'calabacines|calabacín|calabacita|zapallito|zapallo italiano|zucchini',
     ja: 'ズッキーニ', ko: '애호박|주키니|쥬키니|호박|주키니호박|돼지호박', zh: '西葫芦|角瓜|小瓜|茭瓜',
@@ -387,7 +387,7 @@ export default {
     en: 'chili peppers|chili|chilli|chile|chilies|chillies|chile pepper|chilli pepper|hot pepper',
     fr: 'piments|piment fort|piment frais',
     es: 'chiles|guindilla|ají|chile fresco|ají picante',
-    ja: '生唐辛子|なまとうがらし|チリ', ko: '고추|생고추|매운고추', zh: '辣椒|鲜辣椒',
+    ja: '生唐辛子|なまとうがらし|チリ|唐辛子|とうがらし|トウガラシ', ko: '고추|생고추|매운고추', zh: '辣椒|鲜辣椒',
     standIns: ['chili_flakes', 'dried_chili', 'cayenne'], section: 'produce', place: 'fridge', unit: 'piece', art: 'hot-pepper',
     days: { fridge: 7, freezer: 270 }, kcal: 40, grams: { piece: 15, cup: 150 }, // SR 11819, FoodKeeper 548
   },
@@ -605,7 +605,7 @@ export default {
     days: { fridge: 4, freezer: 240 }, kcal: 34, grams: { cup: 130 }, // SR 11995
   },
   mixed_vegetables: {
-    en: 'mixed vegetables|mixed veg|vegetable medley|stir fry vegetables|peas and carrots|vegetable mix',
+    en: 'mixed vegetables|mixed veg|vegetable medley|stir fry vegetables|peas and carrots|vegetable mix|vegetables',
     fr: 'mélange de légumes|macédoine de légumes|macédoine|jardinière de légumes|poêlée de légumes|julienne de légumes|petits pois carottes',
     es: 'verduras variadas|menestra|menestra de verduras|mezcla de verduras|verduras mixtas|salteado de verduras',
     ja: 'ミックスベジタブル|野菜ミックス|カット野菜', ko: '혼합채소|냉동야채|야채믹스|볶음밥용 야채', zh: '什锦蔬菜|杂菜|混合蔬菜',

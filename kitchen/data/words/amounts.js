@@ -75,7 +75,7 @@ export const leadingUnits = '大さじ|小さじ|大匙|小匙|カップ';
 
 /** Amounts that give no number. */
 export const vagueAmounts =
-  'a little|a bit of|a few|a lot of|a handful of|some|to taste|un peu de|un peu d’|quelques|un poco de|unos|unas|al gusto|少々|適量|適宜|少量|약간|조금|적당량|适量|少许|若干|一些|一点';
+  'a little|a bit of|a few|a lot of|a handful of|some|to taste|un peu de|un peu d’|quelques|un poco de|al gusto|少々|適量|適宜|少量|약간|조금|적당량|适量|少许|若干|一些|一点';
 
 /** A number before these, or after these, is part of the name: "7 grain bread", "Omega 3". */
 export const countedInNames = 'grain|spice|seed|layer|minute|month|year|céréales|épices|mois|cereales|especias|meses|cheese pizza|cheese blend|bean salad|fat|and half|& half|écrémé|sel|leches';

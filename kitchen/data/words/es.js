@@ -5,9 +5,11 @@ rojo|roja|verde|amarillo|amarilla|blanco|blanca|negro|negra|morado|morada|moreno
 rallado|rallada|cortado|cortada|troceado|troceada|laminado|laminada|loncheado|fileteado|fileteada|pelado|pelada|lavado|lavada|limpio|limpia|deshuesado|deshuesada|escurrido|machacado|derretida|exprimido|exprimida|recién|tostado|tostada|adobado|adobada|marinado|marinada|aliñado|aliñada|desmigado|abierto|abierta|corte
 loncha|rodaja|rebanada|trozo|dado|taco|taquito|tira|lámina|gajo|cuña|rama|ramita|hoja|manojo|diente|cabeza|corazón|cogollo|grano|ralladura|filete|lomo|medallón|suprema|escalopín|chuleta|porción|ración|pieza|unidad|ud|uds|pizca|chorro|chorrito|puñado|pastilla|tableta|bola|rulo
 paquete|bolsa|bandeja|malla|bote|tarro|frasco|botella|botellín|garrafa|brik|brick|tarrina|caja|sobre|pack|granel|vaso|taza|cucharada|cucharadita|cda|cdta|kg|kilo|gr|gramo|libra|litro|ml|cl
-hacendado|mercadona|carrefour|dia|eroski|lidl|pascual|puleva|central lechera asturiana|danone|campofrío|el pozo|gallo|carbonell|calvo|pescanova|bimbo|gallina blanca|knorr|nestlé|lala|la costeña|herdez|goya|luengo|orlando|hero`,
-  product: 'salsa|puré|preparado|plato|ensalada|salteado|revuelto|guiso|potaje|paella|postre|bebida|barrita|snack|aperitivo|extracto|aroma|esencia|concentrado|masa|base|papilla|potito|tarrito|sustituto|palitos|flor',
-  nonfood: 'deliplus|bosque verde|compy|corporal|facial|manos|pies|cabello|capilar|labial|uñas|ducha|baño|solar|hidratante|desmaquillante|micelar|oxigenada|destilada|esencial|perro|gato|mascota|perfumado|perfumada|limpieza|molde para|comprimidos|recambio|motor|depilatoria|dental',
+hacendado|mercadona|carrefour|dia|eroski|lidl|pascual|puleva|central lechera asturiana|danone|campofrío|el pozo|gallo|carbonell|calvo|pescanova|bimbo|gallina blanca|knorr|nestlé|lala|la costeña|herdez|goya|luengo|orlando|hero
+palitos|bastones|bastoncitos|floretes|arreglo|centro|porciones|tacos|escamas|virutas|copos|gigante|dúo|cuartos
+secreto|presa|pluma|lagarto|aguja|cinta|babilla|tapa|contra|escalope|freír|guisar|plancha`,
+  product: 'salsa|puré|plato|salteado|revuelto|guiso|potaje|paella|postre|barrita|snack|aperitivo|extracto|aroma|esencia|concentrado|masa|base|papilla|potito|tarrito|sustituto|flor|fajitas|chili con carne|pudding|tortitas|fideuá|migas|pisto|pâte',
+  nonfood: 'deliplus|bosque verde|compy|corporal|facial|manos|pies|cabello|capilar|labial|uñas|ducha|baño|solar|hidratante|desmaquillante|micelar|oxigenada|destilada|esencial|perro|gato|mascota|perfumado|perfumada|limpieza|molde para|comprimidos|recambio|motor|depilatoria|dental|argán|ricino|mosqueta',
   parts: 'carne|bistec|pechuga|muslos|contramuslos|alitas|costillas|solomillo|pescado|hígado',
   with: 'con|a|al|sabor|sabores|relleno|rellena',
   in: 'en',
@@ -32,4 +34,9 @@ hacendado|mercadona|carrefour|dia|eroski|lidl|pascual|puleva|central lechera ast
   dairyFree: 'sin leche|sin lácteos',
   vegetarian: 'vegetariano|vegetariana|veggie|sin carne',
   vegan: 'vegano|vegana|vegetal|sin huevo',
+  drink: 'bebida',
+  mix: 'preparado',
+  salad: 'ensalada',
+  seasoning: 'especias|condimento',
+  sparkling: 'con gas|espumoso',
 };

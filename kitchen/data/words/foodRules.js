@@ -8,19 +8,25 @@ const PLANT_MILKS = '@nutsAndSeeds -dried_fruit @grains @pulses coconut coconut_
 const ANY_SOURCE = `${PRODUCE} ${FLESH} @nutsAndSeeds @grains @pulses @herbs @spices @deli -salt`;
 
 /** Sold in many flavours, so that a flavour named after them is not the head: "Sparkling Water Lime". */
-export const CARRIERS = `@snacks @desserts @drinks -ice -water @household @ready yogurt flavoured_yogurt plant_yogurt drinking_yogurt kefir
+export const CARRIERS = `@snacks @desserts @drinks -ice -water -marshmallows @household @ready yogurt flavoured_yogurt plant_yogurt drinking_yogurt kefir
   plant_milk coffee_creamer cream_cheese cottage_cheese crackers tortilla_chips crispbread granola breakfast_cereal bagel jam salad_dressing salsa
-  pasta_sauce stock jerky instant_noodles sausage ravioli tortellini cake_mix waffles peanut_butter almond_butter applesauce`;
+  pasta_sauce stock jerky instant_noodles sausage ravioli tortellini boxed_macaroni_cheese cake_mix waffles peanut_butter almond_butter applesauce`;
 
 export const FLAVOURS = `@fruit @herbs @spices @nutsAndSeeds @vegetables vanilla honey chocolate white_chocolate cocoa_powder dulce_de_leche maple_syrup
-  peanut_butter cheese butter cream sour_cream vinegar roasted_red_pepper barbecue_sauce spinach kale chicken beef olive_oil milk sugar oats`;
+  peanut_butter cheese butter cream sour_cream vinegar roasted_red_pepper barbecue_sauce spinach kale chicken beef olive_oil milk sugar oats marshmallows`;
 
 /** With another food in tow, these are a dish: "chicken with broccoli". */
 export const DISH_BASES = `${RAW_FLESH} @vegetables @leafyGreens @mushrooms rice lentils chickpeas beans egg`;
 
+/** Still themselves with another food after an "and": "minced beef and pork". */
+export const BLENDED = 'ground_meat salt black_pepper cooking_oil';
+
 /** What food is packed in, and the foods that are then preserves. */
 export const PACKING = 'water cooking_oil salt juice golden_syrup tomato_sauce vinegar';
 export const PACKED = '@seafood @fruit tomato chicken artichoke';
+
+/** Whatever is named after one of these is an imitation too. */
+export const IMITATIONS = 'vegan_cheese vegan_butter plant_mince plant_chicken veggie_sausage';
 
 /** One-character names that end the names of their own kinds: 多宝鱼. */
 export const SHORT_HEADS = 'fish mushroom shrimp crab vinegar salt';
@@ -28,8 +34,9 @@ export const SHORT_HEADS = 'fish mushroom shrimp crab vinegar salt';
 const FLAVOURED_YOGURT = [['plant_milk coconut_milk cashew', 'plant_yogurt'], [SWEET, 'flavoured_yogurt']];
 const MILK = [[PLANT_MILKS, 'plant_milk'], [SWEET, 'flavoured_milk']];
 const NOT_PLAIN = [[ANY_SOURCE, null]];
-const PASTA = [['rice corn lentils chickpeas quinoa', 'gluten_free_pasta'], [`${FLESH} @deli @cheese @sauces`, null]];
+const PASTA = [['rice corn lentils chickpeas quinoa gluten_free_pasta', 'gluten_free_pasta'], [`${FLESH} @deli @cheese @sauces`, null]];
 const RICE = [['cauliflower', 'cauliflower_rice'], [`${FLESH} @deli @cheese @sauces @vegetables @mushrooms beans`, null]];
+const SWEETMEAT = [['chocolate white_chocolate', 'chocolates']];
 const BEEF_CUT = [[`${PRODUCE} -garlic -onion -lemon tofu`, null]];
 
 /** What a food becomes beside another: the first row that lists the other decides. */
@@ -65,13 +72,29 @@ export const BLENDS = {
   fusilli: PASTA,
   macaroni: PASTA,
   wheat_noodles: [['rice', 'rice_noodles'], ['buckwheat', 'soba'], [`${FLESH} @vegetables @sauces`, null]],
+  almond: SWEETMEAT,
+  cashew: SWEETMEAT,
+  hazelnut: SWEETMEAT,
+  peanut: SWEETMEAT,
+  raisins: SWEETMEAT,
+  olive: [['anchovy', 'anchovy_olives']],
+  black_tea: [['@herbs lemongrass ginger turmeric', 'herbal_tea']],
+  soup: [['ramen_noodles instant_noodles', 'instant_noodles']],
+  lasagna_sheets: [[`${FLESH} @cheese @sauces @vegetables`, 'baked_lasagna']],
+  bread_roll: [['@ready @seafood', null]],
   beef_steak: BEEF_CUT,
+  ground_beef: [['pork', 'ground_meat']],
+  ground_pork: [['beef', 'ground_meat']],
   burger_patty: [[`@pulses @grains quorn seitan`, 'veggie_burger'], ['@seafood', null]],
   sausage: [['chicken turkey', 'chicken_sausage'], ['tofu', 'veggie_sausage']],
   bacon: [['turkey', 'turkey_bacon'], ['tempeh tofu coconut', null]],
   ham: [['turkey turkey_breast', 'deli_turkey'], ['chicken', 'deli_chicken']],
   beans: [['coffee', 'coffee'], ['vanilla', 'vanilla'], ['chocolate cocoa_powder', null]],
   mixed_seeds: NOT_PLAIN,
+  cake: [['@seafood', 'fish_cake'], ['rice', 'puffed_rice_cakes'], ['potato', null]],
+  fruit_pie: [[`${FLESH} @deli`, 'meat_pie'], ['@cheese spinach', null]],
+  wine: [['mirin', 'mirin'], ['rice sake', 'sake']],
+  white_wine: [['mirin', 'mirin'], ['rice sake', 'sake']],
 };
 
 const PLANT_BASED = {
@@ -152,7 +175,25 @@ export const FORMS = {
     },
     spoils: `${PRODUCE} ${RAW_FLESH} egg`,
   },
+  sparkling: { anywhere: true, becomes: { water: 'sparkling_water', white_wine: 'sparkling_wine', juice: 'soft_drink' }, spoils: '@fruit -lemon_juice' },
+  dish: { becomes: {}, stays: '@ready @snacks @nutsAndSeeds @sauces @spices @deli @bakery' },
   coated: { becomes: {}, spoils: `${PRODUCE} ${RAW_FLESH} @nutsAndSeeds egg rice` },
+  // These name the product itself, so they count only `asHead`: "egg salad", but not "salad potatoes".
+  drink: {
+    asHead: true,
+    becomes: { almond: 'almond_milk', oats: 'oat_milk', soybeans: 'soy_milk', rice: 'rice_milk', cashew: 'cashew_milk', nuts: 'plant_milk', coconut: 'plant_milk', yogurt: 'drinking_yogurt', flavoured_yogurt: 'drinking_yogurt' },
+    stays: '@drinks plant_milk coconut_milk milk flavoured_milk kefir',
+  },
+  salad: { asHead: true, becomes: {}, stays: '@leafyGreens coleslaw potato_salad pasta_salad fruit_salad' },
+  mix: {
+    asHead: true,
+    becomes: { cake: 'cake_mix', muffins: 'cake_mix', cookies: 'cake_mix', pancakes: 'pancake_mix', waffles: 'pancake_mix', soup: 'instant_soup' },
+    stays: '@leafyGreens @nutsAndSeeds @spices @herbs @drinks @mushrooms @meat @seafood @cheese @sauces berries mixed_vegetables bell_pepper flour',
+  },
+  seasoning: { asHead: true, becomes: {}, stays: '@spices @herbs @sauces' },
+  sauce: { asHead: true, becomes: { tomato: 'tomato_sauce', chili: 'hot_sauce' }, stays: '@sauces -mustard -stock' },
+  paste: { asHead: true, becomes: { tomato: 'tomato_paste', sesame_seeds: 'tahini' }, stays: '@sauces garlic ginger galangal lemongrass anchovy vanilla' },
+  spread: { asHead: true, becomes: { cheese: 'cheese_spread', chocolate: 'chocolate_spread' }, stays: '@cheese butter margarine vegan_butter jam hummus peanut_butter almond_butter nut_butter mayonnaise' },
   seed: {
     becomes: { cilantro: 'ground_coriander', mustard: 'mustard_seeds', fennel: 'fennel_seeds', squash: 'pumpkin_seeds', perilla_leaf: 'perilla_seeds' },
     spoils: '@vegetables @leafyGreens @herbs @fruit -pomegranate',

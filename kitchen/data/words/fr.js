@@ -7,8 +7,8 @@ tranche|morceau|cube|rondelle|lamelle|lanière|quartier|copeau|bâton|bâtonnet|
 paquet|sachet|sac|pot|bocal|bouteille|brique|briquette|barquette|tube|flacon|pack|lot|vrac|verre|tasse|bol|louche|cuillère|cuillerée|cuiller|cuil|cuillère à soupe|cuillère à café|cuillère à thé|cuillère à dessert|cuillerée à soupe|cuillerée à café|cuil à soupe|cuil à café|c à soupe|c à café|c à thé|c à s|c à c|càs|càc|cs|cc|rase|bombée|kg|kilo|gr|gramme|livre|litre|ml|cl|dl|cm
 carrefour|auchan|leclerc|monoprix|casino|lidl|marque repère|président|lactel|candia|elle et vire|bridel|danone|herta|fleury michon|panzani|barilla|lustucru|bonduelle|cassegrain|d’aucy|amora|maille|knorr|maggi|ducros|vahiné|francine|bonne maman|andros|nestlé|picard|findus|saupiquet|petit navire|lesieur|puget|bjorg|harrys|entremont|soignon|loué`
     ,
-  product: 'pâte|sauce|purée|coulis|mélange|préparation|plat|poêlée|gratin|tarte|tourte|feuilleté|terrine|mousse|dessert|entremets|boisson|barre|extrait|arôme|essence|concentré|assaisonnement|marinade|farce|garniture|fond|fleur|blanquette|tajine|risotto|paella|omelette|beignet|galette|petit pot|substitut',
-  nonfood: 'corps|corporel|corporelle|visage|mains|cheveux|douche|bain|solaire|hydratant|hydratante|démaquillant|démaquillante|ménager|ménagère|essentielle|chat|chien|litière|senteur|moule à|gélules|comprimés|moteur',
+  product: 'pâte|sauce|purée|coulis|préparation|plat|poêlée|gratin|tarte|tourte|feuilleté|terrine|mousse|dessert|entremets|barre|extrait|arôme|essence|concentré|marinade|farce|garniture|fond|fleur|blanquette|tajine|risotto|paella|omelette|beignet|galette|petit pot|substitut|chili con carne|couscous royal|cassoulet|brochette|crumble|clafoutis',
+  nonfood: 'corps|corporel|corporelle|visage|mains|cheveux|douche|bain|solaire|hydratant|hydratante|démaquillant|démaquillante|ménager|ménagère|essentielle|chat|chien|litière|senteur|moule à|gélules|comprimés|moteur|argan|ricin|karité',
   parts: 'steak|viande|côtelettes|pilons|hauts de cuisse|gigot|foie|noix|poisson',
   with: 'avec|à|au|aux|saveur|goût|parfum|aromatisé|aromatisée|fourré|fourrée|façon|sur',
   in: 'dans|en',
@@ -33,4 +33,8 @@ carrefour|auchan|leclerc|monoprix|casino|lidl|marque repère|président|lactel|c
   dairyFree: 'sans lait|sans produits laitiers',
   vegetarian: 'végétarien|végétarienne|veggie|sans viande',
   vegan: 'vegan|végane|végétal|végétale|végétaux|végétalien|végétalienne|sans œuf',
+  drink: 'boisson',
+  mix: 'mélange|assortiment',
+  seasoning: 'assaisonnement|épices',
+  sparkling: 'gazeuse|pétillant|pétillante',
 };

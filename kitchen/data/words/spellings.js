@@ -7,14 +7,14 @@ export const abbreviations = {
     chs: 'cheese', chse: 'cheese', ched: 'cheddar', chdr: 'cheddar', shrd: 'shredded', shred: 'shredded', slcd: 'sliced', slc: 'sliced', crm: 'cream', hvy: 'heavy', whp: 'whipping',
     mlk: 'milk', whl: 'whole', bttr: 'butter', btr: 'butter', unsltd: 'unsalted', sltd: 'salted', yog: 'yogurt', ygrt: 'yogurt', yogh: 'yogurt', grk: 'greek', pln: 'plain', van: 'vanilla',
     wht: 'white', ww: 'whole wheat', brd: 'bread', brn: 'brown', blk: 'black', grn: 'green', ylw: 'yellow', yel: 'yellow', swt: 'sweet', lg: 'large', lrg: 'large', lge: 'large', sm: 'small', sml: 'small', med: 'medium',
-    toms: 'tomatoes', tom: 'tomato', ptto: 'potato', onn: 'onion', brocc: 'broccoli', broc: 'broccoli', cauli: 'cauliflower', cuke: 'cucumber', cukes: 'cucumber', mush: 'mushroom', shrooms: 'mushrooms',
+    toms: 'tomatoes', ptto: 'potato', onn: 'onion', brocc: 'broccoli', broc: 'broccoli', cauli: 'cauliflower', cuke: 'cucumber', cukes: 'cucumber', mush: 'mushroom', shrooms: 'mushrooms',
     lett: 'lettuce', spin: 'spinach', avo: 'avocado', avos: 'avocado', bnna: 'banana', strawb: 'strawberry', strawbs: 'strawberry', strwb: 'strawberry', bluebs: 'blueberry', ppr: 'pepper',
     veg: 'vegetable', veggies: 'vegetables', choc: 'chocolate', pnt: 'peanut', pnut: 'peanut', pb: 'peanut butter', almd: 'almond', jce: 'juice', wtr: 'water', sce: 'sauce', drsg: 'dressing', sug: 'sugar',
-    gf: 'gluten free', yoghurt: 'yogurt', yoghurts: 'yogurt', chilli: 'chili', chillies: 'chili', chile: 'chili', chiles: 'chili', filet: 'fillet', filets: 'fillet',
+    gf: 'gluten free', barbeque: 'barbecue', yoghurt: 'yogurt', yoghurts: 'yogurt',
   },
   fr: {
     plt: 'poulet', jbon: 'jambon', jamb: 'jambon', pdt: 'pomme de terre', from: 'fromage', yrt: 'yaourt', choc: 'chocolat', choco: 'chocolat', champi: 'champignon', champis: 'champignon',
-    tom: 'tomate', nat: 'nature', ecr: 'ecreme', surg: 'surgele', fum: 'fume', crm: 'creme', esc: 'escalope', st: 'saint', ss: 'sans', leg: 'legumes', mozza: 'mozzarella',
+    nat: 'nature', ecr: 'ecreme', surg: 'surgele', fum: 'fume', crm: 'creme', esc: 'escalope', ss: 'sans', leg: 'legumes', mozza: 'mozzarella',
   },
   es: {
     'c/': 'con', 's/': 'sin', pech: 'pechuga', desn: 'desnatada', ent: 'entera', nat: 'natural', aove: 'aceite de oliva', cong: 'congelado', yogurt: 'yogur', yogurts: 'yogur', integ: 'integral',
