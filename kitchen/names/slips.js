@@ -1,24 +1,27 @@
-import { distance } from 'fastest-levenshtein';
 import { lexiconOf, perLanguage } from './lexicon.js';
 import { isLatin } from './spelling.js';
 
 const SHORTEST_WORD = 4;
 const SHORTEST_WITH_WRONG_LETTER = 6;
-const SHORTEST_WITH_TWO_SLIPS = 12;
 
-const isSwap = (typed, word) => {
-  const at = [...typed].findIndex((letter, index) => letter !== word[index]);
-  return typed.slice(0, at) + typed[at + 1] + typed[at] + typed.slice(at + 2) === word;
+/** What is left of two words once their shared start and end are taken off. */
+const differenceOf = (a, b) => {
+  const shared = Math.min(a.length, b.length);
+  let [start, end] = [0, 0];
+  while (start < shared && a[start] === b[start]) start += 1;
+  while (start + end < shared && a.at(-1 - end) === b.at(-1 - end)) end += 1;
+  return [a, b].map((word) => word.slice(start, word.length - end));
 };
+
+const isOneLetter = ([a, b]) => Math.max(a.length, b.length) === 1;
+const isSwap = ([a, b]) => a.length === 2 && b === a[1] + a[0];
 
 /** Short words allow least, since a changed letter soon makes another word: "toast", "roast". */
 export const isSlipOf = (typed, word) => {
-  const gap = Math.abs(typed.length - word.length);
-  if (typed.length < SHORTEST_WORD || gap > 2) return false;
-  if (gap === 0 && isSwap(typed, word)) return true;
-  if (typed.length >= SHORTEST_WITH_TWO_SLIPS) return distance(typed, word) <= 2;
+  if (typed.length < SHORTEST_WORD || Math.abs(typed.length - word.length) > 1) return false;
+  const difference = differenceOf(typed, word);
   const isLongEnough = Math.max(typed.length, word.length) >= SHORTEST_WITH_WRONG_LETTER;
-  return isLongEnough && distance(typed, word) === 1;
+  return isSwap(difference) || (isLongEnough && isOneLetter(difference));
 };
 
 const wordsByInitial = perLanguage(() => new Map());
@@ -41,6 +44,8 @@ export const wordsNear = (typed, language) => {
   return wordsStartingWith(typed[0], language).filter((word) =>
     isLatin(language)
       ? isSlipOf(typed, word)
-      : typed.length > 2 && isSlipOf(letters, word.normalize('NFD')) && distance(typed, word) === 1,
+      : typed.length > 2 &&
+        isSlipOf(letters, word.normalize('NFD')) &&
+        isOneLetter(differenceOf(typed, word)),
   );
 };
