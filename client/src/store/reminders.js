@@ -87,13 +87,11 @@ const planNow = (now) => {
   return planReminders(recordsOf('inventory'), currentPreferences(), announcedAt, now);
 };
 
-let hasAsked = false;
-
 const learnPermission = async (t, isWanted) => {
-  const ask = isWanted && !hasAsked;
-  hasAsked ||= ask;
+  const wasDenied = useReminderPermission.getState().permission === 'denied';
+  const ask = isWanted && !wasDenied;
   const answer = await Reminders.permission({ ask, channelName: t('reminder.channel') });
-  const permission = hasAsked && answer === 'undetermined' ? 'denied' : answer;
+  const permission = (ask || wasDenied) && answer === 'undetermined' ? 'denied' : answer;
   useReminderPermission.setState({ permission });
   return permission;
 };

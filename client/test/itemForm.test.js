@@ -1,0 +1,76 @@
+import { UNMEASURED } from '@meal-planner/kitchen';
+import { offerFoods } from '../src/store/habits';
+import { addItems, editItem } from '../src/store/inventory';
+import { BLANK_FORM, formOfItem, itemFormSchema, readItemForm } from '../src/store/itemForm';
+import { recordsOf } from '../src/store/tables';
+import { installAfresh, setClock } from './support/phone';
+
+const typed = (values, language = 'en') =>
+  readItemForm({ ...BLANK_FORM, ...values }, null, language).draft;
+const edited = (item, values) =>
+  readItemForm({ ...formOfItem(item, 'en'), ...values }, item, 'en').draft;
+const errorsOf = (values) =>
+  itemFormSchema('en')
+    .safeParse({ ...BLANK_FORM, name: 'Milk', ...values })
+    .error?.issues.map(({ message }) => message) ?? [];
+
+beforeEach(async () => {
+  setClock('2027-03-09T12:00');
+  await installAfresh();
+});
+
+test('a name alone is enough', () => {
+  expect(typed({ name: 'rice' })).toMatchObject({
+    name: 'rice',
+    ingredientCode: 'rice',
+    location: 'pantry',
+    unit: UNMEASURED,
+    expiryEstimated: true,
+  });
+});
+
+test('an amount comes from the line or from its own field, in any spelling', () => {
+  expect(typed({ name: 'crème 0,25 l' }, 'fr')).toMatchObject({
+    name: 'crème',
+    quantity: 0.25,
+    unit: 'l',
+  });
+  for (const amount of ['1,5', '1.5', '１．５', '1½', '1 1/2']) {
+    expect(typed({ name: 'Flour', amount, unit: 'kg' })).toMatchObject({
+      quantity: 1.5,
+      initialQuantity: 1.5,
+    });
+  }
+});
+
+test('chicken put straight in the freezer gets a freezer date, and a typed date stays', () => {
+  expect(typed({ name: 'Chicken' }).expiresOn <= '2027-03-11').toBe(true);
+  expect(typed({ name: 'Chicken', location: 'freezer' }).expiresOn > '2027-06-01').toBe(true);
+  const dated = typed({ name: 'Chicken', location: 'freezer', dueOn: '2027-03-12' });
+  expect(dated).toMatchObject({ expiresOn: '2027-03-12', expiryEstimated: false });
+  expect(edited(dated, { location: 'fridge' }).expiresOn).toBe('2027-03-12');
+});
+
+test('yesterday is a date; 30 February and other bad input are refused with the cause', () => {
+  expect(errorsOf({ dueOn: '2027-03-08' })).toEqual([]);
+  expect(errorsOf({ dueOn: '2027-02-30' })).toEqual(['common.errors.noSuchDay']);
+  expect(errorsOf({ name: '  ' })).toEqual(['item.errors.noName']);
+  expect(errorsOf({ amount: '-2' })).toEqual(['item.errors.notANumber']);
+});
+
+test('using some keeps the bar’s scale, in any unit, and restocking resets it', () => {
+  const milk = { ...typed({ name: '1 l milk' }), quantity: 0.2 };
+  expect(edited(milk, { amount: '100', unit: 'ml' })).toMatchObject({
+    quantity: 100,
+    initialQuantity: 1000,
+  });
+  expect(edited(milk, { amount: '0.75' })).toMatchObject({ quantity: 0.75, initialQuantity: 0.75 });
+  expect(edited(milk, { name: 'Milk' })).toMatchObject({ quantity: 0.2, initialQuantity: 1 });
+});
+
+test('a correction is remembered, and the cook’s usual foods are offered first', async () => {
+  await addItems([typed({ name: 'Chèvre de Mamie' })]);
+  await editItem(recordsOf('inventory')[0].id, { ingredientCode: 'feta' });
+  expect(typed({ name: 'CHEVRE DE MAMIE' }).ingredientCode).toBe('feta');
+  expect(offerFoods('che', 'en', 4)[0]).toEqual({ name: 'Chèvre de Mamie', code: 'feta' });
+});
