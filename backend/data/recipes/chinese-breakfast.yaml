@@ -53,35 +53,35 @@ millet-and-sweet-potato-congee:
   servings: 2
   minutes: 40
   colour: golden
-  ingredients: [millet 90 g, sweet_potato 1 piece, dates 30 g, water 1000 ml]
+  ingredients: [millet 90 g, sweet_potato 1 piece, jujube 30 g, water 1000 ml]
   en: |
     Millet and sweet potato congee
-    Rinse the millet, cut the peeled sweet potato into 2 cm cubes and pit the dates.
+    Rinse the millet, cut the peeled sweet potato into 2 cm cubes and pit the jujubes.
     Bring the water to a boil, add all three and simmer, half covered, for 30 minutes, stirring now and then, until creamy.
     Cover and rest off the heat for 5 minutes to thicken.
   fr: |
     Bouillie de millet à la patate douce
-    Rincez le millet, coupez la patate douce pelée en dés de 2 cm et dénoyautez les dattes.
+    Rincez le millet, coupez la patate douce pelée en dés de 2 cm et dénoyautez les jujubes.
     Versez le tout dans l’eau bouillante et laissez mijoter 30 minutes à demi couvert, en remuant parfois, jusqu’à consistance crémeuse.
     Couvrez et laissez épaissir 5 minutes hors du feu.
   es: |
     Gachas de mijo y boniato
-    Lava el mijo, corta el boniato pelado en dados de 2 cm y deshuesa los dátiles.
+    Lava el mijo, corta el boniato pelado en dados de 2 cm y deshuesa las azufaifas.
     Échalo todo al agua hirviendo y cuece a fuego suave, medio tapado, 30 minutos, removiendo a ratos, hasta que quede cremoso.
     Tapa y deja espesar 5 minutos fuera del fuego.
   ja: |
     さつまいものあわ粥
-    あわを洗い、さつまいもは皮をむいて2cm角に切り、デーツは種を取る。
+    あわを洗い、さつまいもは皮をむいて2cm角に切り、なつめは種を取る。
     湯を沸かしてすべて入れ、ふたをずらして時々混ぜながら、とろりとするまで弱火で30分煮る。
     火を止めてふたをし、5分蒸らす。
   ko: |
     고구마 좁쌀죽
-    좁쌀은 씻고, 고구마는 껍질을 벗겨 2cm로 깍둑 썰고, 대추야자는 씨를 뺀다.
+    좁쌀은 씻고, 고구마는 껍질을 벗겨 2cm로 깍둑 썰고, 대추는 씨를 뺀다.
     끓는 물에 모두 넣고 뚜껑을 반쯤 덮어 가끔 저으며 걸쭉해질 때까지 약불에서 30분 끓인다.
     불을 끄고 뚜껑을 덮어 5분 뜸 들인다.
   zh: |
     红薯小米粥
-    小米淘净，红薯去皮切成2厘米的块，枣去核。
+    小米淘净，红薯去皮切成2厘米的块，红枣去核。
     水烧开后全部下锅，半盖锅盖小火熬30分钟，不时搅动，熬至浓稠。
     关火加盖焖5分钟。
 
@@ -119,11 +119,11 @@ ground-pork-and-lettuce-congee:
     粥に加えてほぐし、5分煮て火を通す（71°C）。
     火を止めて細切りのレタスを混ぜ、塩、こしょうで調える。
   ko: |
-    돼지고기 양상추죽
+    돼지고기 상추죽
     물을 조금 남기고 나머지에 밥을 넣어 거품기로 가끔 저어 으깨며 20분 끓인다.
     다진 돼지고기에 남긴 물, 다진 생강, 소금을 넣어 풀어 둔다.
     죽에 넣고 저으며 5분 끓여 완전히 익힌다(71°C).
-    불을 끄고 채 썬 양상추를 섞은 뒤 소금, 후추로 간한다.
+    불을 끄고 채 썬 상추를 섞은 뒤 소금, 후추로 간한다.
   zh: |
     生菜肉末粥
     留出少许水，其余的水加米饭小火煮20分钟，不时用打蛋器搅碎米粒。
@@ -223,38 +223,38 @@ laba-congee:
   slots: [breakfast]
   moods: [comforting, adventurous]
   servings: 4
-  minutes: 60
+  minutes: 105
   colour: purple
-  ingredients: [glutinous_rice 150 g, adzuki_beans 200 g, peanut 50 g, dates 60 g, chestnut 80 g optional, rock_sugar 30 g, water 1600 ml]
+  ingredients: [glutinous_rice 150 g, adzuki_beans 80 g, peanut 50 g, jujube 60 g, chestnut 80 g optional, rock_sugar 30 g, water 2000 ml]
   en: |
     Laba congee (sweet eight-treasure porridge)
-    Rinse the glutinous rice and simmer it with the peanuts in the water, half covered, for 30 minutes.
-    Add the cooked adzuki beans, pitted dates and peeled chestnuts. Simmer for 20 minutes, stirring often, until thick.
+    Boil the dried adzuki beans in the water, half covered, for 40 minutes. Add the rinsed glutinous rice and the peanuts and simmer for 30 minutes.
+    Add the pitted jujubes and peeled chestnuts. Simmer for 20 minutes, stirring often, until it is thick and the beans are soft.
     Stir in the rock sugar over low heat for 5 minutes, until dissolved.
   fr: |
     Bouillie de Laba aux huit trésors
-    Rincez le riz gluant et faites-le mijoter 30 minutes dans l’eau avec les cacahuètes, à demi couvert.
-    Ajoutez les azukis cuits, les dattes dénoyautées et les châtaignes pelées. Laissez épaissir 20 minutes en remuant souvent.
+    Faites bouillir les azukis secs 40 minutes dans l’eau, à demi couvert. Ajoutez le riz gluant rincé et les cacahuètes et laissez mijoter 30 minutes.
+    Ajoutez les jujubes dénoyautés et les châtaignes pelées. Laissez épaissir 20 minutes en remuant souvent, jusqu’à ce que les azukis soient tendres.
     Faites-y fondre le sucre candi 5 minutes à feu doux.
   es: |
     Gachas Laba de los ocho tesoros
-    Lava el arroz glutinoso y cuécelo con los cacahuetes en el agua, medio tapado, 30 minutos a fuego suave.
-    Añade los azukis cocidos, los dátiles sin hueso y las castañas peladas. Cuece 20 minutos, removiendo a menudo, hasta que espese.
+    Hierve los azukis secos en el agua, medio tapados, 40 minutos. Añade el arroz glutinoso lavado y los cacahuetes y cuece 30 minutos a fuego suave.
+    Agrega las azufaifas sin hueso y las castañas peladas. Cuece 20 minutos, removiendo a menudo, hasta que espese y los azukis estén tiernos.
     Disuelve dentro el azúcar cande 5 minutos a fuego bajo.
   ja: |
     八宝粥（臘八粥）
-    もち米を洗い、ピーナッツ、水と鍋に入れ、ふたをずらして弱火で30分煮る。
-    ゆでた小豆、種を取ったデーツ、むき栗を加え、よく混ぜながらとろみがつくまで20分煮る。
+    乾燥小豆と水を鍋に入れ、ふたをずらして40分ゆでる。洗ったもち米とピーナッツを加え、弱火で30分煮る。
+    種を取ったなつめとむき栗を加え、よく混ぜながら小豆がやわらかくなりとろみがつくまで20分煮る。
     氷砂糖を加え、弱火で5分混ぜて溶かす。
   ko: |
     팔보죽(라바죽)
-    찹쌀을 씻어 땅콩, 물과 함께 뚜껑을 반쯤 덮고 약불에서 30분 끓인다.
-    삶은 팥, 씨 뺀 대추야자, 깐 밤을 넣고 자주 저으며 걸쭉해질 때까지 20분 끓인다.
+    마른 팥에 물을 붓고 뚜껑을 반쯤 덮어 40분 삶는다. 씻은 찹쌀과 땅콩을 넣고 약불에서 30분 끓인다.
+    씨 뺀 대추와 깐 밤을 넣고 자주 저으며 팥이 무르고 걸쭉해질 때까지 20분 끓인다.
     얼음설탕을 넣고 약불에서 5분 저어 녹인다.
   zh: |
     腊八粥
-    糯米淘净，与花生一起加水，半盖锅盖小火煮30分钟。
-    加入熟红豆、去核的枣和栗子仁，勤搅动，再熬20分钟至黏稠。
+    干红豆加水，半盖锅盖煮40分钟，再下淘净的糯米和花生，小火煮30分钟。
+    加入去核的红枣和栗子仁，勤搅动，再熬20分钟至豆软粥稠。
     放冰糖，小火搅5分钟至化开。
 
 scallion-pancakes:
@@ -265,7 +265,7 @@ scallion-pancakes:
   servings: 2
   minutes: 55
   colour: golden
-  ingredients: [flour 200 g, spring_onion 4 piece, five_spice 0.5 tsp, cooking_oil 3 tbsp, water 125 ml, salt]
+  ingredients: [flour 200 g, spring_onion 60 g, five_spice 0.5 tsp, cooking_oil 3 tbsp, water 125 ml, salt]
   en: |
     Scallion pancakes (cong you bing)
     Heat the water until hot, stir it into the flour, knead until smooth and rest, covered, for 30 minutes.
@@ -286,7 +286,7 @@ scallion-pancakes:
     Dora en el resto del aceite a fuego medio, 3 minutos por lado.
   ja: |
     ツォンヨゥピン（ねぎ餅）
-    水を熱くして小麦粉に混ぜ、なめらかにこね、覆って30分休ませる。
+    分量の水を熱めに温めて小麦粉に混ぜ、なめらかにこね、覆って30分休ませる。
     半分に分けて薄くのばし、油の半量を塗り、塩、五香粉、刻んだねぎを散らす。
     棒状に巻いてから渦巻きにし、5mm厚さにのばす。
     残りの油で中火で片面3分ずつ、カリッと焼く。
@@ -341,7 +341,7 @@ jianbing:
     밀가루와 물을 곱게 풀어 기름 두른 큰 팬에 절반을 펴고 중불에서 1분 굽는다.
     달걀을 깨 올려 펴 바르고 다진 파를 뿌려 1분 굽는다.
     뒤집어 달걀이 익을 때까지 1분 구우며 윗면에 첨면장을 바른다.
-    양상추와 크래커를 넣어 접고 나머지도 똑같이 만든다.
+    상추와 크래커를 넣어 접고 나머지도 똑같이 만든다.
   zh: |
     家常煎饼果子
     面粉加水搅成糊，大平底锅抹油，倒入一半摊开，中火烙1分钟。
@@ -353,9 +353,9 @@ beijing-zucchini-pancakes:
   category: pancakes
   cuisine: chinese
   slots: [breakfast, lunch]
-  moods: [quick, light]
+  moods: [light]
   servings: 2
-  minutes: 20
+  minutes: 30
   colour: green
   ingredients: [zucchini 2 piece, egg 2 piece, flour 100 g, cooking_oil 1.5 tbsp, salt]
   en: |
@@ -510,7 +510,7 @@ garlic-chive-pockets:
     Dóralas tapadas en el resto del aceite, a fuego medio-bajo, 4 minutos por lado.
   ja: |
     にらと卵のおやき（韮菜盒子）
-    水を熱くして小麦粉とこね、覆って25分休ませる。
+    分量の水を熱めに温めて小麦粉とこね、覆って25分休ませる。
     油の半量で細かい炒り卵を作って冷まし、刻んだにら、ごま油、塩と混ぜる。
     生地を直径15cmに薄くのばし、具をのせて半月形に閉じる。
     残りの油でふたをして、弱めの中火で片面4分ずつこんがり焼く。
@@ -577,9 +577,9 @@ chinese-shredded-potato-pancakes:
   category: pancakes
   cuisine: chinese
   slots: [breakfast]
-  moods: [quick, comforting]
+  moods: [comforting]
   servings: 2
-  minutes: 20
+  minutes: 30
   colour: golden
   ingredients: [potato 2 piece, carrot 1 piece, flour 50 g, spring_onion 2 piece optional, cooking_oil 2 tbsp, water 40 ml, salt, black_pepper]
   en: |

@@ -7,7 +7,7 @@ kung-pao-chicken:
   minutes: 25
   colour: brown
   loved: true
-  ingredients: [chicken 300 g, peanut 40 g, spring_onion 4 piece, dried_chili 6 piece, sichuan_pepper 1 tsp optional, soy_sauce 2 tbsp, vinegar 1.5 tbsp, sugar 1 tbsp, cornstarch 1 tbsp, rice 140 g, cooking_oil 1.5 tbsp, water 45 ml]
+  ingredients: [chicken 300 g, peanut 40 g, spring_onion 60 g, dried_chili 6 piece, sichuan_pepper 1 tsp optional, soy_sauce 2 tbsp, vinegar 1.5 tbsp, sugar 1 tbsp, cornstarch 1 tbsp, rice 140 g, cooking_oil 1.5 tbsp, water 45 ml]
   en: |
     Kung pao chicken
     Cook the rice. Dice the boneless chicken and toss with half the soy sauce and half the cornstarch. Mix the other halves with the vinegar, sugar and water.
@@ -47,7 +47,7 @@ red-braised-chicken-wings:
   servings: 2
   minutes: 35
   colour: brown
-  ingredients: [chicken_wing 450 g, soy_sauce 3 tbsp, sugar 1.5 tbsp, rice 130 g, cooking_oil 2 tsp, water 250 ml]
+  ingredients: [chicken_wing 450 g, soy_sauce 2 tbsp, sugar 1.5 tbsp, rice 130 g, cooking_oil 2 tsp, water 250 ml]
   en: |
     Red-braised chicken wings
     Cook the rice. Slash the wings and brown them in the oil over medium heat for 4 minutes a side.
@@ -271,7 +271,7 @@ pork-and-green-pepper-stir-fry:
   servings: 2
   minutes: 20
   colour: green
-  ingredients: [pork 250 g, green_bell_pepper 2 piece, soy_sauce 2 tbsp, rice 140 g, cooking_oil 1.5 tbsp, salt]
+  ingredients: [pork 250 g, green_bell_pepper 240 g, soy_sauce 2 tbsp, rice 140 g, cooking_oil 1.5 tbsp, salt]
   en: |
     Hunan pork and green pepper stir-fry
     Cook the rice. Meanwhile, slice the pork very thinly, toss with half the soy sauce and cut the green peppers into strips.
@@ -279,13 +279,13 @@ pork-and-green-pepper-stir-fry:
     Stir-fry the pork in the oil for 3 minutes, until no pink is left.
     Toss with the green peppers and remaining soy sauce for 1 minute and serve with the rice.
   fr: |
-    Porc sauté aux poivrons verts du Hunan
+    Porc sauté aux poivrons verts, façon Hunan
     Faites cuire le riz. Émincez très finement le porc, enrobez-le de la moitié de la sauce soja et taillez les poivrons en lanières.
     Faites cloquer les poivrons 3 minutes à sec, à feu vif, avec un peu de sel. Réservez.
     Faites sauter le porc 3 minutes dans l’huile, jusqu’à ce qu’il ne soit plus rosé.
     Ajoutez les poivrons et le reste de sauce, remuez 1 minute et servez avec le riz.
   es: |
-    Cerdo salteado con pimiento verde de Hunan
+    Cerdo salteado con pimiento verde al estilo de Hunan
     Cuece el arroz. Corta el cerdo muy fino, mézclalo con la mitad de la salsa de soja y haz tiras los pimientos.
     Tuesta los pimientos en seco con un poco de sal 3 minutos a fuego fuerte y sácalos.
     Saltea el cerdo en el aceite 3 minutos, hasta que no quede rosado.
@@ -326,7 +326,7 @@ twice-cooked-pork:
   fr: |
     Porc cuit deux fois (hui guo rou)
     Pochez la poitrine entière 25 minutes, jusqu’à ce qu’elle ne soit plus rosée, et faites cuire le riz. Rafraîchissez-la, épongez-la et tranchez-la très finement.
-    Rissolez les tranches 4 minutes dans l’huile à feu assez vif, jusqu’à ce qu’elles s’incurvent. Ajoutez le doubanjiang pour 1 minute.
+    Rissolez les tranches 4 minutes dans l’huile à feu assez vif, jusqu’à ce qu’elles s’incurvent. Ajoutez le doubanjiang et cuisez 1 minute.
     Ajoutez les poireaux émincés en biais, faites sauter 3 minutes et servez avec le riz.
   es: |
     Cerdo cocinado dos veces (hui guo rou)
@@ -380,13 +380,13 @@ sweet-and-sour-pork:
     パイナップル入り広東風酢豚
     ご飯を炊く。豚肉を2cm角に切って塩をふり、軽く湿らせてコーンスターチをしっかりまぶす。
     深さ1cmの油で強めの中火で6分、カリッと火が通るまで揚げ（63°C）、網で3分休ませる。
-    油をあけ、角切りのピーマンとパイナップルを2分炒め、ケチャップ、酢、砂糖、水を加えて煮詰める。
+    油をあけ、角切りのパプリカとパイナップルを2分炒め、ケチャップ、酢、砂糖、水を加えて煮詰める。
     肉をからめ、ご飯に添える。
   ko: |
     광둥식 파인애플 탕수육
     밥을 짓는다. 돼지고기를 2cm로 깍둑 썰어 소금을 뿌리고 살짝 적셔 전분을 고루 입힌다.
     1cm 깊이 기름에 중강불로 6분 바삭하게 튀겨 익히고(63°C) 망에서 3분 둔다.
-    기름을 따라 내고 깍둑 썬 피망과 파인애플을 2분 볶은 뒤 케첩, 식초, 설탕, 물을 넣어 졸인다.
+    기름을 따라 내고 깍둑 썬 파프리카과 파인애플을 2분 볶은 뒤 케첩, 식초, 설탕, 물을 넣어 졸인다.
     고기를 버무려 밥과 함께 낸다.
   zh: |
     菠萝咕咾肉
@@ -420,7 +420,7 @@ moo-shu-pork:
     Cerdo mu shu con huevo y pepino
     Cuece el arroz. Remoja las orejas de Judas 20 minutos en agua templada, enjuágalas y trocéalas. Lamina el cerdo y el pepino.
     Cuaja los huevos revueltos en la mitad del aceite a fuego fuerte y sácalos.
-    Saltea el cerdo en el resto 3 minutos, hasta que no quede rosado, y añade las setas otros 3 minutos.
+    Saltea el cerdo en el resto 3 minutos, hasta que no quede rosado, y añade las setas y cocina otros 3 minutos.
     Incorpora el pepino, el huevo y la salsa de soja, saltea 1 minuto y sirve con el arroz.
   ja: |
     ムーシューロー（豚肉ときくらげの卵炒め）
@@ -551,12 +551,12 @@ xinjiang-cumin-lamb:
   fr: |
     Agneau au cumin du Xinjiang
     Faites cuire le riz. Émincez finement l’agneau et l’oignon et salez la viande.
-    Saisissez l’agneau 4 minutes dans l’huile à feu vif, jusqu’à ce qu’il soit sec et ne soit plus rosé. Ajoutez l’oignon pour 2 minutes.
+    Saisissez l’agneau 4 minutes dans l’huile à feu vif, jusqu’à ce qu’il soit sec et ne soit plus rosé. Ajoutez l’oignon et cuisez 2 minutes.
     Remuez 30 secondes avec le cumin et le piment, ajoutez la coriandre et servez avec le riz.
   es: |
     Cordero al comino de Xinjiang
     Cuece el arroz. Corta finos el cordero y la cebolla y sala la carne.
-    Dora el cordero en el aceite 4 minutos a fuego fuerte, hasta que no quede jugo ni color rosado. Añade la cebolla 2 minutos.
+    Dora el cordero en el aceite 4 minutos a fuego fuerte, hasta que no quede jugo ni color rosado. Añade la cebolla y cocina 2 minutos.
     Saltea 30 segundos con el comino y el chile, añade el cilantro y sirve con el arroz.
   ja: |
     ラム肉のクミン炒め
@@ -632,13 +632,13 @@ beer-braised-duck:
   fr: |
     Canard braisé à la bière à la chinoise
     Dorez le canard en morceaux côté peau, à sec, 10 minutes à feu moyen. Retirez l’essentiel de la graisse.
-    Ajoutez le gingembre émincé et les piments pour 1 minute, puis la sauce soja et la bière.
+    Ajoutez le gingembre émincé et les piments et remuez 1 minute, puis versez la sauce soja et la bière.
     Couvrez et laissez mijoter 50 minutes, jusqu’à tendreté (au moins 74°C). Faites cuire le riz.
     Réduisez 8 minutes à découvert et servez avec le riz.
   es: |
     Pato guisado con cerveza al estilo chino
     Dora el pato troceado por la piel, sin aceite, 10 minutos a fuego medio. Retira casi toda la grasa.
-    Añade el jengibre laminado y las guindillas 1 minuto, y luego la salsa de soja y la cerveza.
+    Añade el jengibre laminado y las guindillas, rehoga 1 minuto y vierte la salsa de soja y la cerveza.
     Tapa y cuece 50 minutos, hasta que esté tierno (al menos 74°C). Mientras, cuece el arroz.
     Reduce 8 minutos sin tapa y sirve con el arroz.
   ja: |

@@ -60,7 +60,7 @@ yangzhou-fried-rice:
     Stir-fry the peeled shrimp, peas and finely diced carrot and ham in the remaining oil for 3 minutes, until the shrimp are opaque.
     Add the rice and toss for 4 minutes, until steaming hot throughout. Return the eggs and season with salt.
   fr: |
-    Riz cantonais de Yangzhou
+    Riz cantonais (riz sauté de Yangzhou)
     Brouillez finement les œufs dans la moitié de l’huile à feu vif jusqu’à ce qu’ils soient pris, puis réservez.
     Faites sauter 3 minutes dans le reste d’huile les crevettes décortiquées, les petits pois, la carotte et le jambon en petits dés, jusqu’à ce que les crevettes soient opaques.
     Ajoutez le riz et faites sauter 4 minutes, jusqu’à ce qu’il soit brûlant à cœur. Remettez les œufs et salez.
@@ -115,10 +115,10 @@ beef-and-lettuce-fried-rice:
     ご飯を加えて全体が熱々になるまで4分炒め、鍋肌からしょうゆを回し入れる。
     細切りのレタスとたっぷりのこしょうを加え、歯ざわりが残るよう20秒炒める。
   ko: |
-    소고기 양상추 볶음밥
+    소고기 상추 볶음밥
     기름에 다진 소고기를 센 불로 5분 풀어 가며 볶아 완전히 익힌다(71°C).
     밥을 넣어 속까지 뜨거워지도록 4분 볶고 팬 가장자리에 간장을 두른다.
-    채 썬 양상추와 후추를 넉넉히 넣고 아삭함이 남도록 20초 볶는다.
+    채 썬 상추와 후추를 넉넉히 넣고 아삭함이 남도록 20초 볶는다.
   zh: |
     生菜牛肉炒饭
     大火热油，下牛肉末炒5分钟，炒散至熟透（71°C）。
@@ -180,7 +180,7 @@ scallion-oil-noodles:
   minutes: 20
   colour: brown
   loved: true
-  ingredients: [wheat_noodles 180 g, spring_onion 6 piece, soy_sauce 3 tbsp, sugar 2 tsp, cooking_oil 3 tbsp]
+  ingredients: [wheat_noodles 180 g, spring_onion 90 g, soy_sauce 3 tbsp, sugar 2 tsp, cooking_oil 3 tbsp]
   en: |
     Shanghai scallion oil noodles
     Dry the spring onions, cut into lengths and fry in the oil over medium-low heat for 12 minutes, until browned and crisp. Lift them out.
@@ -349,13 +349,13 @@ dan-dan-noodles:
     Add the drained noodles, top with the pork and toss.
   fr: |
     Nouilles dan dan du Sichuan
-    Rissolez le porc 5 minutes dans l’huile à feu vif, jusqu’à cuisson complète (71°C). Ajoutez la moutarde marinée hachée pour 1 minute.
+    Rissolez le porc 5 minutes dans l’huile à feu vif, jusqu’à cuisson complète (71°C). Ajoutez les feuilles de moutarde hachées et cuisez 1 minute.
     Mélangez dans les bols le tahini, la sauce soja, l’huile pimentée et le poivre du Sichuan moulu.
     Cuisez les nouilles environ 4 minutes et détendez la sauce avec une petite louche de leur eau.
     Ajoutez les nouilles égouttées et le porc, puis mélangez.
   es: |
     Fideos dan dan de Sichuan
-    Fríe el cerdo en el aceite 5 minutos a fuego fuerte, hasta que esté crujiente y hecho (71°C). Añade la mostaza encurtida picada 1 minuto.
+    Fríe el cerdo en el aceite 5 minutos a fuego fuerte, hasta que esté crujiente y hecho (71°C). Añade las hojas de mostaza picadas y cocina 1 minuto.
     Mezcla en los cuencos el tahini, la salsa de soja, el aceite de chile y la pimienta de Sichuan molida.
     Cuece los fideos unos 4 minutos y aligera la salsa con un cacito de su agua.
     Añade los fideos escurridos y el cerdo y mezcla.
@@ -487,13 +487,13 @@ green-bean-braised-noodles:
     Toss with the minced garlic off the heat.
   fr: |
     Nouilles braisées aux haricots verts et au porc
-    Dorez le porc émincé 3 minutes dans l’huile à feu assez vif. Ajoutez les haricots coupés en deux pour 3 minutes.
+    Dorez le porc émincé 3 minutes dans l’huile à feu assez vif. Ajoutez les haricots coupés en deux et cuisez 3 minutes.
     Versez la sauce soja et l’eau, portez à ébullition et étalez les nouilles dessus.
     Couvrez et laissez mijoter 12 minutes, en retournant deux fois les nouilles et en mouillant au besoin, jusqu’à ce que tout soit tendre.
     Incorporez l’ail haché hors du feu.
   es: |
     Fideos estofados con judías verdes y cerdo
-    Dora el cerdo en láminas en el aceite 3 minutos a fuego medio-alto. Añade las judías partidas otros 3 minutos.
+    Dora el cerdo en láminas en el aceite 3 minutos a fuego medio-alto. Añade las judías partidas y cocina otros 3 minutos.
     Vierte la salsa de soja y el agua, lleva a ebullición y extiende encima los fideos.
     Tapa y cuece 12 minutos, volteando los fideos dos veces y añadiendo agua si se secan, hasta que todo esté tierno.
     Mezcla con el ajo picado fuera del fuego.
@@ -531,14 +531,14 @@ pork-and-pickled-greens-noodle-soup:
     Add the rinsed, chopped pickled mustard greens and the shredded cooked bamboo shoots for 2 minutes. Pour in the water, simmer for 5 minutes and taste for salt.
     Boil the noodles separately for about 4 minutes, drain and ladle the soup over them.
   fr: |
-    Soupe de nouilles au porc et à la moutarde marinée
+    Soupe de nouilles au porc et aux feuilles de moutarde
     Taillez le porc en lanières, enrobez-le de fécule et faites-le sauter 3 minutes dans l’huile à feu vif, jusqu’à ce qu’il ne soit plus rosé.
-    Ajoutez la moutarde rincée et hachée et le bambou cuit émincé pour 2 minutes. Versez l’eau, laissez frémir 5 minutes et rectifiez le sel.
+    Ajoutez les feuilles de moutarde rincées et hachées et le bambou cuit émincé et cuisez 2 minutes. Versez l’eau, laissez frémir 5 minutes et rectifiez le sel.
     Cuisez les nouilles à part environ 4 minutes, égouttez et couvrez de soupe.
   es: |
-    Sopa de fideos con cerdo y mostaza encurtida
+    Sopa de fideos con cerdo y hojas de mostaza
     Corta el cerdo en tiras, mézclalo con la maicena y saltéalo en el aceite 3 minutos a fuego fuerte, hasta que no quede rosado.
-    Añade la mostaza enjuagada y picada y el bambú cocido en tiras 2 minutos. Vierte el agua, cuece 5 minutos y prueba de sal.
+    Añade las hojas de mostaza enjuagadas y picadas y el bambú cocido en tiras y cocina 2 minutos. Vierte el agua, cuece 5 minutos y prueba de sal.
     Cuece los fideos aparte unos 4 minutos, escúrrelos y cúbrelos con la sopa.
   ja: |
     豚肉と高菜の汁そば
@@ -567,17 +567,17 @@ ants-climbing-a-tree:
   ingredients: [glass_noodles 140 g, ground_pork 150 g, doubanjiang 1.5 tbsp, spring_onion 2 piece, cooking_oil 1 tbsp, water 250 ml]
   en: |
     Ants climbing a tree (spicy glass noodles with pork)
-    Soak the glass noodles in warm water for 10 minutes, drain and snip shorter.
+    Soak the thin glass noodles in warm water for 10 minutes, drain and snip shorter.
     Meanwhile, fry the pork in the oil over medium-high heat for 4 minutes, until cooked through (71°C). Stir in the doubanjiang for 1 minute.
     Add the measured water and noodles and simmer for 4 minutes, until absorbed. Toss with the sliced spring onions.
   fr: |
     Fourmis grimpant à l’arbre (vermicelles épicés au porc)
-    Faites tremper les vermicelles 10 minutes dans de l’eau tiède, égouttez et recoupez-les.
-    Pendant ce temps, rissolez le porc 4 minutes dans l’huile à feu assez vif, jusqu’à cuisson complète (71°C). Ajoutez le doubanjiang pour 1 minute.
+    Faites tremper les vermicelles fins 10 minutes dans de l’eau tiède, égouttez et recoupez-les.
+    Pendant ce temps, rissolez le porc 4 minutes dans l’huile à feu assez vif, jusqu’à cuisson complète (71°C). Ajoutez le doubanjiang et cuisez 1 minute.
     Ajoutez l’eau mesurée et les vermicelles et laissez absorber 4 minutes. Mélangez avec la ciboule ciselée.
   es: |
     Hormigas que suben al árbol (fideos picantes con cerdo)
-    Remoja los fideos 10 minutos en agua templada, escúrrelos y córtalos.
+    Remoja los fideos finos 10 minutos en agua templada, escúrrelos y córtalos.
     Mientras, fríe el cerdo en el aceite 4 minutos a fuego medio-alto, hasta que esté hecho (71°C). Rehoga el doubanjiang 1 minuto.
     Añade el agua medida y los fideos y cuece 4 minutos, hasta que la absorban. Mezcla con la cebolleta picada.
   ja: |
@@ -709,7 +709,7 @@ hong-kong-macaroni-soup:
     Pendant ce temps, faites frémir les légumes 4 minutes dans le bouillon.
     Versez sur les macaronis, garnissez de jambon en lanières et poivrez.
   es: |
-    Sopa de macarrones con jamón de Hong Kong
+    Sopa hongkonesa de macarrones con jamón
     Cuece los macarrones en agua con sal unos 9 minutos, hasta que estén blandos, y escúrrelos.
     Mientras, cuece las verduras en el caldo 4 minutos.
     Viértelo sobre los macarrones y añade el jamón en tiras y pimienta.
@@ -747,13 +747,13 @@ shanghai-stir-fried-rice-cakes:
   fr: |
     Chao nian gao (gâteaux de riz sautés de Shanghai)
     Rincez et séparez les tranches de gâteau de riz, émincez les shiitakés et le chou.
-    Dorez les shiitakés 3 minutes dans l’huile à feu vif, puis ajoutez le chou pour 2 minutes.
+    Dorez les shiitakés 3 minutes dans l’huile à feu vif, puis ajoutez le chou et cuisez 2 minutes.
     Posez les gâteaux de riz dessus, versez l’eau, couvrez et cuisez 4 minutes à feu moyen, jusqu’à ce qu’ils soient moelleux.
     Ajoutez la sauce soja et remuez 1 minute pour bien enrober.
   es: |
     Chao nian gao (pasteles de arroz salteados de Shanghái)
     Enjuaga y separa las láminas de pastel de arroz y corta en tiras las shiitake y la col.
-    Dora las setas en el aceite 3 minutos a fuego fuerte y añade la col 2 minutos.
+    Dora las setas en el aceite 3 minutos a fuego fuerte y añade la col y cocina 2 minutos.
     Pon encima los pasteles, vierte el agua, tapa y cuece 4 minutos a fuego medio, hasta que se ablanden.
     Añade la salsa de soja y saltea 1 minuto, hasta que se impregnen.
   ja: |

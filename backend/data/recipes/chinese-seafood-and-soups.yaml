@@ -95,17 +95,17 @@ steamed-garlic-shrimp-with-glass-noodles:
   ingredients: [shrimp 300 g, glass_noodles 110 g, garlic 8 clove, soy_sauce 2 tbsp, cooking_oil 2 tbsp, water 60 ml]
   en: |
     Steamed garlic shrimp with glass noodles
-    Soak the glass noodles in hot water for 8 minutes, drain and spread on a deep plate. Butterfly the shrimp and lay them on top.
+    Soak the thin glass noodles in hot water for 8 minutes, drain and spread on a deep plate. Butterfly the shrimp and lay them on top.
     Fry half the minced garlic in the oil over low heat for 2 minutes, until pale gold. Off the heat, add the rest with the soy sauce and measured water.
     Spoon it over and steam over high heat for 6 minutes, until the shrimp are opaque.
   fr: |
     Crevettes vapeur à l’ail sur vermicelles
-    Faites tremper les vermicelles 8 minutes à l’eau chaude, égouttez et étalez dans un plat creux. Posez dessus les crevettes ouvertes en papillon.
+    Faites tremper les vermicelles fins 8 minutes à l’eau chaude, égouttez et étalez dans un plat creux. Posez dessus les crevettes ouvertes en papillon.
     Blondissez la moitié de l’ail haché 2 minutes dans l’huile à feu doux. Hors du feu, ajoutez le reste, la sauce soja et l’eau mesurée.
     Nappez et cuisez 6 minutes à la vapeur vive, jusqu’à ce que les crevettes soient opaques.
   es: |
     Gambas al vapor con ajo y fideos de cristal
-    Remoja los fideos 8 minutos en agua caliente, escúrrelos y ponlos en un plato hondo. Coloca encima las gambas abiertas en mariposa.
+    Remoja los fideos finos 8 minutos en agua caliente, escúrrelos y ponlos en un plato hondo. Coloca encima las gambas abiertas en mariposa.
     Dora la mitad del ajo picado en el aceite 2 minutos a fuego bajo. Fuera del fuego, añade el resto, la salsa de soja y el agua medida.
     Repártelo por encima y cuece al vapor fuerte 6 minutos, hasta que las gambas estén opacas.
   ja: |
@@ -151,17 +151,17 @@ clams-in-black-bean-sauce:
   ja: |
     あさりの豆豉炒め
     あさりを塩水で30分砂抜きしてこすり洗いし、割れたものや閉じないものは除く。その間にご飯を炊く。
-    角切りのピーマンと豆豉醤を油で強火で1分炒める。
+    角切りのパプリカと豆豉醤を油で強火で1分炒める。
     あさりと分量の水を加え、ふたをして口が開くまで5分蒸す。開かないものは捨て、ご飯に添える。
   ko: |
     바지락 두시볶음
     바지락을 찬 소금물에 30분 해감해 문질러 씻고 깨졌거나 닫히지 않는 것은 버린다. 그동안 밥을 짓는다.
-    깍둑 썬 피망과 두시장을 기름에 센 불로 1분 볶는다.
+    깍둑 썬 파프리카과 두시장을 기름에 센 불로 1분 볶는다.
     바지락과 분량의 물을 넣고 뚜껑을 덮어 입이 벌어질 때까지 5분 익힌다. 안 벌어진 것은 버리고 밥과 함께 낸다.
   zh: |
     豉椒炒蛤蜊
     蛤蜊用冷盐水泡30分钟吐沙，刷净，丢掉破壳和不闭口的。同时焖上米饭。
-    青椒丁和豆豉酱用油大火炒1分钟。
+    彩椒丁和豆豉酱用油大火炒1分钟。
     下蛤蜊和量好的水，加盖焖5分钟至开口，丢掉没开口的，配米饭吃。
 
 squid-and-celery-stir-fry:
@@ -229,7 +229,7 @@ shrimp-with-asparagus-and-cashews:
     Gambas salteadas con espárragos y anacardos
     Cuece el arroz. Salpimienta las gambas peladas y corta los espárragos al bies.
     Dora los anacardos en el aceite 3 minutos a fuego bajo y sácalos.
-    Saltea los espárragos con sal 2 minutos a fuego fuerte y añade las gambas 3 minutos, hasta que estén opacas.
+    Saltea los espárragos con sal 2 minutos a fuego fuerte y añade las gambas y cocina 3 minutos, hasta que estén opacas.
     Incorpora los anacardos y sirve con el arroz.
   ja: |
     えびとアスパラのカシューナッツ炒め
@@ -304,19 +304,19 @@ winter-melon-and-pork-meatball-soup:
     Beat the pork with the grated ginger, salt and a splash of the water until sticky.
     Peel, seed and slice the winter melon and simmer it in the remaining water for 5 minutes.
     Drop in small balls of the pork and poach gently for 6 minutes, skimming, until cooked through (71°C).
-    Add the glass noodles for 4 minutes and season with salt and pepper.
+    Add the thin glass noodles for 4 minutes and season with salt and pepper.
   fr: |
     Soupe de courge cireuse aux boulettes de porc
     Travaillez le porc avec le gingembre râpé, du sel et un peu d’eau jusqu’à ce qu’il colle.
     Pelez, épépinez et tranchez la courge, puis faites-la frémir 5 minutes dans le reste d’eau.
     Pochez-y de petites boulettes 6 minutes en écumant, jusqu’à cuisson à cœur (71°C).
-    Ajoutez les vermicelles pour 4 minutes, salez et poivrez.
+    Ajoutez les vermicelles fins et cuisez 4 minutes, salez et poivrez.
   es: |
     Sopa de calabaza china con albóndigas de cerdo
     Trabaja el cerdo con el jengibre rallado, sal y un chorrito del agua hasta que quede pegajoso.
     Pela, despepita y lamina la calabaza y cuécela 5 minutos en el resto del agua.
     Echa bolitas de carne y cuécelas suavemente 6 minutos, espumando, hasta que estén hechas (71°C).
-    Añade los fideos 4 minutos y salpimienta.
+    Añade los fideos finos, cocina 4 minutos y salpimienta.
   ja: |
     冬瓜と肉だんごのスープ
     ひき肉におろししょうが、塩、水少々を加えて粘るまで練る。
@@ -352,15 +352,15 @@ suan-cai-yu:
     Slip in the fish and poach for 3 minutes, until opaque and flaking (63°C).
     Sizzle the dried chilies and Sichuan pepper in the remaining oil for 20 seconds, pour over and serve with the rice.
   fr: |
-    Suan cai yu (poisson à la moutarde marinée)
+    Suan cai yu (poisson aux feuilles de moutarde marinées)
     Faites cuire le riz. Émincez le poisson sans arêtes et enrobez-le de fécule et d’un peu de sel.
-    Faites revenir la moutarde rincée et le gingembre émincés 3 minutes dans un tiers de l’huile à feu moyen. Versez l’eau et laissez frémir 10 minutes.
+    Faites revenir les feuilles de moutarde rincées et le gingembre émincés 3 minutes dans un tiers de l’huile à feu moyen. Versez l’eau et laissez frémir 10 minutes.
     Pochez le poisson 3 minutes, jusqu’à ce qu’il soit opaque et s’effeuille (63°C).
     Faites grésiller piments et poivre du Sichuan 20 secondes dans le reste d’huile, versez dessus et servez avec le riz.
   es: |
-    Suan cai yu (pescado con mostaza encurtida)
+    Suan cai yu (pescado con hojas de mostaza encurtidas)
     Cuece el arroz. Lamina el pescado sin espinas y mézclalo con la maicena y un poco de sal.
-    Sofríe la mostaza enjuagada y el jengibre, en tiras, en un tercio del aceite 3 minutos a fuego medio. Añade el agua y cuece 10 minutos.
+    Sofríe las hojas de mostaza enjuagadas y el jengibre, en tiras, en un tercio del aceite 3 minutos a fuego medio. Añade el agua y cuece 10 minutos.
     Escalfa el pescado 3 minutos, hasta que esté opaco y se separe en lascas (63°C).
     Fríe las guindillas y la pimienta de Sichuan en el resto del aceite 20 segundos, viértelo encima y sirve con el arroz.
   ja: |

@@ -99,24 +99,24 @@ di-san-xian:
   servings: 2
   minutes: 30
   colour: brown
-  ingredients: [eggplant 1 piece, potato 2 piece, bell_pepper 1 piece, garlic 4 clove, soy_sauce 2 tbsp, rice 120 g, cooking_oil 4 tbsp, water 80 ml]
+  ingredients: [eggplant 300 g, potato 2 piece, green_bell_pepper 120 g, garlic 4 clove, soy_sauce 2 tbsp, rice 120 g, cooking_oil 4 tbsp, water 80 ml]
   en: |
     Di san xian (eggplant, potato and pepper stir-fry)
-    Cook the rice. Cut the eggplant, peeled potatoes and bell pepper into small wedges.
+    Cook the rice. Cut the eggplant, peeled potatoes and green pepper into small wedges.
     Fry the potatoes in half the oil over medium heat for 10 minutes, until golden and tender, and lift out.
-    Fry the eggplant in the remaining oil for 6 minutes, then add the bell pepper and chopped garlic for 2 minutes.
+    Fry the eggplant in the remaining oil for 6 minutes, then add the green pepper and chopped garlic for 2 minutes.
     Add the potatoes, soy sauce and water, bubble for 2 minutes until glazed, and serve with the rice.
   fr: |
     Di san xian (aubergine, pommes de terre et poivron sautés)
     Faites cuire le riz. Coupez l’aubergine, les pommes de terre pelées et le poivron en petits quartiers.
     Dorez les pommes de terre 10 minutes dans la moitié de l’huile à feu moyen, jusqu’à tendreté, et réservez.
-    Dorez l’aubergine 6 minutes dans le reste d’huile, puis ajoutez le poivron et l’ail haché pour 2 minutes.
+    Dorez l’aubergine 6 minutes dans le reste d’huile, puis ajoutez le poivron et l’ail haché et cuisez 2 minutes.
     Ajoutez pommes de terre, sauce soja et eau, faites réduire 2 minutes et servez avec le riz.
   es: |
     Di san xian (salteado de berenjena, patata y pimiento)
     Cuece el arroz. Corta en gajos pequeños la berenjena, las patatas peladas y el pimiento.
     Dora las patatas en la mitad del aceite 10 minutos a fuego medio, hasta que estén tiernas, y sácalas.
-    Fríe la berenjena en el resto 6 minutos y añade el pimiento y el ajo picado 2 minutos.
+    Fríe la berenjena en el resto 6 minutos y añade el pimiento y el ajo picado y cocina 2 minutos.
     Incorpora las patatas, la salsa de soja y el agua, reduce 2 minutos y sirve con el arroz.
   ja: |
     地三鮮（なす、じゃがいも、ピーマンの炒め物）
@@ -145,7 +145,7 @@ yu-xiang-eggplant:
   servings: 2
   minutes: 30
   colour: red
-  ingredients: [eggplant 2 piece, doubanjiang 1.5 tbsp, garlic 4 clove, ginger 10 g, black_vinegar 1.5 tbsp, sugar 1 tbsp, cornstarch 1 tsp, rice 140 g, cooking_oil 3 tbsp, water 150 ml]
+  ingredients: [eggplant 450 g, doubanjiang 1.5 tbsp, garlic 4 clove, ginger 10 g, black_vinegar 1.5 tbsp, sugar 1 tbsp, cornstarch 1 tsp, rice 140 g, cooking_oil 3 tbsp, water 150 ml]
   en: |
     Yu xiang eggplant (Sichuan eggplant in garlic sauce)
     Cook the rice. Cut the eggplants into batons and fry in the oil over medium-high heat for 10 minutes, until soft and golden.
@@ -185,21 +185,21 @@ home-style-tofu:
   servings: 2
   minutes: 30
   colour: red
-  ingredients: [tofu 400 g, bell_pepper 1 piece, doubanjiang 1.5 tbsp, rice 140 g, cooking_oil 2 tbsp, water 120 ml]
+  ingredients: [tofu 400 g, green_bell_pepper 120 g, doubanjiang 1.5 tbsp, rice 140 g, cooking_oil 2 tbsp, water 120 ml]
   en: |
     Jiachang doufu (home-style tofu with peppers)
     Cook the rice. Pat the tofu dry and cut it into triangles 1 cm thick.
     Fry it in the oil over medium-high heat for 4 minutes a side, until golden.
-    Add the doubanjiang and the bell pepper, cut into squares, and stir for 2 minutes.
+    Add the doubanjiang and the green pepper, cut into squares, and stir for 2 minutes.
     Add the water, simmer for 4 minutes until nearly absorbed, and serve with the rice.
   fr: |
-    Tofu à la mode familiale aux poivrons
+    Jiachang doufu (tofu sauté aux poivrons)
     Faites cuire le riz. Épongez le tofu et coupez-le en triangles de 1 cm d’épaisseur.
     Dorez-le dans l’huile à feu assez vif, 4 minutes par face.
     Ajoutez le doubanjiang et le poivron en carrés et remuez 2 minutes.
     Versez l’eau, laissez réduire 4 minutes et servez avec le riz.
   es: |
-    Tofu casero chino con pimiento
+    Jiachang doufu (tofu salteado con pimiento)
     Cuece el arroz. Seca el tofu y córtalo en triángulos de 1 cm de grosor.
     Dóralo en el aceite a fuego medio-alto, 4 minutos por lado.
     Añade el doubanjiang y el pimiento en cuadros y remueve 2 minutos.
@@ -236,22 +236,22 @@ napa-cabbage-tofu-and-glass-noodle-stew:
     Napa cabbage, tofu and glass noodle stew
     Slice the tofu thickly and brown it in the oil in a pot over medium-high heat for 3 minutes a side.
     Add the torn napa cabbage and soy sauce and stir for 3 minutes, until wilted.
-    Add the water, push in the glass noodles, cover and simmer for 10 minutes, until tender. Season with pepper.
+    Add the water, push in the thick glass noodles, cover and simmer for 10 minutes, until tender. Season with pepper.
   fr: |
     Mijoté de chou chinois, tofu et vermicelles
     Dorez le tofu en tranches épaisses dans l’huile, en cocotte à feu assez vif, 3 minutes par face.
     Ajoutez le chou déchiré et la sauce soja et laissez tomber 3 minutes.
-    Versez l’eau, enfoncez les vermicelles, couvrez et laissez mijoter 10 minutes. Poivrez.
+    Versez l’eau, enfoncez les vermicelles épais, couvrez et laissez mijoter 10 minutes. Poivrez.
   es: |
     Guiso de col china, tofu y fideos de cristal
     Dora el tofu en lonchas gruesas en una olla con el aceite, a fuego medio-alto, 3 minutos por lado.
     Añade la col troceada y la salsa de soja y rehoga 3 minutos.
-    Vierte el agua, hunde los fideos, tapa y cuece 10 minutos, hasta que estén tiernos. Añade pimienta.
+    Vierte el agua, hunde los fideos gruesos, tapa y cuece 10 minutos, hasta que estén tiernos. Añade pimienta.
   ja: |
     白菜と豆腐の春雨煮込み
     豆腐を厚めに切り、鍋に油を熱して強めの中火で片面3分ずつ焼く。
     ちぎった白菜としょうゆを加え、しんなりするまで3分炒める。
-    水と春雨を加え、ふたをして10分煮て、こしょうをふる。
+    水と太めの春雨を加え、ふたをして10分煮て、こしょうをふる。
   ko: |
     배추 두부 당면찜
     두부를 도톰하게 썰어 기름 두른 냄비에 중강불로 한 면당 3분씩 지진다.
@@ -488,13 +488,13 @@ sichuan-mapo-tofu:
   fr: |
     Mapo tofu du Sichuan
     Faites cuire le riz. Coupez le tofu en dés et laissez-le 5 minutes dans de l’eau chaude salée.
-    Rissolez la viande 4 minutes dans l’huile à feu assez vif, jusqu’à cuisson complète (74°C). Ajoutez le doubanjiang et l’ail haché pour 1 minute.
+    Rissolez la viande 4 minutes dans l’huile à feu assez vif, jusqu’à cuisson complète (74°C). Ajoutez le doubanjiang et l’ail haché et cuisez 1 minute.
     Ajoutez le tofu égoutté et presque toute l’eau mesurée et laissez mijoter 5 minutes.
     Délayez la fécule dans le reste, incorporez et faites bouillir 1 minute. Poudrez de poivre du Sichuan et servez avec le riz.
   es: |
     Mapo tofu de Sichuan
     Cuece el arroz. Corta el tofu en dados y déjalo 5 minutos en agua caliente con sal.
-    Fríe la carne en el aceite 4 minutos a fuego medio-alto, hasta que esté hecha (74°C). Añade el doubanjiang y el ajo picado 1 minuto.
+    Fríe la carne en el aceite 4 minutos a fuego medio-alto, hasta que esté hecha (74°C). Añade el doubanjiang y el ajo picado y cocina 1 minuto.
     Agrega el tofu escurrido y casi toda el agua medida y cuece 5 minutos.
     Disuelve la maicena en el resto, incorpórala y hierve 1 minuto. Espolvorea pimienta de Sichuan molida y sirve con el arroz.
   ja: |
@@ -533,12 +533,12 @@ dry-fried-green-beans:
   fr: |
     Haricots verts sautés à sec au porc
     Faites cuire le riz. Séchez les haricots et poêlez-les 12 minutes dans l’huile à feu moyen, jusqu’à ce qu’ils soient fripés et bien tendres. Réservez.
-    Rissolez le porc 4 minutes à feu vif, jusqu’à cuisson complète (71°C), puis ajoutez l’ail et les piments hachés pour 30 secondes.
+    Rissolez le porc 4 minutes à feu vif, jusqu’à cuisson complète (71°C), puis ajoutez l’ail et les piments hachés et cuisez 30 secondes.
     Faites sauter 1 minute avec les haricots et la sauce soja et servez avec le riz.
   es: |
     Judías verdes salteadas en seco con cerdo
     Cuece el arroz. Seca las judías y fríelas en el aceite 12 minutos a fuego medio, hasta que estén arrugadas y bien tiernas. Sácalas.
-    Fríe el cerdo 4 minutos a fuego fuerte, hasta que esté hecho (71°C), y añade el ajo y las guindillas picados 30 segundos.
+    Fríe el cerdo 4 minutos a fuego fuerte, hasta que esté hecho (71°C), y añade el ajo y las guindillas picados y cocina 30 segundos.
     Saltea 1 minuto con las judías y la salsa de soja y sirve con el arroz.
   ja: |
     いんげんとひき肉の四川風炒め
@@ -572,7 +572,7 @@ hand-torn-cabbage-with-bacon:
     Add the cabbage and toss over the highest heat for 4 minutes, until charred at the edges.
     Splash the vinegar around the pan, season with salt and pepper and serve with the rice.
   fr: |
-    Chou déchiré sauté au lard
+    Chou sauté au lard à la chinoise
     Faites cuire le riz. Déchirez le chou en grands morceaux, sans les grosses côtes, et séchez-le.
     Dorez le lard en morceaux 4 minutes dans l’huile à feu moyen.
     Ajoutez le chou et faites sauter 4 minutes à feu très vif, jusqu’à ce que les bords grillent.

@@ -42,9 +42,9 @@ besan-chilla:
   category: pancakes
   cuisine: indian
   slots: [breakfast, lunch]
-  moods: [quick, light]
+  moods: [light]
   servings: 2
-  minutes: 20
+  minutes: 25
   colour: golden
   ingredients: [chickpea_flour 130 g, onion 0.5 piece, tomato 1 piece, cumin 1 tsp, cooking_oil 1 tbsp, water 190 ml, salt]
   en: |
@@ -102,7 +102,7 @@ vegetable-upma:
   es: |
     Upma (sémola especiada con verduras)
     Tuesta la sémola en seco 4 minutos a fuego medio y resérvala.
-    Haz saltar la mostaza en el aceite y sofríe 3 minutos las hojas de curri, la cebolla y el jengibre picados.
+    Haz saltar las semillas de mostaza en el aceite y sofríe 3 minutos las hojas de curri, la cebolla y el jengibre picados.
     Añade las verduras, el agua y sal y hierve 3 minutos.
     Echa la sémola en lluvia, removiendo. Tapa, cuece 3 minutos a fuego bajo y ahueca.
   ja: |
@@ -237,7 +237,7 @@ south-indian-lemon-rice:
     Hors du feu, pressez le citron et mélangez.
   es: |
     Arroz al limón del sur de la India
-    Fríe los cacahuetes en el aceite 2 minutos a fuego medio y añade la mostaza y las hojas de curri hasta que crepiten.
+    Fríe los cacahuetes en el aceite 2 minutos a fuego medio y añade las semillas de mostaza y las hojas de curri hasta que crepiten.
     Agrega la cúrcuma, el arroz y sal y saltea 4 minutos, hasta que humee por completo.
     Exprime el limón fuera del fuego y mezcla.
   ja: |
@@ -279,7 +279,7 @@ curd-rice:
     Arroz con yogur del sur de la India
     Cuece el arroz tapado en el agua 20 minutos, hasta que esté muy blando. Cháfalo un poco y déjalo templar extendido 10 minutos.
     Mezcla con el yogur, el pepino en daditos y sal.
-    Haz saltar la mostaza en el aceite 30 segundos a fuego medio, viértela encima y sirve enseguida.
+    Haz saltar las semillas de mostaza en el aceite 30 segundos a fuego medio, viértelo encima y sirve enseguida.
   ja: |
     カードライス（ヨーグルトご飯）
     米と水をふたをして20分、ごくやわらかく炊く。軽くつぶして広げ、10分冷ます。
@@ -455,12 +455,12 @@ paneer-kathi-rolls:
   ja: |
     パニールのカティロール
     パニールを棒状に切り、ヨーグルトの半量、ガラムマサラ、塩をからめる。
-    細切りの玉ねぎとピーマンを油で強火で4分炒め、パニールを加えて4分焼き色をつける。
+    細切りの玉ねぎとパプリカを油で強火で4分炒め、パニールを加えて4分焼き色をつける。
     トルティーヤを片面20秒ずつ温め、残りのヨーグルトを塗って具をきつく巻く。
   ko: |
     파니르 카티 롤
     파니르를 막대 모양으로 썰어 요거트 절반, 가람 마살라, 소금에 버무린다.
-    채 썬 양파와 피망을 기름에 센 불로 4분 볶고 파니르를 넣어 4분 노릇하게 굽는다.
+    채 썬 양파와 파프리카을 기름에 센 불로 4분 볶고 파니르를 넣어 4분 노릇하게 굽는다.
     토르티야를 한 면당 20초씩 데워 남은 요거트를 바르고 속을 넣어 단단히 만다.
   zh: |
     印度奶酪卷饼

@@ -57,12 +57,12 @@ chana-masala:
   fr: |
     Chana masala (curry de pois chiches)
     Faites cuire le riz. Dorez l’oignon haché 8 minutes dans l’huile à feu moyen.
-    Ajoutez le gingembre râpé et le garam masala pour 1 minute, puis les tomates en dés et du sel pour 6 minutes, jusqu’à ce que l’huile perle.
+    Ajoutez le gingembre râpé et le garam masala et remuez 1 minute. Ajoutez les tomates en dés, salez et cuisez 6 minutes, jusqu’à ce que l’huile perle.
     Ajoutez les pois chiches et l’eau et laissez mijoter 12 minutes en en écrasant quelques-uns. Servez avec le riz.
   es: |
     Chana masala (curri de garbanzos)
     Cuece el arroz. Dora la cebolla picada en el aceite 8 minutos a fuego medio.
-    Añade el jengibre rallado y el garam masala 1 minuto, y el tomate picado y sal 6 minutos, hasta que asome el aceite.
+    Añade el jengibre rallado y el garam masala y rehoga 1 minuto. Incorpora el tomate picado y sal y sofríe 6 minutos, hasta que asome el aceite.
     Agrega los garbanzos y el agua y cuece 12 minutos, chafando algunos para espesar. Sirve con el arroz.
   ja: |
     チャナマサラ（ひよこ豆のカレー）
@@ -97,7 +97,7 @@ rajma-chawal:
     Mash a ladleful of the beans into the sauce and spoon over the rice.
   fr: |
     Rajma chawal (curry de haricots rouges au riz)
-    Dorez les oignons hachés 10 minutes dans l’huile à feu moyen. Ajoutez l’ail écrasé et le garam masala pour 1 minute.
+    Dorez les oignons hachés 10 minutes dans l’huile à feu moyen. Ajoutez l’ail écrasé et le garam masala et cuisez 1 minute.
     Ajoutez les tomates, salez et laissez réduire 8 minutes.
     Ajoutez les haricots et l’eau et laissez mijoter 20 minutes, le temps de cuire le riz.
     Écrasez une louche de haricots dans la sauce et servez sur le riz.
@@ -220,7 +220,7 @@ baingan-bharta:
   servings: 2
   minutes: 50
   colour: brown
-  ingredients: [eggplant 2 piece, onion 1 piece, tomato 2 piece, green_chili 1 piece, cumin 1.5 tsp, rice 130 g, cooking_oil 2 tbsp, salt]
+  ingredients: [eggplant 600 g, onion 1 piece, tomato 2 piece, green_chili 1 piece, cumin 1.5 tsp, rice 130 g, cooking_oil 2 tbsp, salt]
   en: |
     Baingan bharta (smoky mashed eggplant curry)
     Prick the eggplants and broil for 25 minutes, turning, until blackened and collapsed. Peel and mash. Cook the rice meanwhile.
@@ -229,12 +229,12 @@ baingan-bharta:
   fr: |
     Baingan bharta (curry d’aubergines fumées)
     Piquez les aubergines et passez-les 25 minutes sous le gril en les tournant, jusqu’à ce qu’elles noircissent. Pelez et écrasez. Faites cuire le riz.
-    Faites revenir l’oignon et le piment hachés 5 minutes dans l’huile à feu moyen. Ajoutez le cumin et les tomates en dés pour 5 minutes.
+    Faites revenir l’oignon et le piment hachés 5 minutes dans l’huile à feu moyen. Ajoutez le cumin et les tomates en dés et cuisez 5 minutes.
     Incorporez les aubergines, salez, cuisez 6 minutes et servez avec le riz.
   es: |
     Baingan bharta (curri de berenjena asada)
     Pincha las berenjenas y ásalas bajo el grill 25 minutos, girándolas, hasta que se ennegrezcan. Pélalas y cháfalas. Cuece el arroz.
-    Sofríe la cebolla y el chile picados en el aceite 5 minutos a fuego medio. Añade el comino y el tomate picado otros 5 minutos.
+    Sofríe la cebolla y el chile picados en el aceite 5 minutos a fuego medio. Añade el comino y el tomate picado y cocina otros 5 minutos.
     Incorpora la berenjena y sal, cocina 6 minutos y sirve con el arroz.
   ja: |
     ベイガンバルタ（焼きなすのカレー）

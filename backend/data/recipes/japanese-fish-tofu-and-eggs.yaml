@@ -377,12 +377,12 @@ goya-champuru:
   fr: |
     Goya champuru (sauté de margose d’Okinawa)
     Épépinez et émincez la margose, faites-la dégorger 10 minutes au sel et rincez.
-    Dorez le tofu égoutté et rompu 4 minutes dans l’huile à feu vif. Ajoutez porc et margose 4 minutes, jusqu’à ce que la viande soit cuite.
+    Dorez le tofu égoutté et rompu 4 minutes dans l’huile à feu vif. Ajoutez porc et margose et cuisez 4 minutes, jusqu’à ce que la viande soit cuite.
     Faites-y prendre les œufs battus avec la sauce soja et parsemez de bonite.
   es: |
     Goya champuru (salteado de melón amargo)
     Despepita y lamina el melón amargo, déjalo 10 minutos con sal y enjuaga.
-    Dora el tofu escurrido y troceado en el aceite 4 minutos a fuego fuerte. Añade el cerdo y el melón 4 minutos, hasta que la carne esté hecha.
+    Dora el tofu escurrido y troceado en el aceite 4 minutos a fuego fuerte. Añade el cerdo y el melón y cocina 4 minutos, hasta que la carne esté hecha.
     Cuaja los huevos batidos con la soja y corona con el bonito.
   ja: |
     ゴーヤチャンプルー

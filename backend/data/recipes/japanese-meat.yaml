@@ -15,12 +15,12 @@ teriyaki-chicken:
     Add the soy sauce and mirin and baste for 2 minutes until glossy. Slice and serve with steaming hot rice.
   fr: |
     Poulet teriyaki
-    Aplatissez les cuisses désossées et dorez-les côté peau 7 minutes dans l’huile à feu moyen.
+    Aplatissez les hauts de cuisse désossés et dorez-les côté peau 7 minutes dans l’huile à feu moyen.
     Retournez, couvrez et cuisez 4 minutes, jusqu’à 74°C. Épongez le gras.
     Laquez 2 minutes avec sauce soja et mirin. Tranchez et servez avec le riz fumant.
   es: |
     Pollo teriyaki
-    Aplana los muslos deshuesados y dóralos por la piel en el aceite 7 minutos a fuego medio.
+    Aplana los contramuslos deshuesados y dóralos por la piel en el aceite 7 minutos a fuego medio.
     Dales la vuelta, tapa y cocina 4 minutos, hasta 74°C. Retira la grasa.
     Glasea 2 minutos con la soja y el mirin. Corta y sirve con el arroz humeante.
   ja: |
@@ -173,32 +173,32 @@ hambagu:
   en: |
     Hambagu (Japanese hamburg steak)
     Soften the finely chopped onion in half the oil and cool. Knead with the meat, egg, panko and salt, and shape into ovals.
-    Brown in the remaining oil for 3 minutes, turn, add the water and cover for 8 minutes over low heat, to 71°C.
+    Brown in the remaining oil for 3 minutes, turn, add the water and cover for 8 minutes over low heat, to 74°C.
     Boil the ketchup and Worcestershire sauce in the pan for 1 minute, spoon over, and serve with steaming hot rice.
   fr: |
     Hambagu (steak haché japonais)
     Faites fondre l’oignon ciselé dans la moitié de l’huile. Une fois tiède, pétrissez avec viande, œuf, panko et sel, et formez des ovales.
-    Dorez 3 minutes dans le reste d’huile, retournez, ajoutez l’eau et couvrez 8 minutes à feu doux, jusqu’à 71°C.
+    Dorez 3 minutes dans le reste d’huile, retournez, ajoutez l’eau et couvrez 8 minutes à feu doux, jusqu’à 74°C.
     Réduisez ketchup et sauce Worcestershire 1 minute dans la poêle, nappez et servez avec le riz fumant.
   es: |
     Hambagu (filete ruso japonés)
     Pocha la cebolla picada con la mitad del aceite y enfríala. Amasa con la carne, el huevo, el panko y sal, y forma óvalos.
-    Dora 3 minutos con el resto del aceite, voltea, añade el agua y tapa 8 minutos a fuego bajo, hasta 71°C.
+    Dora 3 minutos con el resto del aceite, voltea, añade el agua y tapa 8 minutos a fuego bajo, hasta 74°C.
     Hierve el kétchup y la salsa inglesa 1 minuto en la sartén, salsea y sirve con el arroz humeante.
   ja: |
     ハンバーグ
     みじん切りの玉ねぎを半量の油で炒めて冷まし、ひき肉、卵、パン粉、塩と練って小判形にする。
-    残りの油で3分焼いて返し、水を加えてふたをし、71°Cになるまで弱火で8分蒸し焼きにする。
+    残りの油で3分焼いて返し、水を加えてふたをし、74°Cになるまで弱火で8分蒸し焼きにする。
     肉汁にケチャップとウスターソースを加えて1分煮詰めてかけ、熱々のご飯と出す。
   ko: |
     함박스테이크
     다진 양파를 기름 절반에 볶아 식히고 고기, 달걀, 빵가루, 소금과 치대어 타원형으로 빚는다.
-    남은 기름에 3분 굽고 뒤집어 물을 넣고 덮어 71°C가 되게 약불에서 8분 익힌다.
+    남은 기름에 3분 굽고 뒤집어 물을 넣고 덮어 74°C가 되게 약불에서 8분 익힌다.
     팬에 케첩과 우스터소스를 1분 끓여 끼얹고 뜨거운 밥과 낸다.
   zh: |
     日式汉堡排
     洋葱末用一半油炒软晾凉，与肉末、鸡蛋、面包糠和盐拌上劲，做成椭圆饼。
-    用余油煎3分钟，翻面加水，加盖小火焖8分钟至71°C。
+    用余油煎3分钟，翻面加水，加盖小火焖8分钟至74°C。
     锅中加番茄酱和伍斯特酱熬1分钟，浇在肉排上，配热透的米饭。
 
 nikujaga:
@@ -213,32 +213,32 @@ nikujaga:
   en: |
     Nikujaga (beef and potato stew)
     Cut the vegetables into large chunks. Fry the beef in the oil over medium heat for 2 minutes and stir them in.
-    Add the water and mentsuyu, skim, and simmer half covered for 18 minutes, until the potatoes are tender.
+    Add the water and double-strength mentsuyu, skim, and simmer half covered for 18 minutes, until the potatoes are tender.
     Leave off the heat for 5 minutes to soak up the flavour.
   fr: |
     Nikujaga (mijoté de bœuf aux pommes de terre)
     Coupez les légumes en gros morceaux. Faites revenir le bœuf 2 minutes dans l’huile à feu moyen et ajoutez-les.
-    Versez eau et mentsuyu, écumez et mijotez 18 minutes à demi couvert, jusqu’à ce que tout soit tendre.
+    Versez eau et mentsuyu (concentré deux fois), écumez et mijotez 18 minutes à demi couvert, jusqu’à ce que tout soit tendre.
     Laissez s’imprégner 5 minutes hors du feu.
   es: |
     Nikujaga (guiso de ternera y patatas)
     Corta las verduras en trozos grandes. Rehoga la ternera en el aceite 2 minutos a fuego medio y añádelas.
-    Vierte el agua y el mentsuyu, espuma y cuece medio tapado 18 minutos, hasta que la patata esté tierna.
+    Vierte el agua y el mentsuyu (doble concentración), espuma y cuece medio tapado 18 minutos, hasta que la patata esté tierna.
     Deja reposar 5 minutos para que tome sabor.
   ja: |
     肉じゃが
     野菜は大きめに切る。牛肉を油で中火で2分炒め、野菜を加える。
-    水とめんつゆを加えてアクを取り、落としぶたをしてじゃがいもが柔らかくなるまで18分煮る。
+    水とめんつゆ（二倍濃縮）を加えてアクを取り、落としぶたをしてじゃがいもが柔らかくなるまで18分煮る。
     火を止めて5分おき、味を含ませる。
   ko: |
     니쿠자가
     채소는 큼직하게 썬다. 소고기를 기름에 중불로 2분 볶고 채소를 넣는다.
-    물과 쯔유를 붓고 거품을 걷은 뒤 뚜껑을 반쯤 덮어 감자가 익도록 18분 조린다.
+    물과 쯔유(두 배 농축)를 붓고 거품을 걷은 뒤 뚜껑을 반쯤 덮어 감자가 익도록 18분 조린다.
     불을 끄고 5분 두어 간이 배게 한다.
   zh: |
     日式土豆炖肉
     蔬菜切大块。牛肉用油中火炒2分钟，加入蔬菜。
-    加水和日式面汁，撇沫，半盖炖18分钟至土豆软烂。
+    加水和日式面汁（两倍浓缩），撇沫，半盖炖18分钟至土豆软烂。
     关火焖5分钟入味。
 
 miso-pork-and-cabbage:
@@ -297,7 +297,7 @@ steamed-pork-and-bean-sprouts:
     Spoon over the ponzu and eat with steaming hot rice.
   fr: |
     Porc et pousses de soja à la vapeur, sauce ponzu
-    Tassez les pousses dans une sauteuse, étalez le porc dessus en une couche et poivrez.
+    Disposez les pousses dans une sauteuse, étalez le porc dessus en une couche et poivrez.
     Ajoutez l’eau et cuisez 8 minutes à couvert à feu moyen, jusqu’à ce que la viande ne soit plus rosée.
     Arrosez de ponzu et accompagnez de riz fumant.
   es: |
@@ -329,22 +329,22 @@ negi-shio-chicken:
   servings: 2
   minutes: 20
   colour: golden
-  ingredients: [chicken 320 g, leek 1 piece, sesame_oil 1 tbsp, cooked_rice 300 g, salt, black_pepper]
+  ingredients: [chicken 320 g, spring_onion 80 g, sesame_oil 1 tbsp, cooked_rice 300 g, salt, black_pepper]
   en: |
-    Negi shio chicken (with salted leek)
-    Chop the leek finely and mix with half the sesame oil, salt and plenty of pepper.
+    Negi shio chicken (with salted spring onion)
+    Chop the spring onions finely and mix with half the sesame oil, salt and plenty of pepper.
     Cut the chicken into bite-size pieces, salt, and brown in the remaining oil over medium heat for 8 minutes, to 74°C.
-    Toss with the leek for 2 minutes, until softened, and serve on steaming hot rice.
+    Toss with the spring onions for 2 minutes, until softened, and serve on steaming hot rice.
   fr: |
-    Poulet negi shio (au poireau salé)
-    Hachez le poireau et mêlez-le à la moitié de l’huile de sésame, au sel et à beaucoup de poivre.
+    Poulet negi shio (à la ciboule et au sel)
+    Hachez la ciboule et mêlez-la à la moitié de l’huile de sésame, au sel et à beaucoup de poivre.
     Dorez le poulet en bouchées, salé, 8 minutes à feu moyen dans le reste d’huile, jusqu’à 74°C.
-    Faites tomber le poireau 2 minutes avec lui et servez sur le riz fumant.
+    Faites tomber la ciboule 2 minutes avec lui et servez sur le riz fumant.
   es: |
-    Pollo negi shio (con puerro y sal)
-    Pica el puerro y mézclalo con la mitad del aceite de sésamo, sal y mucha pimienta.
+    Pollo negi shio (con cebolleta y sal)
+    Pica la cebolleta y mézclala con la mitad del aceite de sésamo, sal y mucha pimienta.
     Dora el pollo troceado y salado con el resto del aceite 8 minutos a fuego medio, hasta 74°C.
-    Saltea con el puerro 2 minutos y sirve sobre el arroz humeante.
+    Saltea con la cebolleta 2 minutos y sirve sobre el arroz humeante.
   ja: |
     ねぎ塩チキン
     ねぎをみじん切りにし、半量のごま油、塩、多めのこしょうと混ぜる。
@@ -414,32 +414,32 @@ asparagus-pork-rolls:
     Asparagus nikumaki (pork rolls)
     Trim the asparagus, wind a slice of pork tightly around each spear and add pepper.
     Brown seam down in the oil over medium heat, turning, for 4 minutes. Cover for 3 minutes, until no pink is left.
-    Roll in the mentsuyu until glazed, halve, and serve with steaming hot rice.
+    Roll in the double-strength mentsuyu until glazed, halve, and serve with steaming hot rice.
   fr: |
     Nikumaki (roulés de porc aux asperges)
     Parez les asperges, enroulez chacune d’une tranche de porc et poivrez.
     Dorez 4 minutes dans l’huile à feu moyen, soudure dessous d’abord. Couvrez 3 minutes, jusqu’à ce que le porc soit cuit.
-    Glacez au mentsuyu, coupez en deux et servez avec le riz fumant.
+    Glacez au mentsuyu (concentré deux fois), coupez en deux et servez avec le riz fumant.
   es: |
     Nikumaki (rollitos de cerdo y espárragos)
     Limpia los espárragos, envuelve cada uno en una loncha de cerdo y pon pimienta.
     Dóralos en el aceite 4 minutos a fuego medio, empezando por el cierre. Tapa 3 minutos, hasta que no queden rosados.
-    Glasea con el mentsuyu, parte y sirve con el arroz humeante.
+    Glasea con el mentsuyu (doble concentración), parte y sirve con el arroz humeante.
   ja: |
     アスパラの肉巻き
     アスパラの根元を落とし、豚肉をきつく巻いてこしょうをふる。
     巻き終わりを下にして油で中火で4分転がし、ふたをして3分火を通す。
-    めんつゆをからめて半分に切り、熱々のご飯と出す。
+    めんつゆ（二倍濃縮）をからめて半分に切り、熱々のご飯と出す。
   ko: |
     아스파라거스 돼지고기말이
     아스파라거스 밑동을 자르고 돼지고기로 단단히 말아 후추를 뿌린다.
     이음매부터 기름에 중불로 4분 굴려 굽고 덮어서 3분간 다 익힌다.
-    쯔유에 조려 반으로 잘라 뜨거운 밥과 낸다.
+    쯔유(두 배 농축)에 조려 반으로 잘라 뜨거운 밥과 낸다.
   zh: |
     芦笋猪肉卷
     芦笋去老根，用猪肉片卷紧，撒黑胡椒。
     收口朝下，用油中火滚煎4分钟，加盖焖3分钟至熟透。
-    加日式面汁收汁，对切，配热透的米饭。
+    加日式面汁（两倍浓缩）收汁，对切，配热透的米饭。
 
 simmered-chicken-wings-and-daikon:
   category: stew
@@ -453,32 +453,32 @@ simmered-chicken-wings-and-daikon:
   en: |
     Simmered chicken wings and daikon
     Peel the daikon and cut into 2 cm half-moons. Brown the wings in the oil over medium heat for 5 minutes.
-    Add the daikon, water and mentsuyu and simmer, covered, for 25 minutes, until tender and the chicken is past 74°C.
+    Add the daikon, water and double-strength mentsuyu and simmer, covered, for 25 minutes, until tender and the chicken is past 74°C.
     Reduce uncovered for 5 minutes and serve with steaming hot rice.
   fr: |
     Ailes de poulet mijotées au daikon
     Pelez le daikon et coupez-le en demi-lunes de 2 cm. Dorez les ailes 5 minutes dans l’huile à feu moyen.
-    Ajoutez daikon, eau et mentsuyu et mijotez 25 minutes à couvert, jusqu’à tendreté et au moins 74°C.
+    Ajoutez daikon, eau et mentsuyu (concentré deux fois) et mijotez 25 minutes à couvert, jusqu’à tendreté et au moins 74°C.
     Réduisez 5 minutes à découvert et servez avec le riz fumant.
   es: |
     Alitas guisadas con daikon
     Pela el daikon y córtalo en medias lunas de 2 cm. Dora las alitas en el aceite 5 minutos a fuego medio.
-    Añade el daikon, el agua y el mentsuyu y cuece tapado 25 minutos, hasta que esté tierno y el pollo supere 74°C.
+    Añade el daikon, el agua y el mentsuyu (doble concentración) y cuece tapado 25 minutos, hasta que esté tierno y el pollo supere 74°C.
     Reduce 5 minutos sin tapa y sirve con el arroz humeante.
   ja: |
     手羽先と大根の煮物
     大根は皮をむいて2cm厚さの半月切りにする。手羽先を油で中火で5分焼く。
-    大根、水、めんつゆを加えてふたをし、柔らかくなり肉が74°Cを超えるまで25分煮る。
+    大根、水、めんつゆ（二倍濃縮）を加えてふたをし、柔らかくなり肉が74°Cを超えるまで25分煮る。
     ふたを取って5分煮詰め、熱々のご飯と出す。
   ko: |
     닭날개 무조림
     무는 껍질을 벗겨 2cm 두께 반달로 썬다. 닭날개를 기름에 중불로 5분 굽는다.
-    무, 물, 쯔유를 넣고 덮어 무가 무르고 닭이 74°C를 넘도록 25분 조린다.
+    무, 물, 쯔유(두 배 농축)를 넣고 덮어 무가 무르고 닭이 74°C를 넘도록 25분 조린다.
     뚜껑을 열고 5분 졸여 뜨거운 밥과 낸다.
   zh: |
     日式萝卜炖鸡翅
     白萝卜去皮，切2厘米厚的半圆块。鸡翅用油中火煎5分钟。
-    加萝卜、水和日式面汁，加盖炖25分钟，至萝卜软、鸡肉超过74°C。
+    加萝卜、水和日式面汁（两倍浓缩），加盖炖25分钟，至萝卜软、鸡肉超过74°C。
     开盖收汁5分钟，配热透的米饭。
 
 ponzu-chicken-with-maitake:
@@ -569,34 +569,34 @@ piman-nikuzume:
   servings: 2
   minutes: 25
   colour: green
-  ingredients: [green_bell_pepper 2 piece, ground_meat 240 g, onion 0.5 piece, potato_starch 1 tbsp, ponzu 2 tbsp, cooked_rice 260 g, water 3 tbsp, cooking_oil 2 tsp, salt]
+  ingredients: [green_bell_pepper 200 g, ground_meat 240 g, onion 0.5 piece, potato_starch 1 tbsp, ponzu 2 tbsp, cooked_rice 260 g, water 3 tbsp, cooking_oil 2 tsp, salt]
   en: |
     Piman nikuzume (pan-fried stuffed peppers)
     Cut the peppers into boats, seed them and dust inside with the potato starch. Knead the meat with the finely chopped onion and salt and press it in.
-    Brown meat side down in the oil over medium heat for 4 minutes. Turn, add the water and cover for 7 minutes over low heat, to 71°C.
+    Brown meat side down in the oil over medium heat for 4 minutes. Turn, add the water and cover for 7 minutes over low heat, to 74°C.
     Spoon over the ponzu and serve with steaming hot rice.
   fr: |
     Piman nikuzume (poivrons farcis à la poêle)
     Coupez les poivrons en barquettes, épépinez et poudrez de fécule. Farcissez de viande pétrie avec l’oignon ciselé et du sel.
-    Dorez côté farce 4 minutes dans l’huile à feu moyen. Retournez, ajoutez l’eau et couvrez 7 minutes à feu doux, jusqu’à 71°C.
+    Dorez côté farce 4 minutes dans l’huile à feu moyen. Retournez, ajoutez l’eau et couvrez 7 minutes à feu doux, jusqu’à 74°C.
     Arrosez de ponzu et servez avec le riz fumant.
   es: |
     Piman nikuzume (pimientos rellenos a la sartén)
     Corta los pimientos en barquitas, límpialos y espolvorea la fécula. Rellena con la carne amasada con la cebolla picada y sal.
-    Dóralos por la carne en el aceite 4 minutos a fuego medio. Voltea, añade el agua y tapa 7 minutos a fuego bajo, hasta 71°C.
+    Dóralos por la carne en el aceite 4 minutos a fuego medio. Voltea, añade el agua y tapa 7 minutos a fuego bajo, hasta 74°C.
     Riega con el ponzu y sirve con el arroz humeante.
   ja: |
     ピーマンの肉詰め
     ピーマンを縦に割って種を除き、内側に片栗粉をふる。ひき肉、みじん切りの玉ねぎ、塩を練って詰める。
-    油で肉の面から中火で4分焼き、返して水を加え、ふたをして71°Cになるまで弱火で7分蒸す。
+    油で肉の面から中火で4分焼き、返して水を加え、ふたをして74°Cになるまで弱火で7分蒸す。
     ポン酢をかけ、熱々のご飯と出す。
   ko: |
     피망 고기 채움 구이
     피망을 길게 갈라 씨를 빼고 안쪽에 전분을 묻힌다. 고기를 다진 양파, 소금과 치대어 채운다.
-    기름에 고기 쪽부터 중불로 4분 굽고 뒤집어 물을 넣고 덮어 71°C가 되게 약불에서 7분 익힌다.
+    기름에 고기 쪽부터 중불로 4분 굽고 뒤집어 물을 넣고 덮어 74°C가 되게 약불에서 7분 익힌다.
     폰즈를 뿌려 뜨거운 밥과 낸다.
   zh: |
     日式青椒酿肉
     青椒纵切去籽，内侧撒土豆淀粉。肉末加洋葱末和盐拌上劲，填入青椒。
-    肉面朝下用油中火煎4分钟，翻面加水，加盖小火焖7分钟至71°C。
+    肉面朝下用油中火煎4分钟，翻面加水，加盖小火焖7分钟至74°C。
     淋柚子醋，配热透的米饭。

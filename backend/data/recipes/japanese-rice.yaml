@@ -11,32 +11,32 @@ oyakodon:
   en: |
     Oyakodon (chicken and egg rice bowl)
     Slice the onion and cut the chicken into bite-size pieces.
-    Simmer both in the mentsuyu and water over medium heat for 7 minutes, until the chicken reaches 74°C.
+    Simmer both in the double-strength mentsuyu and water over medium heat for 7 minutes, until the chicken reaches 74°C.
     Pour in the beaten eggs, cover for 2 minutes until set, and slide onto steaming hot rice.
   fr: |
     Oyakodon (bol de riz au poulet et à l’œuf)
     Émincez l’oignon et coupez le poulet en bouchées.
-    Faites-les mijoter 7 minutes à feu moyen dans le mentsuyu et l’eau, jusqu’à 74°C à cœur.
+    Faites-les mijoter 7 minutes à feu moyen dans le mentsuyu (concentré deux fois) et l’eau, jusqu’à 74°C à cœur.
     Versez les œufs battus, laissez prendre 2 minutes à couvert et glissez sur le riz fumant.
   es: |
     Oyakodon (arroz con pollo y huevo)
     Corta la cebolla en juliana y el pollo en bocados.
-    Cuécelos en el mentsuyu y el agua 7 minutos a fuego medio, hasta que el pollo alcance 74°C.
+    Cuécelos en el mentsuyu (doble concentración) y el agua 7 minutos a fuego medio, hasta que el pollo alcance 74°C.
     Vierte los huevos batidos, tapa 2 minutos hasta que cuajen y sirve sobre el arroz humeante.
   ja: |
     親子丼
     玉ねぎは薄切り、鶏肉はひと口大に切る。
-    めんつゆと水で中火で7分、鶏肉の中心が74°Cになるまで煮る。
+    めんつゆ（二倍濃縮）と水で中火で7分、鶏肉の中心が74°Cになるまで煮る。
     溶き卵を回し入れ、ふたをして2分、固まったら熱々のご飯にのせる。
   ko: |
     오야코동
     양파는 채 썰고 닭고기는 한입 크기로 썬다.
-    쯔유와 물에 넣고 닭고기 속이 74°C가 되도록 중불에서 7분 끓인다.
+    쯔유(두 배 농축)와 물에 넣고 닭고기 속이 74°C가 되도록 중불에서 7분 끓인다.
     푼 달걀을 두르고 뚜껑을 덮어 2분간 굳힌 뒤 뜨거운 밥에 얹는다.
   zh: |
     亲子盖饭
     洋葱切丝，鸡肉切小块。
-    加日式面汁和水，中火煮7分钟，至鸡肉中心达74°C。
+    加日式面汁（两倍浓缩）和水，中火煮7分钟，至鸡肉中心达74°C。
     淋入蛋液，加盖焖2分钟至凝固，盖在热透的米饭上。
 
 gyudon:
@@ -51,32 +51,32 @@ gyudon:
   ingredients: [sliced_beef 250 g, onion 1 piece, mentsuyu 5 tbsp, cooked_rice 360 g, water 150 ml]
   en: |
     Gyudon (beef rice bowl)
-    Slice the onion and simmer it in the mentsuyu and water for 5 minutes.
+    Slice the onion and simmer it in the double-strength mentsuyu and water for 5 minutes.
     Add the beef slice by slice, skim, and cook over low heat for 7 minutes, until no pink is left.
     Spoon over steaming hot rice with some of the liquid.
   fr: |
     Gyudon (bol de riz au bœuf)
-    Émincez l’oignon et faites-le frémir 5 minutes dans le mentsuyu et l’eau.
+    Émincez l’oignon et faites-le frémir 5 minutes dans le mentsuyu (concentré deux fois) et l’eau.
     Ajoutez le bœuf tranche par tranche, écumez et cuisez 7 minutes à feu doux, jusqu’à ce qu’il ne soit plus rosé.
     Servez sur le riz fumant avec un peu de jus.
   es: |
     Gyudon (arroz con ternera)
-    Corta la cebolla en juliana y cuécela 5 minutos en el mentsuyu y el agua.
+    Corta la cebolla en juliana y cuécela 5 minutos en el mentsuyu (doble concentración) y el agua.
     Añade la ternera loncha a loncha, espuma y cuece 7 minutos a fuego bajo, hasta que no quede rosada.
     Sirve sobre el arroz humeante con un poco de jugo.
   ja: |
     牛丼
-    玉ねぎを薄切りにし、めんつゆと水で5分煮る。
+    玉ねぎを薄切りにし、めんつゆ（二倍濃縮）と水で5分煮る。
     牛肉をほぐして加え、アクを取り、赤みがなくなるまで弱火で7分煮る。
     熱々のご飯に煮汁ごとのせる。
   ko: |
     규동
-    양파를 채 썰어 쯔유와 물에 5분 끓인다.
+    양파를 채 썰어 쯔유(두 배 농축)와 물에 5분 끓인다.
     소고기를 한 장씩 넣고 거품을 걷으며 핏기가 없도록 약불에서 7분 조린다.
     뜨거운 밥에 국물과 함께 얹는다.
   zh: |
     日式牛肉盖饭
-    洋葱切丝，用日式面汁和水煮5分钟。
+    洋葱切丝，用日式面汁（两倍浓缩）和水煮5分钟。
     逐片下牛肉，撇去浮沫，小火煮7分钟至完全变色。
     连汁浇在热透的米饭上。
 
@@ -409,35 +409,35 @@ egg-zosui:
   servings: 2
   minutes: 10
   colour: cream
-  ingredients: [cooked_rice 250 g, egg 2 piece, mentsuyu 3 tbsp, spring_onion 1 piece, water 500 ml]
+  ingredients: [cooked_rice 250 g, egg 2 piece, mentsuyu 4 tbsp, spring_onion 1 piece, water 500 ml]
   en: |
     Tamago zosui (egg and rice soup)
-    Boil the water and mentsuyu. Rinse the rice briefly so that the grains separate.
+    Boil the water and double-strength mentsuyu. Rinse the rice briefly so that the grains separate.
     Simmer the rice for 4 minutes, until plump and steaming hot.
     Stream in the beaten eggs, cover for 2 minutes over low heat until set, and add sliced spring onion.
   fr: |
     Zosui (soupe de riz à l’œuf)
-    Portez l’eau et le mentsuyu à ébullition. Rincez le riz pour l’égrener.
+    Portez l’eau et le mentsuyu (concentré deux fois) à ébullition. Rincez le riz pour l’égrener.
     Faites-le frémir 4 minutes, jusqu’à ce qu’il soit gonflé et brûlant.
     Versez les œufs battus en filet, laissez prendre 2 minutes à couvert à feu doux et parsemez de ciboule.
   es: |
     Zosui (sopa de arroz con huevo)
-    Hierve el agua con el mentsuyu. Enjuaga el arroz para soltarlo.
+    Hierve el agua con el mentsuyu (doble concentración). Enjuaga el arroz para soltarlo.
     Cuécelo 4 minutos, hasta que esté hinchado y muy caliente.
     Vierte el huevo batido en hilo, tapa 2 minutos a fuego bajo hasta que cuaje y añade cebolleta picada.
   ja: |
     卵雑炊
-    水とめんつゆを煮立てる。ご飯はさっと洗ってぬめりを取る。
+    水とめんつゆ（二倍濃縮）を煮立てる。ご飯はさっと洗ってぬめりを取る。
     ご飯を入れ、ふっくら熱くなるまで4分煮る。
     溶き卵を回し入れ、ふたをして弱火で2分固め、刻みねぎを散らす。
   ko: |
     달걀 조스이
-    물과 쯔유를 끓이고 밥은 살짝 헹군다.
+    물과 쯔유(두 배 농축)를 끓이고 밥은 살짝 헹군다.
     밥을 넣고 속까지 뜨겁게 퍼지도록 4분 끓인다.
     푼 달걀을 두르고 뚜껑을 덮어 약불에서 2분 익힌 뒤 송송 썬 파를 뿌린다.
   zh: |
     日式鸡蛋杂炊
-    水加日式面汁烧开，米饭略冲散。
+    水加日式面汁（两倍浓缩）烧开，米饭略冲散。
     下米饭煮4分钟，至饱满热透。
     淋入蛋液，加盖小火焖2分钟至凝固，撒葱花。
 
@@ -489,20 +489,20 @@ eggplant-kabayaki-don:
   servings: 2
   minutes: 20
   colour: brown
-  ingredients: [eggplant 2 piece, soy_sauce 2 tbsp, mirin 3 tbsp, cooked_rice 340 g, cooking_oil 1.5 tbsp]
+  ingredients: [eggplant 350 g, soy_sauce 2 tbsp, mirin 3 tbsp, cooked_rice 340 g, cooking_oil 1.5 tbsp]
   en: |
     Eggplant kabayaki rice bowl
-    Peel the eggplants and microwave, covered, for 5 minutes until soft. Slit lengthways and open out flat.
+    Peel the slender eggplants and microwave, covered, for 5 minutes until soft. Slit lengthways and open out flat.
     Brown in the oil over medium heat for 3 minutes a side.
     Add the soy sauce and mirin, baste for 2 minutes until sticky, and lay on steaming hot rice.
   fr: |
     Bol de riz à l’aubergine kabayaki
-    Pelez les aubergines et attendrissez-les 5 minutes à couvert au micro-ondes. Fendez-les et ouvrez-les à plat.
+    Pelez des aubergines fines et attendrissez-les 5 minutes à couvert au micro-ondes. Fendez-les et ouvrez-les à plat.
     Dorez-les dans l’huile 3 minutes par face à feu moyen.
     Laquez 2 minutes avec sauce soja et mirin, puis posez sur le riz fumant.
   es: |
     Arroz con berenjena kabayaki
-    Pela las berenjenas y ablándalas tapadas 5 minutos en el microondas. Ábrelas como un libro.
+    Pela unas berenjenas finas y ablándalas tapadas 5 minutos en el microondas. Ábrelas como un libro.
     Dóralas en el aceite 3 minutos por lado a fuego medio.
     Glaséalas 2 minutos con la soja y el mirin y sirve sobre el arroz humeante.
   ja: |
@@ -655,29 +655,29 @@ katsudon:
     Katsudon (pork cutlet and egg bowl)
     Pound the pork into cutlets. Beat the eggs, and coat the pork in flour, a little of the egg and the panko.
     Fry in oil 1 cm deep at 170°C for 3 minutes a side, to 63°C. Rest for 3 minutes and slice.
-    Simmer the sliced onion in the mentsuyu and water for 4 minutes. Add the pork and remaining egg, cover for 2 minutes until set, and slide onto steaming hot rice.
+    Simmer the sliced onion in the double-strength mentsuyu and water for 4 minutes. Add the pork and remaining egg, cover for 2 minutes until set, and slide onto steaming hot rice.
   fr: |
     Katsudon (bol de riz au porc pané)
     Aplatissez le porc en escalopes. Battez les œufs et panez-le avec la farine, un peu d’œuf et le panko.
     Faites frire dans 1 cm d’huile à 170°C, 3 minutes par face, jusqu’à 63°C à cœur. Laissez reposer 3 minutes et tranchez.
-    Cuisez l’oignon émincé 4 minutes dans le mentsuyu et l’eau. Ajoutez porc et œuf restant, laissez prendre 2 minutes à couvert et glissez sur le riz fumant.
+    Cuisez l’oignon émincé 4 minutes dans le mentsuyu (concentré deux fois) et l’eau. Ajoutez porc et œuf restant, laissez prendre 2 minutes à couvert et glissez sur le riz fumant.
   es: |
     Katsudon (arroz con cerdo empanado y huevo)
     Aplana el cerdo en filetes. Bate los huevos y pásalo por harina, un poco de huevo y panko.
     Fríe en 1 cm de aceite a 170°C, 3 minutos por lado, hasta 63°C. Deja reposar 3 minutos y corta.
-    Cuece la cebolla en juliana 4 minutos en el mentsuyu y el agua. Añade el cerdo y el resto del huevo, tapa 2 minutos hasta que cuaje y sirve sobre el arroz humeante.
+    Cuece la cebolla en juliana 4 minutos en el mentsuyu (doble concentración) y el agua. Añade el cerdo y el resto del huevo, tapa 2 minutos hasta que cuaje y sirve sobre el arroz humeante.
   ja: |
     カツ丼
     豚肉をたたき、小麦粉、溶き卵の一部、パン粉の順に衣をつける。
     深さ1cm、170°Cの油で片面3分ずつ、中心が63°Cになるまで揚げ、3分休ませて切る。
-    薄切りの玉ねぎをめんつゆと水で4分煮る。カツと残りの卵を入れ、ふたをして2分固め、熱々のご飯にのせる。
+    薄切りの玉ねぎをめんつゆ（二倍濃縮）と水で4分煮る。カツと残りの卵を入れ、ふたをして2分固め、熱々のご飯にのせる。
   ko: |
     가츠동
     돼지고기를 두드려 펴고 밀가루, 달걀물 조금, 빵가루 순으로 입힌다.
     1cm 깊이의 170°C 기름에 한 면당 3분씩 속이 63°C가 되게 튀기고 3분 두었다 썬다.
-    채 썬 양파를 쯔유와 물에 4분 끓인다. 돈가스와 남은 달걀물을 넣고 덮어 2분 굳힌 뒤 뜨거운 밥에 얹는다.
+    채 썬 양파를 쯔유(두 배 농축)와 물에 4분 끓인다. 돈가스와 남은 달걀물을 넣고 덮어 2분 굳힌 뒤 뜨거운 밥에 얹는다.
   zh: |
     日式炸猪排盖饭
     猪肉拍松，依次裹面粉、少许蛋液和面包糠。
     用1厘米深、170°C的油每面炸3分钟至中心63°C，静置3分钟后切条。
-    洋葱丝用日式面汁和水煮4分钟，放入猪排和剩余蛋液，加盖焖2分钟至凝固，盖在热透的米饭上。
+    洋葱丝用日式面汁（两倍浓缩）和水煮4分钟，放入猪排和剩余蛋液，加盖焖2分钟至凝固，盖在热透的米饭上。

@@ -176,12 +176,12 @@ yudofu:
   fr: |
     Yudofu (marmite de tofu de Kyoto)
     Trempez le kombu 20 minutes dans l’eau, puis portez à léger frémissement.
-    Chauffez-y le tofu en gros cubes 5 minutes sans bouillir. Ajoutez le mizuna coupé 1 minute.
+    Chauffez-y le tofu en gros cubes 5 minutes sans bouillir. Ajoutez le mizuna coupé et cuisez 1 minute.
     Servez en bols avec sauce soja, gingembre râpé et riz fumant.
   es: |
     Yudofu (cazuela de tofu de Kioto)
     Remoja el kombu 20 minutos en el agua y caliéntala sin que llegue a hervir.
-    Calienta en ella el tofu en dados grandes 5 minutos. Añade la mizuna cortada 1 minuto.
+    Calienta en ella el tofu en dados grandes 5 minutos. Añade la mizuna cortada y cocina 1 minuto.
     Sirve en cuencos con soja, jengibre rallado y el arroz humeante.
   ja: |
     湯豆腐
@@ -215,7 +215,7 @@ japanese-cream-stew:
     Add the milk and broccoli florets, stir over low heat for 8 minutes until thick, and salt well.
   fr: |
     Ragoût japonais à la béchamel
-    Faites suer poulet, pommes de terre, carotte et oignon en morceaux 5 minutes dans le beurre à feu moyen. Farinez.
+    Faites suer poulet, pommes de terre, carotte et oignon en morceaux 5 minutes dans le beurre à feu moyen. Saupoudrez de farine et mélangez.
     Versez l’eau peu à peu et mijotez 15 minutes à couvert en remuant parfois, jusqu’à tendreté et 74°C à cœur.
     Ajoutez lait et fleurettes de brocoli, épaississez 8 minutes à feu doux et salez bien.
   es: |
@@ -250,32 +250,32 @@ ozoni:
   ingredients: [mochi 200 g, chicken_thigh 120 g, spinach 80 g, mentsuyu 4 tbsp, water 500 ml]
   en: |
     Ozoni (mochi and chicken soup)
-    Cut the chicken small and simmer in the water and mentsuyu for 7 minutes, to 74°C. Add the cut spinach for 1 minute.
+    Cut the chicken small and simmer in the water and double-strength mentsuyu for 7 minutes, to 74°C. Add the cut spinach for 1 minute.
     Grill the mochi for 5 minutes, until puffed and spotted brown.
     Ladle the soup over it. Take small bites and chew well, as mochi can cause choking.
   fr: |
     Ozoni (soupe au mochi et au poulet)
-    Pochez le poulet en petits morceaux 7 minutes dans l’eau et le mentsuyu, jusqu’à 74°C. Ajoutez les épinards coupés 1 minute.
+    Pochez le poulet en petits morceaux 7 minutes dans l’eau et le mentsuyu (concentré deux fois), jusqu’à 74°C. Ajoutez les épinards coupés et cuisez 1 minute.
     Grillez les mochi 5 minutes, jusqu’à ce qu’ils gonflent et dorent.
-    Versez la soupe dessus. Mâchez bien, par petites bouchées : le mochi peut étouffer.
+    Versez la soupe dessus. Mâchez bien, par petites bouchées : on peut s’étouffer avec le mochi.
   es: |
     Ozoni (sopa de mochi y pollo)
-    Cuece el pollo en trocitos 7 minutos en el agua y el mentsuyu, hasta 74°C. Añade las espinacas cortadas 1 minuto.
+    Cuece el pollo en trocitos 7 minutos en el agua y el mentsuyu (doble concentración), hasta 74°C. Añade las espinacas cortadas y cocina 1 minuto.
     Tuesta el mochi 5 minutos, hasta que se infle y se dore.
-    Vierte la sopa encima. Come a bocados pequeños y mastica bien, pues el mochi puede atragantar.
+    Vierte la sopa encima. Come a bocados pequeños y mastica bien, pues es fácil atragantarse con el mochi.
   ja: |
     お雑煮
-    小さく切った鶏肉を水とめんつゆで7分、74°Cになるまで煮て、切ったほうれん草を加えて1分煮る。
+    小さく切った鶏肉を水とめんつゆ（二倍濃縮）で7分、74°Cになるまで煮て、切ったほうれん草を加えて1分煮る。
     餅をふくらんで焼き色がつくまで5分焼く。
     椀に入れて汁を注ぐ。のどに詰まらせないよう少しずつよくかんで食べる。
   ko: |
     오조니
-    잘게 썬 닭고기를 물과 쯔유에 74°C가 되게 7분 끓이고 썬 시금치를 넣어 1분 익힌다.
+    잘게 썬 닭고기를 물과 쯔유(두 배 농축)에 74°C가 되게 7분 끓이고 썬 시금치를 넣어 1분 익힌다.
     모치를 부풀고 노릇해지도록 5분 굽는다.
     그릇에 담고 국을 붓는다. 목에 걸리지 않게 조금씩 꼭꼭 씹어 먹는다.
   zh: |
     日式年糕杂煮
-    鸡肉切小块，用水和日式面汁煮7分钟至74°C，加菠菜段煮1分钟。
+    鸡肉切小块，用水和日式面汁（两倍浓缩）煮7分钟至74°C，加菠菜段煮1分钟。
     年糕烤5分钟至鼓起微焦。
     放入碗中浇汤。小口细嚼，以防噎住。
 
@@ -291,32 +291,32 @@ oden:
   en: |
     Oden (daikon, egg and fish cake hotpot)
     Peel the daikon, cut into 2 cm rounds and boil with the eggs for 10 minutes. Peel the eggs. Cut the konjac into triangles and scald it.
-    Simmer all three gently in the water and mentsuyu for 30 minutes, until a skewer slides through the daikon.
+    Simmer all three gently in the water and double-strength mentsuyu for 30 minutes, until a skewer slides through the daikon.
     Add the halved chikuwa and simmer for 10 minutes.
   fr: |
     Oden (pot-au-feu japonais)
     Pelez le daikon, tranchez-le à 2 cm et faites-le bouillir 10 minutes avec les œufs. Écalez-les. Ébouillantez le konjac coupé en triangles.
-    Mijotez le tout 30 minutes dans l’eau et le mentsuyu, jusqu’à ce que le daikon soit fondant.
+    Mijotez le tout 30 minutes dans l’eau et le mentsuyu (concentré deux fois), jusqu’à ce que le daikon soit fondant.
     Ajoutez les chikuwa coupés en deux et laissez frémir 10 minutes.
   es: |
     Oden (cocido japonés)
     Pela el daikon, córtalo en rodajas de 2 cm y hiérvelo con los huevos 10 minutos. Pélalos. Escalda el konjac en triángulos.
-    Cuece todo a fuego suave en el agua y el mentsuyu 30 minutos, hasta que el daikon esté muy tierno.
+    Cuece todo a fuego suave en el agua y el mentsuyu (doble concentración) 30 minutos, hasta que el daikon esté muy tierno.
     Añade el chikuwa partido y cuece 10 minutos.
   ja: |
     おでん
     大根は皮をむいて2cmの輪切りにし、卵と10分ゆでる。卵は殻をむき、こんにゃくは三角に切って湯通しする。
-    水とめんつゆで、大根に串が通るまで弱火で30分煮る。
+    水とめんつゆ（二倍濃縮）で、大根に串が通るまで弱火で30分煮る。
     半分に切ったちくわを加えて10分煮る。
   ko: |
     일본식 오뎅
     무는 껍질을 벗겨 2cm로 썰고 달걀과 10분 삶는다. 달걀은 까고 곤약은 세모로 썰어 데친다.
-    물과 쯔유에 넣고 무가 푹 무르도록 약불에서 30분 끓인다.
+    물과 쯔유(두 배 농축)에 넣고 무가 푹 무르도록 약불에서 30분 끓인다.
     반으로 자른 치쿠와를 넣고 10분 더 끓인다.
   zh: |
     关东煮
     白萝卜去皮切2厘米厚片，与鸡蛋同煮10分钟，鸡蛋剥壳。魔芋切三角焯水。
-    加水和日式面汁，小火煮30分钟至萝卜软透。
+    加水和日式面汁（两倍浓缩），小火煮30分钟至萝卜软透。
     加对切的竹轮再煮10分钟。
 
 kabocha-soy-milk-miso-soup:

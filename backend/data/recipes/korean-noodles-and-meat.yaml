@@ -10,22 +10,22 @@ japchae:
   ingredients: [glass_noodles 160 g, spinach 120 g, carrot 1 piece, mushroom 150 g, onion 0.5 piece, soy_sauce 3 tbsp, sugar 1.5 tbsp, sesame_oil 1 tbsp, cooking_oil 1 tbsp]
   en: |
     Vegetable japchae (Korean glass noodles)
-    Boil the glass noodles for 7 minutes, until clear and chewy. Drain and snip shorter.
+    Boil the thick glass noodles for 7 minutes, until clear and chewy. Drain and snip shorter.
     Fry the thinly sliced onion, carrot and mushrooms in the oil over high heat for 4 minutes, then wilt in the spinach.
     Add the noodles, soy sauce and sugar, toss for 2 minutes until absorbed, and finish with the sesame oil.
   fr: |
     Japchae aux légumes
-    Cuisez les vermicelles 7 minutes, jusqu’à ce qu’ils soient translucides. Égouttez et recoupez-les.
+    Cuisez les vermicelles épais 7 minutes, jusqu’à ce qu’ils soient translucides. Égouttez et recoupez-les.
     Sautez oignon, carotte et champignons émincés 4 minutes dans l’huile à feu vif, puis faites tomber les épinards.
     Ajoutez vermicelles, sauce soja et sucre, remuez 2 minutes et terminez par l’huile de sésame.
   es: |
     Japchae de verduras
-    Cuece los fideos 7 minutos, hasta que se transparenten. Escúrrelos y córtalos.
+    Cuece los fideos gruesos 7 minutos, hasta que se transparenten. Escúrrelos y córtalos.
     Saltea la cebolla, la zanahoria y las setas en tiras en el aceite 4 minutos a fuego fuerte y añade las espinacas.
     Agrega los fideos, la soja y el azúcar, saltea 2 minutos y termina con el aceite de sésamo.
   ja: |
     野菜チャプチェ
-    春雨を透き通るまで7分ゆで、食べやすく切る。
+    太めの春雨を透き通るまで7分ゆで、食べやすく切る。
     細切りの玉ねぎ、にんじん、きのこを油で強火で4分炒め、ほうれん草を加えてしんなりさせる。
     春雨、しょうゆ、砂糖を加えて2分炒め、ごま油で仕上げる。
   ko: |
@@ -137,12 +137,12 @@ janchi-guksu:
   fr: |
     Janchi guksu (nouilles au bouillon d’anchois)
     Videz les anchois, faites-les frémir 12 minutes dans l’eau et retirez-les. Assaisonnez de sauce soja et de sel.
-    Ajoutez la courgette en julienne 2 minutes, puis faites-y prendre les œufs battus.
+    Ajoutez la courgette en julienne et cuisez 2 minutes, puis faites-y prendre les œufs battus.
     Cuisez les somen à part 3 minutes, rincez-les et couvrez-les de bouillon brûlant.
   es: |
     Janchi guksu (fideos en caldo de anchoa)
     Limpia las anchoas, cuécelas en el agua 12 minutos y retíralas. Sazona con soja y sal.
-    Añade el calabacín en juliana 2 minutos y vierte el huevo batido hasta que cuaje.
+    Añade el calabacín en juliana, cocina 2 minutos y vierte el huevo batido hasta que cuaje.
     Cuece los somen aparte 3 minutos, enjuágalos y cúbrelos con el caldo caliente.
   ja: |
     チャンチグクス
@@ -297,12 +297,12 @@ gamja-sujebi:
   fr: |
     Sujebi (soupe de pâte déchirée aux pommes de terre)
     Pétrissez farine, sel et juste assez d’eau pour une pâte souple. Laissez reposer 30 minutes à couvert.
-    Infusez les anchois vidés 12 minutes dans le reste d’eau frémissante et retirez-les. Ajoutez pomme de terre tranchée et sauce soja 4 minutes.
+    Infusez les anchois vidés 12 minutes dans le reste d’eau frémissante et retirez-les. Ajoutez pomme de terre tranchée et sauce soja et cuisez 4 minutes.
     Étirez la pâte, déchirez-la dans la soupe et cuisez 5 minutes, jusqu’à ce qu’elle flotte. Salez.
   es: |
     Sujebi (sopa de masa y patata)
     Amasa la harina con sal y el agua justa para una masa blanda. Tapa y deja reposar 30 minutos.
-    Cuece las anchoas limpias 12 minutos en el resto del agua y retíralas. Añade la patata en láminas y la soja 4 minutos.
+    Cuece las anchoas limpias 12 minutos en el resto del agua y retíralas. Añade la patata en láminas y la soja y cocina 4 minutos.
     Estira la masa, échala a pellizcos y hierve 5 minutos, hasta que flote y esté cocida. Sala.
   ja: |
     スジェビ（韓国風すいとん）
@@ -483,12 +483,12 @@ samgyeopsal-ssam:
     用生菜包上肉、蒜和包饭酱吃。
 
 bossam:
-  category: steamed
+  category: stew
   cuisine: korean
   slots: [dinner]
   moods: [adventurous]
   servings: 4
-  minutes: 80
+  minutes: 90
   colour: cream
   ingredients: [pork_shoulder 800 g, napa_cabbage 400 g, kimchi 300 g, doenjang 2 tbsp, onion 1 piece, ginger 20 g, water 1500 ml, salt]
   en: |
@@ -610,7 +610,7 @@ sausage-yachae-bokkeum:
   servings: 2
   minutes: 15
   colour: red
-  ingredients: [hot_dog 4 piece, bell_pepper 1 piece, onion 0.5 piece, ketchup 3 tbsp, cooked_rice 280 g, cooking_oil 2 tsp]
+  ingredients: [hot_dog 180 g, bell_pepper 1 piece, onion 0.5 piece, ketchup 3 tbsp, cooked_rice 280 g, cooking_oil 2 tsp]
   en: |
     Ssoya (Korean sausage and vegetable stir-fry)
     Score the hot dogs and cut into short lengths. Cut the bell pepper and onion into squares.
@@ -659,13 +659,13 @@ ori-buchu-bokkeum:
   fr: |
     Ori buchu bokkeum (canard à la ciboule de Chine)
     Tranchez le canard à 5 mm, salez, poivrez et poêlez à sec 6 minutes à feu moyen, jusqu’à 74°C.
-    Retirez presque tout le gras et ajoutez l’oignon émincé 3 minutes.
-    Sautez 30 secondes avec la ciboule en tronçons et servez avec le riz fumant.
+    Retirez presque tout le gras et ajoutez l’oignon émincé et cuisez 3 minutes.
+    Sautez 30 secondes avec la ciboule de Chine en tronçons et servez avec le riz fumant.
   es: |
     Ori buchu bokkeum (pato con cebollino chino)
     Corta el pato en láminas de 5 mm, salpimienta y dóralo sin aceite 6 minutos a fuego medio, hasta 74°C.
     Retira casi toda la grasa y saltea la cebolla en tiras 3 minutos.
-    Añade el cebollino en trozos 30 segundos y sirve con el arroz humeante.
+    Añade el cebollino en trozos, cocina 30 segundos y sirve con el arroz humeante.
   ja: |
     鴨とにらの韓国風炒め
     鴨を5mm厚さに切って塩こしょうし、油をひかず中火で6分、74°Cになるまで焼く。

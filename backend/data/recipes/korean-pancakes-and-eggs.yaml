@@ -46,7 +46,7 @@ haemul-pajeon:
   servings: 2
   minutes: 25
   colour: golden
-  ingredients: [spring_onion 8 piece, shrimp 160 g, flour 120 g, egg 1 piece, soy_sauce 1.5 tbsp, vinegar 1 tbsp, water 170 ml, cooking_oil 3 tbsp, salt]
+  ingredients: [spring_onion 120 g, shrimp 160 g, flour 120 g, egg 1 piece, soy_sauce 1.5 tbsp, vinegar 1 tbsp, water 170 ml, cooking_oil 3 tbsp, salt]
   en: |
     Haemul pajeon (shrimp and spring onion pancake)
     Whisk the flour, cold water and salt. Halve the spring onions and chop the peeled shrimp.
@@ -68,7 +68,7 @@ haemul-pajeon:
     熱した油にねぎを並べ、生地、えび、溶き卵をのせて一枚ずつ中火で4分焼く。
     返してえびに火が通るまで4分焼き、酢じょうゆで食べる。
   ko: |
-    새우 해물파전
+    새우 파전
     밀가루, 찬물, 소금을 섞는다. 쪽파는 반으로 자르고 새우살은 굵게 썬다.
     달군 기름에 쪽파를 깔고 반죽, 새우, 달걀물을 올려 한 장씩 중불에서 4분 부친다.
     뒤집어 새우가 다 익게 4분 부치고 초간장에 찍어 먹는다.

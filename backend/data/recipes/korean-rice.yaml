@@ -137,12 +137,12 @@ gimbap:
   fr: |
     Gimbap (rouleaux de riz coréens)
     Chauffez le riz jusqu’à ce qu’il fume, assaisonnez de sel et de presque toute l’huile de sésame, et laissez tiédir.
-    Cuisez une omelette plate bien prise dans l’huile, puis la carotte en julienne 2 minutes. Taillez omelette, jambon et concombre en lanières.
+    Cuisez les œufs battus en omelette plate bien prise dans l’huile, puis la carotte en julienne 2 minutes. Taillez omelette, jambon et concombre en lanières.
     Étalez le riz sur le nori, garnissez et roulez serré. Lustrez d’huile de sésame et tranchez.
   es: |
     Gimbap (rollos de arroz coreanos)
     Calienta el arroz hasta que humee, alíñalo con sal y casi todo el aceite de sésamo y témplalo.
-    Cuaja una tortilla plana en el aceite y saltea la zanahoria en juliana 2 minutos. Corta en tiras la tortilla, el jamón y el pepino.
+    Cuaja los huevos batidos en una tortilla plana en el aceite y saltea la zanahoria en juliana 2 minutos. Corta en tiras la tortilla, el jamón y el pepino.
     Extiende el arroz sobre el nori, rellena y enrolla apretando. Pinta con aceite de sésamo y corta.
   ja: |
     キンパ
@@ -397,7 +397,7 @@ hobak-juk:
   zh: |
     韩式南瓜粥
     南瓜去皮去籽切块，用大部分水煮15分钟，压成细泥。
-    米粉用剩余凉水调开倒入，小火搅7分钟至浓稠。
+    粘米粉用剩余凉水调开倒入，小火搅7分钟至浓稠。
     加糖和少许盐，撒松子。
 
 jjajang-bap:
@@ -417,7 +417,7 @@ jjajang-bap:
   fr: |
     Jjajang-bap (riz au porc et à la pâte de soja noire)
     Dorez le porc en dés 4 minutes dans l’huile à feu vif, puis les oignons en dés 5 minutes.
-    Ajoutez chunjang et sucre 2 minutes à feu doux. Versez presque toute l’eau et mijotez 7 minutes, jusqu’à ce que le porc soit cuit.
+    Ajoutez chunjang et sucre et cuisez 2 minutes à feu doux. Versez presque toute l’eau et mijotez 7 minutes, jusqu’à ce que le porc soit cuit.
     Liez 1 minute avec la fécule délayée dans l’eau restante et versez sur le riz fumant.
   es: |
     Jjajang-bap (arroz con cerdo y pasta de soja negra)

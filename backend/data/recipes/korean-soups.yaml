@@ -56,12 +56,12 @@ kongnamul-guk:
     Kongnamul-guk (soupe de pousses de soja)
     Rincez les pousses et mettez-les dans une casserole avec l’eau et du sel.
     Faites bouillir 7 minutes sans soulever le couvercle, pour éviter le goût de cru.
-    Ajoutez ail haché et ciboule 2 minutes, rectifiez le sel et servez avec le riz fumant.
+    Ajoutez ail haché et ciboule et cuisez 2 minutes, rectifiez le sel et servez avec le riz fumant.
   es: |
     Kongnamul-guk (sopa de brotes de soja)
     Lava los brotes y ponlos en una olla con el agua y sal.
     Hierve 7 minutos sin destapar, para que no sepan a crudo.
-    Añade el ajo y la cebolleta picados 2 minutos, ajusta la sal y sirve con el arroz humeante.
+    Añade el ajo y la cebolleta picados y cocina 2 minutos, ajusta la sal y sirve con el arroz humeante.
   ja: |
     豆もやしのスープ
     豆もやしを洗い、水と塩とともに鍋に入れる。
@@ -95,22 +95,22 @@ beef-miyeok-guk:
     Add the water and simmer for 22 minutes, until tender. Salt, and serve with steaming hot rice.
   fr: |
     Miyeok-guk (soupe de bœuf aux algues)
-    Réhydratez le wakamé 10 minutes, pressez-le et coupez-le. Émincez le bœuf.
+    Réhydratez le wakamé séché 10 minutes, pressez-le et coupez-le. Émincez le bœuf.
     Faites-les revenir 4 minutes à feu moyen dans l’huile de sésame avec sauce soja et ail haché.
     Ajoutez l’eau et mijotez 22 minutes, jusqu’à tendreté. Salez et servez avec le riz fumant.
   es: |
     Miyeok-guk (sopa de ternera y algas)
-    Remoja el wakame 10 minutos, escúrrelo y córtalo. Trocea fina la ternera.
+    Remoja el wakame seco 10 minutos, escúrrelo y córtalo. Trocea fina la ternera.
     Rehógalos en el aceite de sésamo con la soja y el ajo picado 4 minutos a fuego medio.
     Añade el agua y cuece 22 minutos, hasta que estén tiernos. Sala y sirve con el arroz humeante.
   ja: |
     牛肉のわかめスープ
-    わかめを10分戻し、絞って切る。牛肉は小さく切る。
+    乾燥わかめを10分戻し、絞って切る。牛肉は小さく切る。
     ごま油、しょうゆ、刻んだにんにくと中火で4分炒める。
     水を加えて柔らかくなるまで22分煮て、塩で調え、熱々のご飯と出す。
   ko: |
     소고기 미역국
-    미역을 10분 불려 물기를 짜서 자르고 소고기는 잘게 썬다.
+    마른미역을 10분 불려 물기를 짜서 자르고 소고기는 잘게 썬다.
     참기름에 간장, 다진 마늘과 함께 중불로 4분 볶는다.
     물을 붓고 부드러워지도록 22분 끓여 소금으로 간하고 뜨거운 밥과 낸다.
   zh: |
@@ -417,12 +417,12 @@ bajirak-tang:
     Bajirak-tang (soupe claire de palourdes)
     Faites dégorger les palourdes 30 minutes dans de l’eau salée, à l’obscurité, puis brossez-les.
     Portez à ébullition dans l’eau mesurée avec l’ail émincé, écumez et cuisez 4 minutes. Jetez celles qui restent fermées.
-    Ajoutez le piment émincé 1 minute, salez peu et servez avec le riz fumant.
+    Ajoutez le piment émincé et cuisez 1 minute, salez peu et servez avec le riz fumant.
   es: |
     Bajirak-tang (sopa clara de almejas)
     Purga las almejas 30 minutos en agua con sal, a oscuras, y frótalas.
     Hiérvelas en el agua medida con el ajo laminado, espuma y cuece 4 minutos. Desecha las cerradas.
-    Añade el chile en rodajas 1 minuto, sala un poco y sirve con el arroz humeante.
+    Añade el chile en rodajas y cocina 1 minuto, sala un poco y sirve con el arroz humeante.
   ja: |
     あさりの韓国風スープ
     あさりを塩水に浸し、暗所で30分砂抜きして洗う。
@@ -559,45 +559,45 @@ ojingeo-muguk:
     加水煮10分钟。
     下处理好的鱿鱼条和蒜末，煮3分钟至变白，加盐，配热透的米饭。
 
-oi-miyeok-naengguk:
-  category: soup
+oi-naeng-guksu:
+  category: noodles
   cuisine: korean
   slots: [lunch]
   moods: [quick, light, adventurous]
   servings: 2
   minutes: 20
   colour: green
-  ingredients: [cucumber 1 piece, wakame 6 g, vinegar 4 tbsp, sugar 1.5 tbsp, sesame_seeds 1 tbsp, cooked_rice 380 g, water 500 ml, salt]
+  ingredients: [somen 180 g, cucumber 1 piece, wakame 6 g, vinegar 4 tbsp, soy_sauce 2 tbsp, sugar 1.5 tbsp, sesame_seeds 1 tbsp optional, water 500 ml, salt]
   en: |
-    Oi naengguk (chilled cucumber and seaweed soup)
+    Oi naeng-guksu (noodles in chilled cucumber soup)
     Soak the dried wakame for 8 minutes, blanch for 30 seconds, rinse cold and cut up. Shred the cucumber.
-    Stir the vinegar, sugar and salt into the ice-cold water until it tastes sharp and bright.
-    Add the cucumber, wakame and sesame seeds and serve cold, beside steaming hot rice.
+    Stir the vinegar, soy sauce, sugar and salt into the ice-cold water until it tastes sharp and bright.
+    Boil the somen for 3 minutes and rinse until cold. Top with the cucumber, wakame and sesame seeds and pour the soup over.
   fr: |
-    Oi naengguk (soupe glacée de concombre aux algues)
-    Trempez le wakamé 8 minutes, blanchissez-le 30 secondes, rafraîchissez et coupez. Taillez le concombre en julienne.
-    Dissolvez vinaigre, sucre et sel dans l’eau glacée, pour un goût bien acidulé.
-    Ajoutez concombre, wakamé et sésame et servez froid, à côté du riz fumant.
+    Oi naeng-guksu (nouilles en soupe glacée au concombre)
+    Trempez le wakamé séché 8 minutes, blanchissez-le 30 secondes, rafraîchissez et coupez. Taillez le concombre en julienne.
+    Mélangez vinaigre, sauce soja, sucre et sel à l’eau glacée, pour un goût bien acidulé.
+    Cuisez les somen 3 minutes et rafraîchissez-les. Garnissez de concombre, de wakamé et de sésame, puis versez la soupe.
   es: |
-    Oi naengguk (sopa fría de pepino y algas)
-    Remoja el wakame 8 minutos, escáldalo 30 segundos, enfríalo y córtalo. Corta el pepino en juliana.
-    Disuelve el vinagre, el azúcar y sal en el agua helada, hasta que sepa bien agridulce.
-    Añade el pepino, el wakame y el sésamo y sirve fría, junto al arroz humeante.
+    Oi naeng-guksu (fideos en sopa fría de pepino)
+    Remoja el wakame seco 8 minutos, escáldalo 30 segundos, enfríalo y córtalo. Corta el pepino en juliana.
+    Disuelve el vinagre, la salsa de soja, el azúcar y sal en el agua helada, hasta que sepa bien agridulce.
+    Cuece los somen 3 minutos y enfríalos bajo el grifo. Corona con el pepino, el wakame y el sésamo y vierte la sopa.
   ja: |
-    きゅうりとわかめの冷製スープ
-    わかめを8分戻し、30秒ゆでて冷やして切る。きゅうりはせん切りにする。
-    よく冷えた水に酢、砂糖、塩を溶かし、甘酸っぱく調える。
-    きゅうり、わかめ、ごまを加え、熱々のご飯に添える。
+    きゅうりとわかめの韓国風冷やしそうめん
+    乾燥わかめを8分戻し、30秒ゆでて冷やして切る。きゅうりはせん切りにする。
+    よく冷えた水に酢、しょうゆ、砂糖、塩を溶かし、甘酸っぱく調える。
+    そうめんを3分ゆでて冷水で締め、きゅうり、わかめ、ごまをのせてスープを注ぐ。
   ko: |
-    오이 미역냉국
-    미역을 8분 불려 30초 데치고 찬물에 헹궈 자른다. 오이는 채 썬다.
-    아주 찬 물에 식초, 설탕, 소금을 녹여 새콤하게 간한다.
-    오이, 미역, 깨를 넣고 뜨거운 밥에 곁들인다.
+    오이 미역 냉국수
+    마른미역을 8분 불려 30초 데치고 찬물에 헹궈 자른다. 오이는 채 썬다.
+    아주 찬 물에 식초, 간장, 설탕, 소금을 녹여 새콤하게 간한다.
+    소면을 3분 삶아 찬물에 헹궈 담고 오이, 미역, 깨를 올린 뒤 냉국을 붓는다.
   zh: |
-    黄瓜裙带菜冷汤
-    裙带菜泡8分钟，焯30秒，过凉切段，黄瓜切丝。
-    冰水中加醋、糖和盐，调成酸甜味。
-    放入黄瓜、裙带菜和芝麻，配热透的米饭。
+    韩式黄瓜冷汤面
+    干裙带菜泡8分钟，焯30秒，过凉切段，黄瓜切丝。
+    冰水中加醋、酱油、糖和盐，调成酸甜味。
+    素面煮3分钟，过凉后盛碗，放上黄瓜、裙带菜和芝麻，浇上冷汤。
 
 deulkkae-beoseot-tang:
   category: soup
@@ -647,21 +647,21 @@ dak-gomtang:
   servings: 4
   minutes: 70
   colour: white
-  ingredients: [whole_chicken 1100 g, garlic 10 clove, leek 1 piece, cooked_rice 600 g, water 2000 ml, salt, black_pepper]
+  ingredients: [whole_chicken 1100 g, garlic 10 clove, spring_onion 100 g, cooked_rice 600 g, water 2000 ml, salt, black_pepper]
   en: |
     Dak gomtang (Korean chicken soup)
-    Simmer the chicken with the water, garlic and green of the leek for 45 minutes, skimming, until tender and past 74°C.
-    Lift it out and shred the meat. Strain the liquid, return the meat with the sliced white of the leek and boil for 3 minutes.
+    Simmer the chicken with the water, garlic and green of the spring onions for 45 minutes, skimming, until tender and past 74°C.
+    Lift it out and shred the meat. Strain the liquid, return the meat with the sliced white of the spring onions and boil for 3 minutes.
     Season well with salt and pepper and ladle over steaming hot rice.
   fr: |
     Dak gomtang (soupe de poulet coréenne)
-    Pochez le poulet 45 minutes dans l’eau avec l’ail et le vert du poireau, en écumant, jusqu’à tendreté et au moins 74°C.
-    Effilochez-le. Filtrez le bouillon, remettez la chair avec le blanc de poireau émincé et faites bouillir 3 minutes.
+    Pochez le poulet 45 minutes dans l’eau avec l’ail et le vert de la ciboule, en écumant, jusqu’à tendreté et au moins 74°C.
+    Effilochez-le. Filtrez le bouillon, remettez la chair avec le blanc de ciboule émincé et faites bouillir 3 minutes.
     Salez, poivrez bien et versez sur le riz fumant.
   es: |
     Dak gomtang (sopa coreana de pollo)
-    Cuece el pollo con el agua, el ajo y lo verde del puerro 45 minutos, espumando, hasta que esté tierno y supere 74°C.
-    Desmenúzalo. Cuela el caldo, devuelve la carne con lo blanco del puerro en rodajas y hierve 3 minutos.
+    Cuece el pollo con el agua, el ajo y lo verde de la cebolleta 45 minutos, espumando, hasta que esté tierno y supere 74°C.
+    Desmenúzalo. Cuela el caldo, devuelve la carne con lo blanco de la cebolleta en rodajas y hierve 3 minutos.
     Salpimienta bien y sirve sobre el arroz humeante.
   ja: |
     タッコムタン

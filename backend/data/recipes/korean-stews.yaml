@@ -17,12 +17,12 @@ kimchi-jjigae:
     Kimchi jjigae (ragoût de kimchi au porc)
     Faites revenir le porc émincé et le kimchi bien fermenté 6 minutes dans l’huile à feu moyen.
     Ajoutez l’eau et le jus du kimchi et mijotez 15 minutes, jusqu’à ce que le porc soit cuit et tendre.
-    Ajoutez le tofu tranché 4 minutes, salez et servez avec le riz fumant.
+    Ajoutez le tofu tranché et cuisez 4 minutes, salez et servez avec le riz fumant.
   es: |
     Kimchi jjigae (guiso de kimchi y cerdo)
     Rehoga el cerdo en tiras y el kimchi bien fermentado en el aceite 6 minutos a fuego medio.
     Añade el agua y el jugo del kimchi y cuece 15 minutos, hasta que el cerdo esté hecho y tierno.
-    Agrega el tofu en lonchas 4 minutos, sala y sirve con el arroz humeante.
+    Agrega el tofu en lonchas y cocina 4 minutos, sala y sirve con el arroz humeante.
   ja: |
     キムチチゲ
     薄切りの豚肉と酸味の出たキムチを油で中火で6分炒める。
@@ -98,12 +98,12 @@ doenjang-jjigae:
     Doenjang jjigae (ragoût à la pâte de soja)
     Coupez pomme de terre, oignon, courgette et tofu en dés. Délayez le doenjang dans l’eau.
     Cuisez-y pomme de terre et oignon 8 minutes à feu moyen.
-    Ajoutez courgette et tofu 6 minutes, jusqu’à tendreté, et servez bouillant avec le riz fumant.
+    Ajoutez courgette et tofu et cuisez 6 minutes, jusqu’à tendreté, et servez bouillant avec le riz fumant.
   es: |
     Doenjang jjigae (guiso de pasta de soja)
     Corta en dados la patata, la cebolla, el calabacín y el tofu. Disuelve el doenjang en el agua.
     Cuece en ella la patata y la cebolla 8 minutos a fuego medio.
-    Añade el calabacín y el tofu 6 minutos, hasta que estén tiernos, y sirve con el arroz humeante.
+    Añade el calabacín y el tofu y cocina 6 minutos, hasta que estén tiernos, y sirve con el arroz humeante.
   ja: |
     テンジャンチゲ
     じゃがいも、玉ねぎ、ズッキーニ、豆腐を角切りにし、水にテンジャンを溶く。
@@ -168,7 +168,7 @@ budae-jjigae:
   servings: 3
   minutes: 25
   colour: red
-  ingredients: [luncheon_meat 200 g, hot_dog 3 piece, kimchi 200 g, instant_noodles 120 g, gochujang 2 tbsp, onion 1 piece, baked_beans 100 g optional, processed_cheese 20 g optional, water 900 ml]
+  ingredients: [luncheon_meat 200 g, hot_dog 140 g, kimchi 200 g, instant_noodles 120 g, gochujang 2 tbsp, onion 1 piece, baked_beans 100 g optional, processed_cheese 20 g optional, water 900 ml]
   en: |
     Budae jjigae (army stew)
     Slice the luncheon meat, hot dogs, onion and kimchi and arrange in a wide pot with the baked beans and gochujang.
@@ -218,12 +218,12 @@ gochujang-jjigae:
     Gochujang jjigae (ragoût épicé de porc aux pommes de terre)
     Dorez le porc émincé 4 minutes dans l’huile, puis faites-y revenir le gochujang 1 minute à feu doux.
     Ajoutez eau, sauce soja et pommes de terre en cubes et mijotez 12 minutes.
-    Ajoutez la courgette tranchée 6 minutes, jusqu’à ce que tout soit tendre. Servez avec le riz fumant.
+    Ajoutez la courgette tranchée et cuisez 6 minutes, jusqu’à ce que tout soit tendre. Servez avec le riz fumant.
   es: |
     Gochujang jjigae (guiso picante de cerdo y patata)
     Dora el cerdo en tiras en el aceite 4 minutos y sofríe el gochujang 1 minuto a fuego bajo.
     Añade el agua, la soja y las patatas en dados y cuece 12 minutos.
-    Agrega el calabacín en rodajas 6 minutos, hasta que todo esté tierno. Sirve con el arroz humeante.
+    Agrega el calabacín en rodajas y cocina 6 minutos, hasta que todo esté tierno. Sirve con el arroz humeante.
   ja: |
     コチュジャンチゲ
     薄切りの豚肉を油で4分炒め、コチュジャンを加えて弱火で1分炒める。
@@ -291,22 +291,22 @@ jjimdak:
   ingredients: [chicken_thigh 700 g, glass_noodles 120 g, potato 2 piece, carrot 1 piece, soy_sauce 7 tbsp, brown_sugar 3 tbsp, garlic 5 clove, dried_chili 2 piece optional, water 700 ml]
   en: |
     Jjimdak (soy-braised chicken with glass noodles)
-    Soak the glass noodles in warm water. Simmer the chicken in chunks with the measured water, soy sauce, sugar, minced garlic and dried chilies for 10 minutes.
+    Soak the thick glass noodles in warm water. Simmer the chicken in chunks with the measured water, soy sauce, sugar, minced garlic and dried chilies for 10 minutes.
     Add the potatoes and carrot in chunks and cook for 15 minutes, until tender and the chicken is past 74°C.
     Add the drained noodles and boil for 5 minutes, until clear and glossy.
   fr: |
     Jjimdak (poulet braisé au soja et aux vermicelles)
-    Trempez les vermicelles dans de l’eau tiède. Mijotez le poulet en morceaux 10 minutes avec eau, sauce soja, sucre, ail haché et piments.
+    Trempez les vermicelles épais dans de l’eau tiède. Mijotez le poulet en morceaux 10 minutes avec eau, sauce soja, sucre, ail haché et piments.
     Ajoutez pommes de terre et carotte en morceaux et cuisez 15 minutes, jusqu’à tendreté et au moins 74°C.
     Ajoutez les vermicelles égouttés et faites bouillir 5 minutes, jusqu’à ce qu’ils soient translucides.
   es: |
     Jjimdak (pollo a la soja con fideos de cristal)
-    Remoja los fideos en agua tibia. Cuece el pollo troceado 10 minutos con el agua, la soja, el azúcar, el ajo picado y los chiles.
+    Remoja los fideos gruesos en agua tibia. Cuece el pollo troceado 10 minutos con el agua, la soja, el azúcar, el ajo picado y los chiles.
     Añade las patatas y la zanahoria en trozos y cuece 15 minutos, hasta que estén tiernas y el pollo supere 74°C.
     Agrega los fideos escurridos y hierve 5 minutos, hasta que se transparenten.
   ja: |
     チムタク
-    春雨をぬるま湯で戻す。切った鶏肉を水、しょうゆ、砂糖、刻んだにんにく、唐辛子で10分煮る。
+    太めの春雨をぬるま湯で戻す。切った鶏肉を水、しょうゆ、砂糖、刻んだにんにく、唐辛子で10分煮る。
     乱切りのじゃがいもとにんじんを加え、肉が74°Cを超えるまで15分煮る。
     春雨を加え、透き通って照りが出るまで5分煮る。
   ko: |

@@ -317,13 +317,13 @@ cekodok-pisang:
     Heat oil 3 cm deep in a small pot to 170°C.
     Fry teaspoonfuls in batches for 4 minutes, turning, until deep brown and cooked in the middle. Drain and eat warm.
   fr: |
-    Cekodok pisang (beignets malais à la banane)
-    Écrasez les bananes très mûres et incorporez la farine, la levure, le sucre et une pincée de sel.
+    Cekodok pisang (beignets malaisiens à la banane)
+    Écrasez les bananes très mûres et incorporez la farine, la levure chimique, le sucre et une pincée de sel.
     Chauffez 3 cm d’huile à 170°C dans une petite casserole.
     Faites frire de petites cuillerées par fournées 4 minutes en les tournant, jusqu’à ce qu’elles soient brunes et cuites à cœur. Égouttez et servez tiède.
   es: |
     Cekodok pisang (buñuelos malayos de plátano)
-    Chafa los plátanos muy maduros y mézclalos con la harina, la levadura, el azúcar y una pizca de sal.
+    Chafa los plátanos muy maduros y mézclalos con la harina, la levadura química, el azúcar y una pizca de sal.
     Calienta 3 cm de aceite a 170°C en un cazo.
     Fríe cucharaditas por tandas 4 minutos, girándolas, hasta que estén tostadas y hechas por dentro. Escurre y sirve templados.
   ja: |
@@ -358,7 +358,7 @@ roti-john:
     Pour half the mixture into the oiled pan, press a piece on top, cut side down, and cook over medium heat for 3 minutes, until set. Flip for 1 minute and repeat.
     Add the sweet chili sauce and fold shut.
   fr: |
-    Roti john (sandwich malais à l’omelette)
+    Roti john (sandwich malaisien à l’omelette)
     Rissolez le bœuf, l’oignon haché et le curry 5 minutes dans la moitié de l’huile, jusqu’à cuisson complète (71°C). Mélangez aux œufs battus et salez.
     Coupez la baguette en deux et ouvrez chaque morceau à plat.
     Versez la moitié du mélange dans la poêle huilée, pressez un pain dessus côté mie et laissez prendre 3 minutes à feu moyen. Retournez 1 minute et recommencez.
@@ -405,12 +405,12 @@ chicken-adobo:
     Boil uncovered for 8 minutes, turning the chicken, until glossy. Serve with the rice.
   fr: |
     Poulet adobo
-    Dorez les morceaux de poulet 8 minutes dans l’huile à feu assez vif, puis ajoutez l’ail écrasé pour 1 minute.
+    Dorez les morceaux de poulet 8 minutes dans l’huile à feu assez vif, puis ajoutez l’ail écrasé et cuisez 1 minute.
     Ajoutez vinaigre, sauce soja, eau, laurier et beaucoup de poivre. Couvrez et laissez mijoter 25 minutes, jusqu’à tendreté (74°C). Faites cuire le riz.
     Réduisez 8 minutes à découvert en retournant le poulet. Servez avec le riz.
   es: |
     Adobo filipino de pollo
-    Dora el pollo troceado en el aceite 8 minutos a fuego medio-alto y añade los ajos aplastados 1 minuto.
+    Dora el pollo troceado en el aceite 8 minutos a fuego medio-alto y añade los ajos aplastados y cocina 1 minuto.
     Agrega el vinagre, la salsa de soja, el agua, el laurel y mucha pimienta. Tapa y cuece 25 minutos, hasta que esté tierno (74°C). Mientras, cuece el arroz.
     Reduce 8 minutos sin tapa, girando el pollo. Sirve con el arroz.
   ja: |
@@ -452,7 +452,7 @@ pork-sinigang:
     Sinigang de cerdo (sopa agria de tamarindo)
     Lleva a ebullición el cerdo troceado en el agua y espuma. Añade los tomates en cuartos, tapa y cuece 55 minutos, hasta que esté tierno.
     Agrega el daikon en rodajas y la pasta de tamarindo y cuece 15 minutos, mientras haces el arroz.
-    Añade las espinacas 1 minuto, sala bien y sirve con el arroz.
+    Añade las espinacas y cocina 1 minuto, sala bien y sirve con el arroz.
   ja: |
     豚肉のシニガン
     角切りの豚肉と水を煮立ててあくを取り、くし形のトマトを加え、ふたをしてやわらかくなるまで55分煮る。
@@ -477,7 +477,7 @@ tortang-talong:
   servings: 2
   minutes: 35
   colour: golden
-  ingredients: [eggplant 2 piece, egg 3 piece, rice 110 g, ketchup 2 tbsp optional, cooking_oil 1.5 tbsp, salt, black_pepper]
+  ingredients: [eggplant 320 g, egg 3 piece, rice 110 g, ketchup 2 tbsp optional, cooking_oil 1.5 tbsp, salt, black_pepper]
   en: |
     Tortang talong (Filipino eggplant omelette)
     Cook the rice. Prick the slender eggplants and broil for 15 minutes, turning, until blackened and soft.

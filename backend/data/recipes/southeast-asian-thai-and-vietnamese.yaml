@@ -94,7 +94,7 @@ thai-green-chicken-curry:
   minutes: 30
   colour: green
   loved: true
-  ingredients: [chicken 500 g, coconut_milk 400 ml, green_curry_paste 3 tbsp, eggplant 1 piece, fish_sauce 1.5 tbsp, thai_basil 20 g optional, rice 260 g, cooking_oil 1 tbsp, water 200 ml]
+  ingredients: [chicken 500 g, coconut_milk 400 ml, green_curry_paste 3 tbsp, eggplant 300 g, fish_sauce 1.5 tbsp, thai_basil 20 g optional, rice 260 g, cooking_oil 1 tbsp, water 200 ml]
   en: |
     Thai green curry with chicken
     Cook the rice. Fry the curry paste in the oil with a ladle of the coconut milk over medium heat for 3 minutes, until fragrant.
@@ -151,13 +151,13 @@ tom-yum-goong:
     Tom yum kung (soupe thaïe aux crevettes)
     Faites cuire le riz. Décortiquez les crevettes, faites frémir les carapaces 5 minutes dans l’eau et filtrez.
     Ajoutez la citronnelle et les piments écrasés, le galanga tranché et les feuilles de combava et laissez frémir 5 minutes.
-    Ajoutez les champignons pour 3 minutes, puis les crevettes pour 3 minutes, jusqu’à ce qu’elles soient opaques.
+    Cuisez-y les champignons coupés en deux 3 minutes, puis les crevettes 3 minutes, jusqu’à ce qu’elles soient opaques.
     Hors du feu, ajoutez la sauce de poisson et le jus des citrons verts. Servez avec le riz ; les aromates ne se mangent pas.
   es: |
     Tom yum kung (sopa tailandesa de gambas)
     Cuece el arroz. Pela las gambas, hierve las cáscaras en el agua 5 minutos y cuela.
     Añade la hierba limón y los chiles aplastados, la galanga en rodajas y las hojas de lima y cuece 5 minutos.
-    Agrega las setas partidas 3 minutos y las gambas otros 3, hasta que estén opacas.
+    Cuece las setas partidas 3 minutos y las gambas otros 3, hasta que estén opacas.
     Fuera del fuego, añade la salsa de pescado y el zumo de las limas. Sirve con el arroz; los aromáticos no se comen.
   ja: |
     トムヤムクン
@@ -291,7 +291,7 @@ larb-gai:
     랍 까이(태국식 닭고기 민트 샐러드)
     생쌀을 마른 팬에 중불로 6분 진하게 볶아 굵게 빻는다.
     다진 닭고기와 물을 중강불에서 6분 풀어 가며 완전히 익힌다(74°C).
-    불을 끄고 피시소스, 라임즙, 고춧가루, 채 썬 샬롯, 민트, 볶은 쌀가루를 섞어 양상추에 싸 먹는다.
+    불을 끄고 피시소스, 라임즙, 고춧가루, 채 썬 샬롯, 민트, 볶은 쌀가루를 섞어 상추에 싸 먹는다.
   zh: |
     泰式薄荷拌鸡肉末
     生米干锅中火炒6分钟至深黄，捣成粗粉。
@@ -397,7 +397,7 @@ water-spinach-and-tofu-stir-fry:
   en: |
     Pad pak boong (water spinach stir-fry) with tofu
     Cook the rice. Meanwhile, cut the water spinach into lengths and smash the garlic and chili.
-    Brown the dried, cubed tofu in the oil over medium-high heat for 7 minutes.
+    Pat the tofu dry, cube it and brown it in the oil over medium-high heat for 7 minutes.
     Turn the heat to its highest and add the garlic and chili, then the water spinach and soy sauce. Toss for 2 minutes and serve with the rice.
   fr: |
     Liserons d’eau sautés au tofu
@@ -431,7 +431,7 @@ pho-ga:
   slots: [breakfast, lunch, dinner]
   moods: [comforting]
   servings: 4
-  minutes: 65
+  minutes: 80
   colour: cream
   loved: true
   ingredients: [chicken 750 g, rice_noodles 300 g, onion 1 piece, ginger 40 g, star_anise 2 piece, fish_sauce 4 tbsp, cilantro 20 g optional, lime 1 piece optional, water 2200 ml, salt]
@@ -584,7 +584,7 @@ shrimp-summer-rolls:
   ko: |
     새우 월남쌈(고이꾸온)
     깐 새우를 불투명하게 3분 삶아 식히고 반으로 저민다. 가는 쌀국수는 3분 삶아 찬물에 헹군다.
-    라이스페이퍼를 따뜻한 물에 3초 적셔 양상추, 민트, 국수, 새우를 올린다.
+    라이스페이퍼를 따뜻한 물에 3초 적셔 상추, 민트, 국수, 새우를 올린다.
     양옆을 접어 단단히 말고 분량의 물로 푼 해선장에 찍어 먹는다.
   zh: |
     越南鲜虾米纸卷
@@ -640,7 +640,7 @@ xoi-lac:
   servings: 2
   minutes: 60
   colour: cream
-  ingredients: [glutinous_rice 160 g, peanut 60 g, sesame_seeds 1.5 tbsp, sugar 2 tsp optional, water 190 ml, salt]
+  ingredients: [glutinous_rice 160 g, peanut 60 g, sesame_seeds 1.5 tbsp, sugar 2 tsp optional, water 150 ml, salt]
   en: |
     Xoi lac (peanut sticky rice with sesame salt)
     Boil the raw peanuts for 25 minutes, until nearly tender, while the glutinous rice soaks in warm water. Drain both.
