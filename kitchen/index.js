@@ -23,3 +23,6 @@ export * from './stock/deductions.js';
 export * from './stock/shelfLife.js';
 export * from './stock/surveyStock.js';
 export * from './shopping.js';
+export * from './entitlement.js';
+export * from './plan.js';
+export * from './trends.js';
