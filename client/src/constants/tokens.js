@@ -68,6 +68,7 @@ export const sizes = {
   tile: 76,
   swipe: 96,
   chart: 260,
+  curve: 3,
 };
 
 export const typefaces = { body: 'JakartaMedium', strong: 'JakartaBold' };

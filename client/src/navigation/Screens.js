@@ -4,16 +4,22 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import CrashGuard from '../components/common/CrashGuard';
 import { useWords } from '../hooks/useWords';
+import HealthScreen from '../screens/HealthScreen';
 import InventoryScreen from '../screens/InventoryScreen';
 import ItemEditorScreen from '../screens/ItemEditorScreen';
 import ListScreen from '../screens/ListScreen';
 import LogScreen from '../screens/LogScreen';
 import MoreScreen from '../screens/MoreScreen';
 import PastedListScreen from '../screens/PastedListScreen';
+import PaywallScreen from '../screens/PaywallScreen';
+import PlanScreen from '../screens/PlanScreen';
 import RecipeScreen from '../screens/RecipeScreen';
 import SearchScreen from '../screens/SearchScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TodayScreen from '../screens/TodayScreen';
+import WeightScreen from '../screens/WeightScreen';
+import { watchEntitlement } from '../store/entitlement';
+import { watchHealthWrites } from '../store/healthLink';
 import { watchReminderTaps } from '../store/reminders';
 import { closeSheet } from '../store/sheet';
 import { goBack, goToTab, navigatorRef } from '../utils/navigate';
@@ -48,6 +54,8 @@ const Screens = () => {
   const t = useWords();
   const [isReady, setReady] = useState(false);
   useEffect(() => (isReady ? watchReminderTaps(showReminded) : undefined), [isReady]);
+  useEffect(() => watchEntitlement(), []);
+  useEffect(() => watchHealthWrites(), []);
 
   return (
     <NavigationContainer
@@ -62,6 +70,10 @@ const Screens = () => {
         <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
         <Stack.Screen name="PastedList" component={PastedListScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Plan" component={PlanScreen} />
+        <Stack.Screen name="Health" component={HealthScreen} />
+        <Stack.Screen name="Weight" component={WeightScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

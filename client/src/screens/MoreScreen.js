@@ -1,6 +1,7 @@
 import ActionRow from '../components/common/ActionRow';
 import Card from '../components/common/Card';
 import Page from '../components/common/Page';
+import { PAID_FEATURES } from '../components/paid/features';
 import { useWords } from '../hooks/useWords';
 import { goTo } from '../utils/navigate';
 
@@ -8,6 +9,18 @@ const MoreScreen = () => {
   const t = useWords();
   return (
     <Page isTab title={t('tabs.more')}>
+      <Card title={t('paid.title')}>
+        {PAID_FEATURES.map(({ screen, icon, tone, title, detail }) => (
+          <ActionRow
+            key={screen}
+            icon={icon}
+            tone={tone}
+            title={t(title)}
+            detail={t(detail)}
+            onPress={() => goTo(screen)}
+          />
+        ))}
+      </Card>
       <Card>
         <ActionRow
           icon="settings"

@@ -3,6 +3,7 @@ import { momentOf } from '@meal-planner/kitchen/dates.js';
 const STYLES = {
   short: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayAlone: { weekday: 'short' },
   full: { weekday: 'long', day: 'numeric', month: 'long' },
   year: { day: 'numeric', month: 'short', year: 'numeric' },
 };

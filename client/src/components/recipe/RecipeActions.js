@@ -1,7 +1,10 @@
+import { View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { useWords } from '../../hooks/useWords';
 import { openSheet } from '../../store/sheet';
 import Button from '../common/Button';
+import IconButton from '../common/IconButton';
+import { offerToPlan } from '../plan/AddToPlanSheet';
 import CookSheet from './CookSheet';
 import { listMissing } from './ingredientActions';
 
@@ -10,6 +13,14 @@ const RecipeActions = ({ assessment, servings, scale, slot }) => {
   const { recipe } = assessment;
   return (
     <>
+      <View style={layout.centred}>
+        <IconButton
+          icon="calendar-outline"
+          kind="soft"
+          label={t('plan.add')}
+          onPress={() => offerToPlan(recipe)}
+        />
+      </View>
       <Button
         kind="secondary"
         title={t('recipe.addMissing')}

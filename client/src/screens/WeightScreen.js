@@ -1,0 +1,61 @@
+import Button from '../components/common/Button';
+import Card from '../components/common/Card';
+import MomentField from '../components/common/MomentField';
+import Page from '../components/common/Page';
+import { askToDiscard } from '../components/common/QuestionSheet';
+import TextField from '../components/common/TextField';
+import { weightInWords } from '../components/health/weightInWords';
+import ReadOnlyNotice from '../components/paid/ReadOnlyNotice';
+import { layout } from '../constants/layout';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useSinglePress } from '../hooks/useSinglePress';
+import { useWeightForm } from '../hooks/useWeightForm';
+import { useWords } from '../hooks/useWords';
+import { showUndoToast } from '../store/toast';
+import { addWeight } from '../store/weights';
+import { goBack } from '../utils/navigate';
+
+const WeightScreen = () => {
+  const t = useWords();
+  const { values, errors, set, submit } = useWeightForm();
+  const allowLeaving = useLeaveGuard(values.kg !== '', askToDiscard);
+
+  const save = useSinglePress(() =>
+    submit(async (entry) => {
+      const saved = await addWeight(entry);
+      if (!saved) return;
+      allowLeaving();
+      goBack();
+      showUndoToast(t('health.weight.saved', { weight: weightInWords(t, entry.kg) }), saved);
+    }),
+  );
+
+  return (
+    <Page
+      title={t('health.weight.add')}
+      onBack={goBack}
+      footer={<Button title={t('common.save')} onPress={save} style={layout.fill} />}
+    >
+      <ReadOnlyNotice />
+      <Card>
+        <TextField
+          autoFocus
+          label={t('health.weight.field')}
+          inputMode="decimal"
+          value={values.kg}
+          error={errors.kg}
+          onChangeText={(text) => set('kg', text)}
+          onSubmitEditing={save}
+        />
+        <MomentField
+          label={t('health.weight.date')}
+          value={values.day}
+          error={errors.day}
+          onChange={(day) => set('day', day)}
+        />
+      </Card>
+    </Page>
+  );
+};
+
+export default WeightScreen;
