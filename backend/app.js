@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import limitRate from '@fastify/rate-limit';
 import fastify from 'fastify';
 import { sendError, sendNotFound } from './controller/errors.js';
+import { searchRoute } from './controller/search.js';
 import { suggestionsRoute } from './controller/suggestions.js';
 import { webAppRoutes } from './controller/webApp.js';
 
@@ -19,6 +20,7 @@ export const buildApp = async ({ catalogue, rateLimit = 0, trustProxy = false, w
   await app.register(async (api) => {
     if (rateLimit > 0) await api.register(limitRate, { max: rateLimit, timeWindow: '1 minute' });
     await api.register(suggestionsRoute, { catalogue });
+    await api.register(searchRoute, { catalogue });
   });
   return app;
 };

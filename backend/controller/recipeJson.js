@@ -47,7 +47,7 @@ const openingOf = (recipe, language) => {
 };
 
 /**
- * A JSON array of recipes, as chunks for `sendJsonChunks`. Each recipe is serialised once; only
+ * A JSON array of recipes, as chunks for `joinChunks`. Each recipe is serialised once; only
  * `fieldsOf(recipe)`, which differs between replies, is added each time.
  */
 export const recipeArrayChunks = (recipes, language, fieldsOf) => [
@@ -59,11 +59,11 @@ export const recipeArrayChunks = (recipes, language, fieldsOf) => [
   ']',
 ];
 
-export const sendJsonChunks = (reply, chunks) =>
-  reply
-    .type('application/json; charset=utf-8')
-    .send(
-      Buffer.concat(
-        chunks.map((chunk) => (typeof chunk === 'string' ? Buffer.from(chunk) : chunk)),
-      ),
-    );
+/** Those of a recipe's ingredients that are among `codes`, a set or a map. */
+export const matchedCodesOf = ({ ingredients }, codes) =>
+  ingredients.map(({ code }) => code).filter((code) => codes.has(code));
+
+export const joinChunks = (chunks) =>
+  Buffer.concat(chunks.map((chunk) => (typeof chunk === 'string' ? Buffer.from(chunk) : chunk)));
+
+export const sendJson = (reply, bytes) => reply.type('application/json; charset=utf-8').send(bytes);

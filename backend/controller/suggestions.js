@@ -1,6 +1,6 @@
 import { suggestionsRequest } from '../../kitchen/api.js';
 import { suggest } from '../handler/suggest.js';
-import { recipeArrayChunks, sendJsonChunks } from './recipeJson.js';
+import { joinChunks, matchedCodesOf, recipeArrayChunks, sendJson } from './recipeJson.js';
 import { requestLanguage } from './requestLanguage.js';
 
 export const suggestionsRoute = async (app, { catalogue }) => {
@@ -8,13 +8,11 @@ export const suggestionsRoute = async (app, { catalogue }) => {
     const day = new Date().toISOString().slice(0, 10);
     const { pages, covers } = suggest(catalogue, suggestionsRequest.parse(request.body), day);
     const language = requestLanguage(request);
-    const matchesOf = ({ ingredients }) => ({
-      matchedCodes: ingredients.map(({ code }) => code).filter((code) => covers.has(code)),
-    });
+    const matchesOf = (recipe) => ({ matchedCodes: matchedCodesOf(recipe, covers) });
     const slots = pages.flatMap(([slot, recipes], at) => [
       `${at > 0 ? ',' : ''}"${slot}":`,
       ...recipeArrayChunks(recipes, language, matchesOf),
     ]);
-    sendJsonChunks(reply, ['{"slots":{', ...slots, '}}']);
+    sendJson(reply, joinChunks(['{"slots":{', ...slots, '}}']));
   });
 };

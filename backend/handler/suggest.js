@@ -20,10 +20,10 @@ const rankRecipes = (catalogue, covers) => {
   const ranks = catalogue.emptyKitchenRanks.slice();
   const missing = catalogue.requiredCounts.slice();
   let usesStock = false;
-  for (const [need, [{ entry }]] of covers) {
+  for (const [need, [source]] of covers) {
     const requiring = catalogue.requiring.get(need) ?? NONE;
     const welcoming = catalogue.welcoming.get(need) ?? NONE;
-    const gain = rankOf(tallyIngredient(false, entry));
+    const gain = rankOf(tallyIngredient(false, source));
     addTo(ranks, requiring, gain - MISSING_RANK);
     addTo(ranks, welcoming, gain);
     addTo(missing, requiring, -1);

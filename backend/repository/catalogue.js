@@ -6,16 +6,11 @@ import {
   tallyIngredient,
   traitsOfFood,
 } from '../../kitchen/index.js';
+import { listUnder } from './listUnder.js';
 import { buildRecipe } from './recipe.js';
 import { readRecipeFiles } from './recipeFiles.js';
 
 export const MISSING_RANK = rankOf(tallyIngredient(false));
-
-const listUnder = (index, key, position) => {
-  const positions = index.get(key);
-  if (!positions) index.set(key, [position]);
-  else if (positions.at(-1) !== position) positions.push(position);
-};
 
 const packed = (index) =>
   new Map([...index].map(([key, positions]) => [key, Uint32Array.from(positions)]));

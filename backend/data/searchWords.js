@@ -1,0 +1,62 @@
+// What search understands besides foods, categories, cuisines and titles. Model-written.
+// `|` parts the names of one thing; the first is the one offered as a near spelling.
+
+export const slots = {
+  breakfast: { en: 'breakfast|brunch|morning', fr: 'petit-déjeuner|petit déj|matin', es: 'desayuno|desayunar', ja: '朝食|朝ごはん|朝ご飯|あさごはん|ちょうしょく|モーニング', ko: '아침|아침밥|조식|브런치', zh: '早餐|早饭|早点' },
+  lunch: { en: 'lunch|midday', fr: 'déjeuner|midi', es: 'almuerzo|almorzar|mediodía', ja: '昼食|昼ごはん|昼ご飯|ひるごはん|お昼|ランチ', ko: '점심|점심밥|런치', zh: '午餐|午饭|中饭' },
+  dinner: { en: 'dinner|supper|tonight|evening|main course', fr: 'dîner|souper|soir|plat principal', es: 'cena|cenar|noche', ja: '夕食|夕飯|晩ごはん|晩ご飯|晩御飯|夕ごはん|夜ごはん|ばんごはん|ディナー', ko: '저녁|저녁밥|석식', zh: '晚餐|晚饭' },
+};
+
+export const moods = {
+  quick: { en: 'quick|fast|easy|simple|speedy', fr: 'rapide|express|vite|facile|simple', es: 'rápido|rápida|exprés|fácil|sencillo|sencilla', ja: '時短|簡単|かんたん|手軽|お手軽|手早く|すぐできる|早い', ko: '간단|간단한|간편|간편한|빠른|빠르게|초간단|쉬운', zh: '快手|快速|简单|省时|快' },
+  light: { en: 'light|healthy', fr: 'léger|légère|sain|saine', es: 'ligero|ligera|saludable|sano|sana', ja: 'あっさり|さっぱり|軽め|軽い|ヘルシー', ko: '가벼운|가볍게|담백한|건강한|다이어트', zh: '清淡|清爽|轻食|健康' },
+  comforting: { en: 'comforting|comfort|cosy|cozy|hearty|warming', fr: 'réconfortant|réconfortante|réconfort|copieux', es: 'reconfortante|contundente', ja: 'ほっこり|ほっとする|がっつり', ko: '든든한|든든하게|포근한|푸근한', zh: '暖心|暖胃|治愈' },
+  adventurous: { en: 'adventurous|exotic|unusual', fr: 'dépaysant|dépaysante|audacieux|exotique|original', es: 'atrevido|atrevida|aventurero|exótico|exótica', ja: '冒険|珍しい|変わり種', ko: '색다른|색다르게|이색|도전', zh: '尝鲜|新奇|异国' },
+};
+
+export const diets = {
+  vegetarian: { en: 'vegetarian|veggie|meatless', fr: 'végétarien|végétarienne|végé', es: 'vegetariano|vegetariana', ja: 'ベジタリアン|菜食', ko: '채식|베지테리언', zh: '素食|素菜|蛋奶素' },
+  vegan: { en: 'vegan|plant based', fr: 'végane|végan|végétalien|végétalienne', es: 'vegano|vegana', ja: 'ヴィーガン|ビーガン', ko: '비건', zh: '纯素|全素' },
+  pescatarian: { en: 'pescatarian|pescetarian', fr: 'pescétarien|pescétarienne', es: 'pescetariano|pescetariana', ja: 'ペスカタリアン', ko: '페스코|페스카테리언', zh: '鱼素' },
+};
+
+export const regions = {
+  asian: { cuisines: 'japanese korean chinese indian thai vietnamese indonesian malaysian filipino', en: 'Asian|Asia', fr: 'asiatique|Asie', es: 'asiática|asiático|Asia', ja: 'アジア|アジアン', ko: '아시아|아시안', zh: '亚洲' },
+  southeast_asian: { cuisines: 'thai vietnamese indonesian malaysian filipino', en: 'Southeast Asian', fr: 'Asie du Sud-Est', es: 'Sudeste Asiático', ja: '東南アジア|エスニック', ko: '동남아|동남아시아', zh: '东南亚' },
+  mediterranean: { cuisines: 'italian spanish greek turkish middle_eastern north_african', en: 'Mediterranean', fr: 'méditerranéenne|méditerranéen', es: 'mediterránea|mediterráneo', ja: '地中海', ko: '지중해', zh: '地中海' },
+  western: { cuisines: 'french spanish italian greek portuguese american british german nordic eastern_european', en: 'Western', fr: 'occidentale', es: 'occidental', ja: '洋食|洋風', ko: '양식|서양', zh: '西餐|西式' },
+};
+
+// Broad kinds of food. `among` is a list as kitchen's rules write them; a food must also have one of
+// the `marks` (allergens or broken diets), where those are given.
+export const broadKinds = {
+  seafood: { among: '@seafood -bonito_flakes -salted_shrimp', en: 'seafood', fr: 'produits de la mer', es: 'productos del mar', ja: '魚介|魚介類|シーフード|海鮮', ko: '해산물|해물', zh: '海鲜|水产' },
+  fish: { among: '@seafood -bonito_flakes', marks: 'fish', en: 'fish', fr: 'poisson', es: 'pescado', ja: '魚|さかな|お魚', ko: '생선', zh: '鱼|鱼肉|鱼类' },
+  shellfish: { among: '@seafood -salted_shrimp', marks: 'crustaceans molluscs', en: 'shellfish', fr: 'fruits de mer', es: 'marisco', ja: '貝・甲殻類', ko: '조개·갑각류', zh: '虾蟹贝类' },
+  meat: { among: '@meat @deli', marks: 'pescatarian', en: 'meat', fr: 'viande', es: 'carne', ja: '肉|お肉|にく', ko: '고기|육류', zh: '肉|肉类|荤菜' },
+  poultry: { among: 'chicken cooked_chicken ground_chicken turkey cooked_turkey ground_turkey duck goose quail guinea_fowl', en: 'poultry', fr: 'volaille', es: 'aves', ja: '家禽', ko: '가금류', zh: '禽肉' },
+  vegetables: { among: '@vegetables @leafyGreens -onion -shallot -spring_onion -garlic -ginger -galangal -lemongrass -chili', en: 'vegetables|veg', fr: 'légumes', es: 'verduras|hortalizas|vegetales', ja: '野菜|やさい', ko: '채소|야채', zh: '蔬菜' },
+  greens: { among: '@leafyGreens', en: 'leafy greens', fr: 'légumes feuilles', es: 'verduras de hoja', ja: '葉物|葉物野菜|青菜', ko: '잎채소', zh: '绿叶菜|叶菜' },
+  fruit: { among: '@fruit -lemon -lime', en: 'fruit', fr: 'fruits', es: 'fruta', ja: '果物|くだもの|フルーツ', ko: '과일', zh: '水果' },
+  herbs: { among: '@herbs', en: 'herbs', fr: 'herbes|fines herbes', es: 'hierbas', ja: 'ハーブ', ko: '허브', zh: '香草' },
+  mushrooms: { among: '@mushrooms', en: 'mushrooms', fr: 'champignons', es: 'setas|hongos', ja: 'きのこ', ko: '버섯', zh: '菌菇|蘑菇' },
+  pulses: { among: 'beans dried_beans chickpeas dried_chickpeas lentils split_peas toor_dal chana_dal mung_beans adzuki_beans soybeans baked_beans refried_beans', en: 'pulses|legumes', fr: 'légumineuses|légumes secs', es: 'legumbres', ja: '豆類|豆', ko: '콩류', zh: '豆类' },
+  cheese: { among: '@cheese', en: 'cheese|cheesy', fr: 'fromage', es: 'queso', ja: 'チーズ', ko: '치즈', zh: '奶酪|芝士|起司' },
+  nuts: { marks: 'tree_nuts peanuts', en: 'nuts', fr: 'fruits à coque', es: 'frutos secos', ja: 'ナッツ', ko: '견과류|견과', zh: '坚果' },
+  dairy: { marks: 'milk', en: 'dairy|lactose', fr: 'produits laitiers|laitages|lactose', es: 'lácteos|lactosa', ja: '乳製品', ko: '유제품', zh: '乳制品|奶制品' },
+  gluten: { marks: 'gluten', en: 'gluten', fr: 'gluten', es: 'gluten', ja: 'グルテン', ko: '글루텐', zh: '麸质' },
+};
+
+// Words that name nothing. `without` rules out what follows it, and `free` what comes before.
+export const littleWords = {
+  filler: {
+    en: 'and|or|with|plus|a|an|the|of|in|on|for|to|i|me|my|some|something|anything|want|have|make|made|cook|using|use|what|can|how|recipe|dish|meal|food|cuisine|cooking|idea|style|best|good|tasty|delicious|please|leftover',
+    fr: 'et|ou|avec|à|au|aux|en|un|une|pour|ce|je|veux|que|faire|recette|plat|repas|cuisine|idée|façon|bon|bonne|meilleur|reste',
+    es: 'y|e|o|u|con|a|al|en|un|una|para|algo|qué|quiero|hacer|receta|plato|comida|cocina|idea|estilo|rico|rica|mejor|sobras',
+    ja: 'と|や|の|を|で|に|な|が|か|とか|入り|風|料理|レシピ|メニュー|献立|おかず|使った|使う|作る|作り方|人気|おいしい|美味しい|おすすめ',
+    ko: '와|과|랑|이랑|하고|및|그리고|또는|을|를|로|으로|의|에|식|풍|넣은|들어간|만든|요리|음식|식사|레시피|메뉴|만들기|만드는 법|반찬|맛있는|추천',
+    zh: '和|与|跟|及|或|加|配|的|用|做|菜|式|风味|料理|食谱|菜谱|做法|美食|怎么做|好吃|推荐',
+  },
+  without: { en: 'without|no', fr: 'sans', es: 'sin', ja: '', ko: '', zh: '不含|不要|不加|不放|没有|无' },
+  free: { en: 'free', fr: '', es: '', ja: 'なし|無し|抜き|フリー|不使用', ko: '없는|없이|빼고|뺀|프리', zh: '' },
+};

@@ -1,0 +1,63 @@
+import { isKnownCode } from '../../../kitchen/index.js';
+import { unitsOf } from '../../repository/search/keys.js';
+import { mendWord } from './mendWord.js';
+import { splitTerms } from './splitTerms.js';
+
+const SEPARATOR = /[,;、。/|\n]/;
+const WORD = /[\p{L}\p{M}_'’]+/gu;
+const MOST_MENDED = 4;
+
+const countUnknown = (terms) => terms.filter(({ isUnknown }) => isUnknown).length;
+
+// A code is that food in every language, and keeps what else the word means: `pizza`, `fish`.
+const codeTerm = (code, index) => {
+  const [first, ...others] = splitTerms(code, 'en', index);
+  const word = others.length === 0 && !first.isUnknown && !first.role ? first : { keys: [] };
+  return { ...word, isTitle: false, food: code, language: 'en' };
+};
+
+/** A part's terms, with those of its words replaced that are unknown and can be mended. */
+const readPart = (part, isLast, { language, index, budget }) => {
+  let [text, terms] = [part, splitTerms(part, language, index)];
+  const words = [...part.matchAll(WORD)].reverse();
+  for (const { 0: word, index: at } of countUnknown(terms) > 0 ? words : []) {
+    const start = unitsOf(part.slice(0, at)).length;
+    const end = start + unitsOf(word).length;
+    if (!terms.some(({ isUnknown, from }) => isUnknown && from >= start && from < end)) continue;
+    if (budget.mends === 0) break;
+    budget.mends -= 1;
+    const mended = mendWord(word, isLast && at === words[0].index, language, index);
+    if (!mended) continue;
+    text = text.slice(0, at) + mended + text.slice(at + word.length);
+    terms = splitTerms(text, language, index);
+  }
+  return terms;
+};
+
+/** "Without" and "free" rule out the term beside them; then the little words have done their job. */
+const applyLittleWords = (terms) => {
+  const words = terms.filter(({ role }) => role !== 'filler');
+  return words
+    .map((term, at) => ({
+      ...term,
+      isRuledOut: words[at - 1]?.role === 'without' || words[at + 1]?.role === 'free',
+    }))
+    .filter(({ role }) => !role);
+};
+
+/** A query's `terms`: foods, broad kinds, kinds of dish, pieces of titles and unknown words. */
+export const readQuery = (query, language, index) => {
+  const context = { language, index, budget: { mends: MOST_MENDED } };
+  const parts = query
+    .normalize('NFKC')
+    // A code with an underscore is a part of its own, whatever is beside it.
+    .replace(/[a-z\d]+(?:_[a-z\d]+)+/g, ',$&,')
+    .split(SEPARATOR)
+    .map((part) => part.trim())
+    .filter(Boolean);
+  return [...new Set(parts)].flatMap((part) =>
+    isKnownCode(part)
+      ? [codeTerm(part, index)]
+      : applyLittleWords(readPart(part, part === parts.at(-1), context)),
+  );
+};

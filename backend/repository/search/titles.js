@@ -1,0 +1,52 @@
+import { foldText } from '../../../kitchen/index.js';
+import { isLatin } from '../../../kitchen/names/spelling.js';
+import { listUnder } from '../listUnder.js';
+import { keyOf, unitsOf } from './keys.js';
+
+const positionsWhere = (texts, test) => [...texts.keys()].filter((at) => test(texts[at]));
+
+const indexWords = (titles, language) => {
+  const [byKey, keys] = [new Map(), new Map()];
+  const keyOfWord = ({ text }) => keys.get(text) ?? keys.set(text, keyOf(text, language)).get(text);
+  const keyed = titles.map((title, position) => {
+    const words = unitsOf(title).map(keyOfWord).filter(Boolean);
+    words.forEach((word, at) => {
+      listUnder(byKey, word, position);
+      // "Pad thai" is also typed "padthai".
+      if (at > 0) listUnder(byKey, words[at - 1] + word, position);
+    });
+    return words.join('');
+  });
+  return { keyed, has: (key) => byKey.has(key), find: (key) => byKey.get(key) ?? [] };
+};
+
+const indexCharacters = (titles, language) => {
+  const keyed = titles.map((title) => keyOf(title, language));
+  const all = keyed.join('|');
+  // One character means itself only at the end of a word: 국 ends 미역국, and starts 국수.
+  const ending = (key) => {
+    const pattern = new RegExp(`${key}(?!\\p{L})`, 'u');
+    return positionsWhere(titles, (title) => pattern.test(title));
+  };
+  const containing = (key) => positionsWhere(keyed, (title) => title.includes(key));
+  return {
+    keyed,
+    has: (key) => all.includes(key),
+    find: (key, isWord) => (key.length === 1 && isWord ? ending(key) : containing(key)),
+  };
+};
+
+/** A title without the gloss in its brackets. */
+export const bareTitle = (title) => title.replace(/\s*[(（].*?[)）]/g, '');
+
+/** One language's titles: `find` takes the key of a word or, in CJK, of any run of characters. */
+export const indexTitles = (recipes, language) => {
+  const titles = recipes.map(({ text }) => foldText(text[language].title));
+  const { keyed, ...index } = (isLatin(language) ? indexWords : indexCharacters)(titles, language);
+  return {
+    ...index,
+    containing: (key) => positionsWhere(keyed, (title) => title.includes(key)),
+    isCalled: (position, key) =>
+      keyed[position].startsWith(key) && keyOf(bareTitle(titles[position]), language) === key,
+  };
+};
