@@ -173,32 +173,32 @@ full-english-breakfast:
   en: |
     Full English breakfast
     Fry the sausages in the oil in a large pan over medium heat for 6 minutes, turning often.
-    Add the bacon and the halved tomatoes and mushrooms. Cook for 8 minutes, until browned and the sausages reach 71°C. Keep warm.
+    Add the bacon and the halved tomatoes and mushrooms. Cook for 8 minutes, until browned and the sausages reach 74°C. Keep warm.
     Fry the eggs in the same pan for 4 minutes, until set, while the baked beans simmer in a small pot. Serve together.
   fr: |
     Petit-déjeuner anglais complet
     Faites revenir les saucisses dans l’huile 6 minutes à feu moyen, dans une grande poêle.
-    Ajoutez le bacon, les tomates et les champignons coupés en deux. Dorez 8 minutes, jusqu’à 71°C au cœur des saucisses. Gardez au chaud.
+    Ajoutez le bacon, les tomates et les champignons coupés en deux. Dorez 8 minutes, jusqu’à 74°C au cœur des saucisses. Gardez au chaud.
     Cuisez les œufs au plat 4 minutes, jusqu’à ce qu’ils soient pris, et réchauffez les haricots à part. Servez le tout.
   es: |
     Desayuno inglés completo
     Fríe las salchichas en el aceite 6 minutos a fuego medio, en una sartén grande.
-    Añade el beicon y los tomates y champiñones en mitades. Dora 8 minutos, hasta que las salchichas alcancen 71°C. Mantén caliente.
+    Añade el beicon y los tomates y champiñones en mitades. Dora 8 minutos, hasta que las salchichas alcancen 74°C. Mantén caliente.
     Fríe los huevos 4 minutos, hasta que cuajen, mientras calientas las alubias en un cazo. Sirve todo junto.
   ja: |
     イングリッシュ・ブレックファスト
     大きなフライパンに油を熱し、ソーセージを中火で転がしながら6分焼く。
-    ベーコン、半分に切ったトマトときのこを加え、ソーセージの中心が71°Cになるまで8分焼いて保温する。
+    ベーコン、半分に切ったトマトときのこを加え、ソーセージの中心が74°Cになるまで8分焼いて保温する。
     同じフライパンで卵を固まるまで4分焼き、小鍋で温めたベイクドビーンズと盛り合わせる。
   ko: |
     잉글리시 브렉퍼스트
     큰 팬에 기름을 두르고 소시지를 중불에서 굴려 가며 6분 굽는다.
-    베이컨, 반으로 자른 토마토와 버섯을 넣고 소시지 속이 71°C가 될 때까지 8분 구워 따뜻하게 둔다.
+    베이컨, 반으로 자른 토마토와 버섯을 넣고 소시지 속이 74°C가 될 때까지 8분 구워 따뜻하게 둔다.
     같은 팬에 달걀을 굳을 때까지 4분 부치고, 냄비에 데운 베이크드 빈스와 함께 담는다.
   zh: |
     全套英式早餐
     大平底锅放油，中火翻动煎香肠6分钟。
-    加入培根和对半切开的番茄、蘑菇，煎8分钟至香肠中心达到71°C，盛出保温。
+    加入培根和对半切开的番茄、蘑菇，煎8分钟至香肠中心达到74°C，盛出保温。
     原锅煎蛋4分钟至凝固，另用小锅煮热茄汁焗豆，一起装盘。
 
 boiled-eggs-and-soldiers:

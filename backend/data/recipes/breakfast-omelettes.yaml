@@ -578,30 +578,30 @@ polish-sausage-scramble:
   en: |
     Jajecznica (Polish scrambled eggs with sausage)
     Slice the sausages and dice the onion.
-    Fry both in the oil over medium heat for 8 minutes, until browned and the sausage reaches 71°C.
+    Fry both in the oil over medium heat for 8 minutes, until browned and the sausage reaches 74°C.
     Crack in the eggs, season with salt and pepper and stir on low for 3 minutes, until set.
   fr: |
     Jajecznica (œufs brouillés polonais à la saucisse)
     Coupez les saucisses en rondelles et l’oignon en dés.
-    Dorez-les dans l’huile 8 minutes à feu moyen, jusqu’à 71°C au cœur de la saucisse.
+    Dorez-les dans l’huile 8 minutes à feu moyen, jusqu’à 74°C au cœur de la saucisse.
     Cassez-y les œufs, salez, poivrez et remuez 3 minutes à feu doux, jusqu’à ce qu’ils soient pris.
   es: |
     Jajecznica (revuelto polaco con salchicha)
     Corta las salchichas en rodajas y pica la cebolla.
-    Dóralas en el aceite 8 minutos a fuego medio, hasta que la salchicha alcance 71°C.
+    Dóralas en el aceite 8 minutos a fuego medio, hasta que la salchicha alcance 74°C.
     Casca los huevos encima, salpimienta y remueve 3 minutos a fuego bajo, hasta que cuajen.
   ja: |
     ポーランド風ソーセージ入り炒り卵
     ソーセージは輪切り、玉ねぎは粗みじんにする。
-    油で中火で8分、焼き色がつきソーセージの中心が71°Cになるまで炒める。
+    油で中火で8分、焼き色がつきソーセージの中心が74°Cになるまで炒める。
     卵を割り入れて塩、こしょうをふり、弱火で固まるまで3分混ぜる。
   ko: |
     폴란드식 소시지 스크램블드에그
     소시지는 동그랗게 썰고 양파는 다진다.
-    기름에 중불로 8분, 노릇해지고 소시지 속이 71°C가 될 때까지 볶는다.
+    기름에 중불로 8분, 노릇해지고 소시지 속이 74°C가 될 때까지 볶는다.
     달걀을 깨 넣고 소금과 후추로 간해 약불에서 굳을 때까지 3분 젓는다.
   zh: |
     波兰香肠炒蛋
     香肠切片，洋葱切丁。
-    用油中火炒8分钟，至焦黄且香肠中心达到71°C。
+    用油中火炒8分钟，至焦黄且香肠中心达到74°C。
     打入鸡蛋，加盐和黑胡椒，小火炒3分钟至凝固。

@@ -131,32 +131,32 @@ sausage-breakfast-burrito:
   ingredients: [flour_tortilla 2 piece, sausage 2 piece, egg 3 piece, cheese 40 g, salsa 3 tbsp optional, salt]
   en: |
     Sausage and egg breakfast burrito
-    Skin and crumble the sausages and fry over medium heat for 6 minutes, until browned and at 71°C.
+    Skin and crumble the sausages and fry over medium heat for 6 minutes, until browned and at 74°C.
     Add the eggs, beaten with a little salt, and stir for 2 minutes, until set.
     Spoon onto the warmed tortillas with the grated cheese and salsa. Fold in the sides and roll tightly.
   fr: |
     Burrito du matin à la saucisse et aux œufs
-    Pelez et émiettez les saucisses, puis dorez-les 6 minutes à feu moyen, jusqu’à 71°C.
+    Pelez et émiettez les saucisses, puis dorez-les 6 minutes à feu moyen, jusqu’à 74°C.
     Ajoutez les œufs battus avec un peu de sel et remuez 2 minutes, jusqu’à ce qu’ils soient pris.
     Répartissez sur les tortillas tiédies avec le fromage râpé et la salsa. Rabattez les côtés et roulez serré.
   es: |
     Burrito de desayuno de salchicha y huevo
-    Pela y desmenuza las salchichas y dóralas 6 minutos a fuego medio, hasta 71°C.
+    Pela y desmenuza las salchichas y dóralas 6 minutos a fuego medio, hasta 74°C.
     Añade los huevos batidos con un poco de sal y remueve 2 minutos, hasta que cuajen.
     Reparte en las tortillas calientes con el queso rallado y la salsa. Dobla los lados y enrolla.
   ja: |
     ソーセージと卵の朝食ブリトー
-    ソーセージの皮を除いて崩し、中火で6分、71°Cになるまで炒める。
+    ソーセージの皮を除いて崩し、中火で6分、74°Cになるまで炒める。
     塩少々を加えた溶き卵を入れ、固まるまで2分混ぜる。
     温めたトルティーヤにチーズ、サルサとのせ、両端を折ってきつく巻く。
   ko: |
     소시지 달걀 부리토
-    소시지의 껍질을 벗겨 부수고 중불에서 71°C가 될 때까지 6분 볶는다.
+    소시지의 껍질을 벗겨 부수고 중불에서 74°C가 될 때까지 6분 볶는다.
     소금을 조금 넣어 푼 달걀을 붓고 굳을 때까지 2분 젓는다.
     데운 토르티야에 간 치즈, 살사와 함께 올리고 양옆을 접어 단단히 만다.
   zh: |
     香肠鸡蛋早餐卷
-    香肠去肠衣捏碎，中火炒6分钟，至焦黄并达到71°C。
+    香肠去肠衣捏碎，中火炒6分钟，至焦黄并达到74°C。
     倒入加少许盐的蛋液，炒2分钟至凝固。
     和奶酪丝、莎莎酱一起放在温热的饼皮上，折起两边卷紧。
 
@@ -331,32 +331,32 @@ sausage-onion-bap:
   ingredients: [sausage 3 piece, burger_bun 2 piece, onion 1 piece, mustard 2 tsp optional, cooking_oil 2 tsp]
   en: |
     Sausage and fried onion bap
-    Fry the sausages and sliced onion in the oil over medium heat for 14 minutes, turning, until the onion is sticky and the sausages reach 71°C.
+    Fry the sausages and sliced onion in the oil over medium heat for 14 minutes, turning, until the onion is sticky and the sausages reach 74°C.
     Split the sausages lengthways and brown the cut sides for 1 minute.
     Spread the buns with the mustard and fill with the sausages and onion.
   fr: |
     Petit pain à la saucisse et aux oignons
-    Cuisez les saucisses et l’oignon émincé dans l’huile 14 minutes à feu moyen, jusqu’à ce que l’oignon soit confit et les saucisses à 71°C.
+    Cuisez les saucisses et l’oignon émincé dans l’huile 14 minutes à feu moyen, jusqu’à ce que l’oignon soit confit et les saucisses à 74°C.
     Fendez les saucisses et dorez-les 1 minute côté coupé.
     Tartinez les pains de moutarde et garnissez-les de saucisses et d’oignon.
   es: |
     Bollo de salchicha con cebolla
-    Fríe las salchichas y la cebolla en tiras en el aceite 14 minutos a fuego medio, hasta que la cebolla se caramelice y las salchichas alcancen 71°C.
+    Fríe las salchichas y la cebolla en tiras en el aceite 14 minutos a fuego medio, hasta que la cebolla se caramelice y las salchichas alcancen 74°C.
     Abre las salchichas a lo largo y dóralas 1 minuto por el corte.
     Unta los panes con la mostaza y rellénalos con las salchichas y la cebolla.
   ja: |
     ソーセージと炒め玉ねぎのバンズサンド
-    ソーセージと薄切りの玉ねぎを油で中火で14分、玉ねぎが色づきソーセージが71°Cになるまで焼く。
+    ソーセージと薄切りの玉ねぎを油で中火で14分、玉ねぎが色づきソーセージが74°Cになるまで焼く。
     ソーセージを縦に割り、切り口を1分焼く。
     バンズにマスタードを塗り、ソーセージと玉ねぎを挟む。
   ko: |
     소시지 양파 번
-    소시지와 채 썬 양파를 기름에 중불로 14분, 양파가 갈색이 되고 소시지가 71°C가 될 때까지 굽는다.
+    소시지와 채 썬 양파를 기름에 중불로 14분, 양파가 갈색이 되고 소시지가 74°C가 될 때까지 굽는다.
     소시지를 길게 갈라 단면을 1분 굽는다.
     번에 머스터드를 바르고 소시지와 양파를 넣는다.
   zh: |
     香肠洋葱夹包
-    香肠和洋葱丝用油中火翻煎14分钟，至洋葱焦软、香肠达到71°C。
+    香肠和洋葱丝用油中火翻煎14分钟，至洋葱焦软、香肠达到74°C。
     香肠纵向剖开，切面煎1分钟。
     面包抹黄芥末酱，夹入香肠和洋葱。
 

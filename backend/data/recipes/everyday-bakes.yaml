@@ -38,45 +38,45 @@ macaroni-and-cheese:
     牛奶、水和少许盐煮至微沸，下意面。
     中小火煮13分钟，勤搅动，至面熟汁稠。
     离火分次拌入奶酪丝，撒胡椒。
-cottage-pie:
+shepherds-pie:
   category: pie
   cuisine: british
   slots: [dinner]
   moods: [comforting]
   servings: 4
-  minutes: 70
+  minutes: 75
   colour: golden
-  ingredients: [ground_beef 500 g, potato 5 piece, carrot 2 piece, onion 1 piece, stock 300 ml, butter 40 g, salt, black_pepper]
+  ingredients: [ground_lamb 500 g, potato 5 piece, carrot 2 piece, onion 1 piece, stock 300 ml, peas 150 g optional, olive_oil 2 tbsp, salt, black_pepper]
   en: |
-    Cottage pie
-    Brown the beef with the diced onion and carrots over medium-high heat for 10 minutes, to 71°C. Add the stock, season and simmer for 20 minutes.
-    Boil the peeled potatoes in chunks for 18 minutes, then mash with the butter, salt and a splash of their water.
-    Spread the mash over the meat in a dish, rough it up with a fork and bake at 200°C for 25 minutes.
+    Shepherd’s pie
+    Brown the lamb with the diced onion and carrots over medium-high heat for 10 minutes, to 71°C, and spoon off the fat. Add the stock, season, simmer for 20 minutes until thick, and stir in the peas.
+    Meanwhile boil the peeled potatoes in chunks for 18 minutes, then mash with the oil, salt and a splash of their water.
+    Spread the mash over the meat in a dish, rough it up with a fork and bake at 200°C for 25 minutes, until golden.
   fr: |
-    Cottage pie (parmentier anglais)
-    Dorez le bœuf avec oignon et carottes en dés 10 minutes, jusqu’à 71°C. Mouillez de bouillon, assaisonnez et laissez mijoter 20 minutes.
-    Cuisez les pommes de terre pelées 18 minutes et écrasez-les avec le beurre, du sel et un peu de leur eau.
-    Couvrez la viande de purée dans un plat, striez et enfournez 25 minutes à 200°C.
+    Shepherd’s pie (parmentier d’agneau)
+    Dorez l’agneau avec oignon et carottes en dés 10 minutes, jusqu’à 71°C, et dégraissez. Mouillez de bouillon, assaisonnez, laissez réduire 20 minutes et ajoutez les petits pois.
+    Entre-temps, cuisez les pommes de terre pelées 18 minutes à l’eau et écrasez-les avec l’huile, du sel et un peu de leur eau.
+    Couvrez la viande de purée dans un plat, striez et faites dorer 25 minutes à 200°C.
   es: |
-    Pastel de carne y patata
-    Dora la carne con cebolla y zanahoria en dados 10 minutos, hasta 71°C. Añade el caldo, salpimienta y cuece 20 minutos.
-    Cuece las patatas peladas 18 minutos y cháfalas con la mantequilla, sal y un poco de su agua.
-    Cubre la carne con el puré en una fuente, ráyalo y hornea 25 minutos a 200°C.
+    Pastel de cordero y patata (shepherd’s pie)
+    Dora el cordero con cebolla y zanahoria en dados 10 minutos, hasta 71°C, y retira la grasa. Añade el caldo, salpimienta, reduce 20 minutos e incorpora los guisantes.
+    Mientras, cuece las patatas peladas 18 minutos y cháfalas con el aceite, sal y un poco de su agua.
+    Cubre la carne con el puré en una fuente, ráyalo y hornea 25 minutos a 200°C, hasta que se dore.
   ja: |
-    コテージパイ
-    ひき肉と角切りの玉ねぎ、にんじんを10分、71°Cまで炒め、ブイヨンと塩こしょうを加えて20分煮る。
-    皮をむいて切ったじゃがいもを18分ゆで、バター、塩、ゆで汁少々とつぶす。
-    耐熱皿に肉、ポテトの順に重ねて筋をつけ、200°Cで25分焼く。
+    シェパーズパイ
+    ラムひき肉と角切りの玉ねぎ、にんじんを10分、71°Cまで炒めて脂を除く。ブイヨンと塩こしょうを加えて20分煮詰め、グリーンピースを混ぜる。
+    その間に皮をむいて切ったじゃがいもを18分ゆで、油、塩、ゆで汁少々とつぶす。
+    耐熱皿に肉、ポテトの順に重ねて筋をつけ、200°Cで25分こんがり焼く。
   ko: |
-    코티지 파이
-    소고기와 잘게 썬 양파, 당근을 10분, 71°C가 되게 볶고 육수, 소금, 후추를 넣어 20분 끓인다.
-    껍질 벗겨 썬 감자를 18분 삶아 버터, 소금, 삶은 물 약간과 으깬다.
-    그릇에 고기와 감자를 차례로 담고 결을 내 200°C에서 25분 굽는다.
+    셰퍼드 파이
+    다진 양고기와 잘게 썬 양파, 당근을 10분, 71°C가 되게 볶고 기름을 걷는다. 육수, 소금, 후추를 넣어 20분 졸이고 완두콩을 섞는다.
+    그동안 껍질 벗겨 썬 감자를 18분 삶아 기름, 소금, 삶은 물 약간과 으깬다.
+    그릇에 고기와 감자를 차례로 담고 결을 내 200°C에서 25분 노릇하게 굽는다.
   zh: |
-    英式农舍派
-    牛肉末与洋葱丁、胡萝卜丁炒10分钟至71°C，加高汤、盐和胡椒煮20分钟。
-    土豆去皮切块煮18分钟，加黄油、盐和少许煮水压成泥。
-    肉馅入烤盘，盖上土豆泥并划纹，以200°C烤25分钟。
+    英式牧羊人派
+    羊肉末与洋葱丁、胡萝卜丁炒10分钟至71°C，撇去油。加高汤、盐和胡椒煮20分钟至浓稠，拌入豌豆。
+    同时将土豆去皮切块煮18分钟，加油、盐和少许原汤压成泥。
+    肉馅入烤盘，盖上土豆泥并划纹，以200°C烤25分钟至金黄。
 jacket-potato-with-beans:
   category: bake
   cuisine: british
@@ -246,32 +246,32 @@ toad-in-the-hole:
     Toad in the hole (sausages in batter)
     Whisk the eggs, flour, milk and salt to a smooth batter and let it stand.
     Roast the sausages in the oil in a metal tin at 220°C for 15 minutes.
-    Pour the batter into the hot tin and bake for 25 minutes without opening the door, until risen and set and the sausages are 71°C.
+    Pour the batter into the hot tin and bake for 25 minutes without opening the door, until risen and set and the sausages are 74°C.
   fr: |
     Toad in the hole (saucisses en pâte soufflée)
     Fouettez œufs, farine, lait et sel en pâte lisse et laissez reposer.
     Rôtissez les saucisses dans l’huile 15 minutes à 220°C, dans un plat en métal.
-    Versez la pâte dans le plat brûlant et cuisez 25 minutes sans ouvrir, jusqu’à ce qu’elle soit gonflée et les saucisses à 71°C.
+    Versez la pâte dans le plat brûlant et cuisez 25 minutes sans ouvrir, jusqu’à ce qu’elle soit gonflée et les saucisses à 74°C.
   es: |
     Toad in the hole (salchichas en masa al horno)
     Bate huevos, harina, leche y sal y deja reposar la masa.
     Asa las salchichas con el aceite 15 minutos a 220°C en un molde metálico.
-    Vierte la masa en el molde caliente y hornea 25 minutos sin abrir, hasta que suba y cuaje y las salchichas estén a 71°C.
+    Vierte la masa en el molde caliente y hornea 25 minutos sin abrir, hasta que suba y cuaje y las salchichas estén a 74°C.
   ja: |
     トード・イン・ザ・ホール
     卵、小麦粉、牛乳、塩をなめらかに混ぜて休ませる。
     金属の型に油とソーセージを入れ、220°Cで15分焼く。
-    熱い型に生地を流し、扉を開けずに25分、生地が固まりソーセージが71°Cになるまで焼く。
+    熱い型に生地を流し、扉を開けずに25分、生地が固まりソーセージが74°Cになるまで焼く。
   ko: |
     토드 인 더 홀 (소시지 반죽 구이)
     달걀, 밀가루, 우유, 소금을 곱게 섞어 둔다.
     금속 틀에 기름과 소시지를 넣고 220°C에서 15분 굽는다.
-    뜨거운 틀에 반죽을 붓고 문을 열지 않은 채 25분, 반죽이 익고 소시지가 71°C가 되게 굽는다.
+    뜨거운 틀에 반죽을 붓고 문을 열지 않은 채 25분, 반죽이 익고 소시지가 74°C가 되게 굽는다.
   zh: |
     英式面糊烤香肠
     鸡蛋、面粉、牛奶和盐搅成顺滑面糊，静置。
     金属烤盘中放油和香肠，以220°C烤15分钟。
-    趁热倒入面糊，不开门烤25分钟，至膨起凝固、香肠达71°C。
+    趁热倒入面糊，不开门烤25分钟，至膨起凝固、香肠达74°C。
 meatloaf-with-green-beans:
   category: bake
   cuisine: american
@@ -298,17 +298,17 @@ meatloaf-with-green-beans:
     Deja reposar 10 minutos mientras hierves las judías y córtalo.
   ja: |
     ミートローフ いんげん添え
-    ひき肉、すりおろした玉ねぎ、パン粉、卵、ケチャップ少量、塩こしょうを混ぜる。
+    ひき肉、すりおろした玉ねぎ、パン粉、卵、ケチャップの三分の一、塩こしょうを混ぜる。
     天板で形を整えて残りのケチャップを塗り、180°Cで55分、中心が71°Cになるまで焼く。
     10分休ませる間にいんげんをゆで、切った肉に添える。
   ko: |
     미트로프와 그린빈
-    소고기에 간 양파, 빵가루, 달걀, 케첩 일부, 소금, 후추를 섞는다.
+    소고기에 간 양파, 빵가루, 달걀, 케첩 삼분의 일, 소금, 후추를 섞는다.
     덩어리로 빚어 남은 케첩을 바르고 180°C에서 55분, 속이 71°C가 되게 굽는다.
     10분 두는 동안 그린빈을 삶고 고기를 썰어 낸다.
   zh: |
     美式烤肉糕配四季豆
-    牛肉末加洋葱泥、面包糠、鸡蛋、少量番茄酱、盐和胡椒拌匀。
+    牛肉末加洋葱泥、面包糠、鸡蛋、三分之一的番茄酱、盐和胡椒拌匀。
     整成长条，抹上余下的番茄酱，以180°C烤55分钟至71°C。
     静置10分钟后切片，同时把四季豆煮熟作配菜。
 fig-and-goat-cheese-tart:

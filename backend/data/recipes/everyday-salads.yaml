@@ -229,9 +229,9 @@ lentil-and-roasted-carrot-salad:
     렌틸콩을 22분 삶아 건진다.
     오렌지 절반의 즙, 남은 기름, 소금, 후추에 버무리고 당근, 루콜라, 남은 과육을 섞는다.
   zh: |
-    扁豆烤胡萝卜香橙沙拉
+    小扁豆烤胡萝卜香橙沙拉
     胡萝卜切条，拌一半油和盐，以220°C烤25分钟。
-    扁豆煮22分钟至软，沥干。
+    小扁豆煮22分钟至软，沥干。
     用一半橙子的汁、余油、盐和胡椒拌匀，加入胡萝卜、芝麻菜和剩余橙肉。
 quinoa-black-bean-and-mango-salad:
   category: salad
@@ -363,32 +363,32 @@ strawberry-spinach-salad:
     Strawberry, spinach and feta salad
     Toast the nuts in a dry pan over medium heat for 3 minutes.
     Crush a few strawberries with the oil, vinegar and pepper, and slice the rest.
-    Toss the spinach in this dressing and add the strawberries, crumbled feta and nuts.
+    Toss the spinach, young leaves for choice, in this dressing and add the strawberries, crumbled feta and nuts.
   fr: |
     Salade d’épinards, fraises et feta
     Grillez les fruits à coque 3 minutes à sec, à feu moyen.
     Écrasez quelques fraises avec l’huile, le vinaigre et du poivre ; émincez les autres.
-    Assaisonnez-en les épinards et ajoutez fraises, feta émiettée et fruits à coque.
+    Assaisonnez-en les épinards, jeunes de préférence, et ajoutez fraises, feta émiettée et fruits à coque.
   es: |
     Ensalada de espinacas, fresas y feta
     Tuesta los frutos secos 3 minutos en seco a fuego medio.
     Chafa unas fresas con el aceite, el vinagre y pimienta y lamina el resto.
-    Aliña las espinacas y añade las fresas, el feta desmenuzado y los frutos secos.
+    Aliña las espinacas, mejor si son tiernas, y añade las fresas, el feta desmenuzado y los frutos secos.
   ja: |
     いちごとほうれん草、フェタのサラダ
     ナッツを中火で3分からいりする。
     いちご数粒をつぶして油、酢、こしょうと混ぜ、残りは薄く切る。
-    ほうれん草をあえ、いちご、崩したフェタ、ナッツをのせる。
+    生食用のほうれん草をあえ、いちご、崩したフェタ、ナッツをのせる。
   ko: |
     딸기 시금치 페타 샐러드
     견과를 마른 팬에 중불로 3분 볶는다.
     딸기 몇 알을 으깨 기름, 식초, 후추와 섞고 나머지는 썬다.
-    시금치를 버무리고 딸기, 부순 페타, 견과를 올린다.
+    어린 시금치를 버무리고 딸기, 부순 페타, 견과를 올린다.
   zh: |
     草莓菠菜菲达沙拉
     坚果中火干炒3分钟。
     取几颗草莓压碎，与油、醋和胡椒调匀，其余切片。
-    用酱汁拌菠菜，放上草莓、菲达奶酪碎和坚果。
+    用酱汁拌嫩菠菜，放上草莓、菲达奶酪碎和坚果。
 watermelon-and-halloumi-salad:
   category: salad
   cuisine: greek
@@ -506,42 +506,3 @@ potato-egg-and-radish-salad:
     土豆切块，用盐水煮14分钟，沥干放凉。
     鸡蛋煮10分钟，过冷水，剥壳切瓣。
     与蛋黄酱和小萝卜片拌匀，加盐和胡椒。
-pear-blue-cheese-and-endive-salad:
-  category: salad
-  cuisine: international
-  slots: [lunch]
-  moods: [quick, light, adventurous]
-  servings: 2
-  minutes: 10
-  colour: cream
-  ingredients: [pear 2 piece, endive 2 piece, blue_cheese 80 g, nuts 40 g, olive_oil 1 tbsp, black_pepper]
-  en: |
-    Seared pear, endive and blue cheese salad
-    Cut the pears into wedges and sear them in the oil over medium-high heat for 2 minutes a side.
-    Add the nuts and toast for 1 minute.
-    Tip over the separated endive leaves, crumble on the blue cheese and add pepper.
-  fr: |
-    Salade d’endives, poires poêlées et bleu
-    Poêlez les poires en quartiers dans l’huile, 2 minutes par face à feu assez vif.
-    Ajoutez les fruits à coque et grillez-les 1 minute.
-    Versez sur les feuilles d’endive, émiettez le bleu et poivrez.
-  es: |
-    Ensalada de endibias, pera y queso azul
-    Marca las peras en gajos en el aceite, 2 minutos por lado a fuego medio-alto.
-    Añade los frutos secos y tuéstalos 1 minuto.
-    Vuelca sobre las hojas de endibia, desmenuza el queso y pon pimienta.
-  ja: |
-    焼き洋梨とチコリ、ブルーチーズのサラダ
-    くし形の洋梨を油で強めの中火で片面2分ずつ焼く。
-    ナッツを加えて1分炒める。
-    はがしたチコリにのせ、ブルーチーズとこしょうを散らす。
-  ko: |
-    구운 배 엔다이브 블루치즈 샐러드
-    웨지로 썬 배를 기름에 중강불로 면마다 2분 굽는다.
-    견과를 넣어 1분 볶는다.
-    엔다이브 잎 위에 담고 블루치즈와 후추를 뿌린다.
-  zh: |
-    煎梨菊苣蓝纹奶酪沙拉
-    梨切角，用油中大火每面煎2分钟。
-    加坚果炒1分钟。
-    倒在菊苣叶上，撒蓝纹奶酪碎和胡椒。

@@ -117,45 +117,45 @@ tuna-melt:
     金枪鱼沥干，拌蛋黄酱和胡椒。
     与奶酪片一起夹入面包。
     用油中火每面煎3分钟至奶酪融化。
-egg-and-watercress-sandwich:
+cucumber-and-cream-cheese-sandwich:
   category: sandwich
   cuisine: british
   slots: [lunch]
   moods: [quick, light]
   servings: 2
-  minutes: 18
-  colour: cream
-  ingredients: [egg 4 piece, bread 4 slice, mayonnaise 2 tbsp, watercress 30 g optional, salt, black_pepper]
+  minutes: 12
+  colour: green
+  ingredients: [cucumber 0.5 piece, bread 4 slice, cream_cheese 120 g, watercress 30 g optional, salt, black_pepper]
   en: |
-    Egg salad and watercress sandwich
-    Boil the eggs for 10 minutes, cool in cold water and peel.
-    Crush them roughly with the mayonnaise, salt and pepper.
-    Spread thickly on half the bread, add the watercress and close.
+    Cucumber and cream cheese sandwich
+    Slice the cucumber thinly, salt it lightly, leave for 5 minutes and blot dry.
+    Spread all the bread to its edges with the cream cheese and add pepper.
+    Overlap the cucumber on half the slices, add the watercress, close and cut into triangles.
   fr: |
-    Sandwich œuf-mayonnaise au cresson
-    Faites durcir les œufs 10 minutes, rafraîchissez-les et écalez.
-    Écrasez-les avec la mayonnaise, sel et poivre.
-    Tartinez la moitié du pain, ajoutez le cresson et refermez.
+    Sandwich au concombre et au fromage frais
+    Émincez le concombre, salez un peu, laissez dégorger 5 minutes et épongez.
+    Tartinez tout le pain de fromage frais jusqu’aux bords et poivrez.
+    Rangez le concombre sur la moitié des tranches, ajoutez le cresson, refermez et coupez en triangles.
   es: |
-    Sándwich de huevo y berros
-    Cuece los huevos 10 minutos, enfríalos y pélalos.
-    Cháfalos con la mayonesa, sal y pimienta.
-    Unta la mitad del pan, añade los berros y cierra.
+    Sándwich de pepino y queso crema
+    Corta el pepino fino, sálalo un poco, espera 5 minutos y sécalo.
+    Unta todo el pan con el queso crema hasta los bordes y pon pimienta.
+    Reparte el pepino en la mitad de las rebanadas, añade los berros, cierra y corta en triángulos.
   ja: |
-    卵とクレソンのサンドイッチ
-    卵を10分ゆで、冷水に取って殻をむく。
-    マヨネーズと塩こしょうを加えて粗くつぶす。
-    クレソンとともにパンにはさむ。
+    きゅうりとクリームチーズのサンドイッチ
+    きゅうりを薄く切って軽く塩をふり、5分おいて水気をふく。
+    すべてのパンの端までクリームチーズを塗り、こしょうをふる。
+    きゅうりをずらして並べ、クレソンとともにはさんで三角に切る。
   ko: |
-    달걀 물냉이 샌드위치
-    달걀을 10분 삶아 찬물에 식혀 깐다.
-    마요네즈, 소금, 후추를 넣고 굵게 으깬다.
-    물냉이와 함께 빵 사이에 넣는다.
+    오이 크림치즈 샌드위치
+    오이를 얇게 썰어 소금을 살짝 뿌리고 5분 두었다가 물기를 닦는다.
+    모든 빵에 가장자리까지 크림치즈를 바르고 후추를 뿌린다.
+    빵 절반에 오이를 겹쳐 깔고 물냉이를 올린 뒤 덮어 세모로 자른다.
   zh: |
-    鸡蛋西洋菜三明治
-    鸡蛋煮10分钟，过冷水剥壳。
-    加蛋黄酱、盐和胡椒粗略压碎。
-    与西洋菜一起夹入面包。
+    黄瓜奶油奶酪三明治
+    黄瓜切薄片，略撒盐，静置5分钟后吸干。
+    每片面包抹满奶油奶酪，撒胡椒。
+    在一半面包上叠放黄瓜，加西洋菜，合上后切成三角。
 turkey-and-avocado-wrap:
   category: wrap
   cuisine: american
@@ -333,7 +333,7 @@ philly-cheesesteak:
     Ajoutez à feu vif le bœuf tranché très fin, assaisonnez et cuisez 3 minutes, jusqu’à ce qu’il ne soit plus rosé.
     Faites fondre le fromage dessus 1 minute à couvert et garnissez la baguette.
   es: |
-    Bocadillo de ternera y queso de Filadelfia
+    Philly cheesesteak (bocadillo de ternera y queso)
     Dora la cebolla en juliana 8 minutos en el aceite a fuego medio.
     Sube el fuego, añade la carne cortada finísima, salpimienta y hazla 3 minutos, hasta que no quede rosada.
     Funde el queso encima 1 minuto con tapa y rellena el pan.
@@ -401,7 +401,7 @@ ham-and-pickle-sandwich:
   colour: pink
   ingredients: [ham 4 slice, bread 4 slice, cheese 70 g, pickles 40 g optional]
   en: |
-    Ploughman’s ham and cheese sandwich
+    Ham, cheese and pickle sandwich
     Cut the cheese into thick slices, and slice and blot the pickles.
     Lay the cheese on half the bread and fold the ham on top.
     Add the pickles, close, press and halve.
@@ -465,7 +465,7 @@ portobello-burger:
     남은 기름에 소금, 후추 뿌린 버섯을 누르며 면마다 5분 굽고 식초를 둘러 졸인다.
     구운 번에 버섯과 양파를 넣는다.
   zh: |
-    黑醋大褐菇汉堡
+    意式黑醋大褐菇汉堡
     洋葱丝用一半油中火炒10分钟，拨到一边。
     加余油，蘑菇撒盐和胡椒，边压边煎，每面5分钟，淋醋收汁。
     面包烘香，夹入蘑菇和洋葱。

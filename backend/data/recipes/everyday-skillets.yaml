@@ -127,32 +127,32 @@ bangers-and-mash:
   en: |
     Bangers and mash with onions
     Boil the peeled, chopped potatoes in salted water for 18 minutes, then drain and mash with the warm milk and pepper.
-    Meanwhile, fry the sausages and sliced onion in the oil over medium heat for 18 minutes, until brown and 71°C inside.
+    Meanwhile, fry the sausages and sliced onion in the oil over medium heat for 18 minutes, until brown and 74°C inside.
     Add the measured water to the pan, scrape and boil for 2 minutes, and spoon it all over the mash.
   fr: |
     Saucisses-purée aux oignons
     Cuisez les pommes de terre pelées 18 minutes à l’eau salée, puis écrasez-les avec le lait chaud et du poivre.
-    Dorez saucisses et oignon émincé 18 minutes dans l’huile à feu moyen, jusqu’à 71°C à cœur.
+    Dorez saucisses et oignon émincé 18 minutes dans l’huile à feu moyen, jusqu’à 74°C à cœur.
     Déglacez avec l’eau, réduisez 2 minutes et servez sur la purée.
   es: |
     Salchichas con puré y cebolla
     Cuece las patatas peladas 18 minutos en agua con sal y cháfalas con la leche caliente y pimienta.
-    Dora las salchichas y la cebolla en juliana 18 minutos en el aceite, hasta 71°C en el centro.
+    Dora las salchichas y la cebolla en juliana 18 minutos en el aceite, hasta 74°C en el centro.
     Desglasa con el agua, reduce 2 minutos y sirve sobre el puré.
   ja: |
     ソーセージとマッシュポテト
     皮をむいて切ったじゃがいもを塩湯で18分ゆで、温めた牛乳とこしょうを加えてつぶす。
-    ソーセージと薄切りの玉ねぎを油で中火で18分、中心が71°Cになるまで焼く。
+    ソーセージと薄切りの玉ねぎを油で中火で18分、中心が74°Cになるまで焼く。
     分量の水を加えて2分煮詰め、ポテトにかける。
   ko: |
     소시지와 매시트포테이토
     껍질 벗겨 썬 감자를 소금물에 18분 삶아 데운 우유, 후추와 으깬다.
-    소시지와 채 썬 양파를 기름에 중불로 18분, 속이 71°C가 되게 굽는다.
+    소시지와 채 썬 양파를 기름에 중불로 18분, 속이 74°C가 되게 굽는다.
     분량의 물을 부어 2분 졸이고 감자 위에 얹는다.
   zh: |
     英式香肠土豆泥
     土豆去皮切块，用盐水煮18分钟，沥干后加热牛奶和胡椒压成泥。
-    香肠和洋葱丝用油中火煎18分钟至中心达71°C。
+    香肠和洋葱丝用油中火煎18分钟至中心达74°C。
     锅中加水煮2分钟收汁，浇在土豆泥上。
 one-pan-chicken-and-rice:
   category: rice
@@ -202,36 +202,36 @@ chili-con-carne:
   minutes: 50
   colour: red
   loved: true
-  ingredients: [ground_beef 500 g, kidney_beans 480 g, canned_tomato 800 g, onion 1 piece, chili_powder 2 tbsp, sour_cream 80 g optional, cooking_oil 1 tbsp, salt]
+  ingredients: [ground_beef 500 g, kidney_beans 480 g, canned_tomato 800 g, onion 1 piece, chili_powder 1 tbsp, cumin 2 tsp optional, sour_cream 80 g optional, cooking_oil 1 tbsp, salt]
   en: |
     Chili con carne
     Soften the chopped onion in the oil for 5 minutes, then brown the beef over high heat, to 71°C.
-    Stir in the chili powder, then the tomatoes, beans and salt.
+    Stir in the chili powder and cumin, then the tomatoes, beans and salt.
     Simmer, half covered, for 35 minutes, until thick, and top with the sour cream.
   fr: |
     Chili con carne
     Faites fondre l’oignon haché 5 minutes dans l’huile, puis dorez le bœuf à feu vif, jusqu’à 71°C.
-    Ajoutez les épices à chili, les tomates, les haricots et du sel.
+    Ajoutez les épices à chili, le cumin, les tomates, les haricots et du sel.
     Laissez mijoter 35 minutes à demi couvert et servez avec la crème.
   es: |
     Chili con carne
     Pocha la cebolla picada 5 minutos en el aceite y dora la carne a fuego fuerte, hasta 71°C.
-    Añade el chile en polvo, el tomate, las alubias y sal.
+    Añade el chile en polvo, el comino, el tomate, las alubias y sal.
     Guisa medio tapado 35 minutos y sirve con la crema agria.
   ja: |
     チリコンカン
     刻んだ玉ねぎを油で5分炒め、ひき肉を加えて強火で71°Cまで炒める。
-    チリパウダー、トマト、豆、塩を加える。
+    チリパウダー、クミン、トマト、豆、塩を加える。
     ふたをずらして35分煮込み、サワークリームをのせる。
   ko: |
     칠리 콘 카르네
     다진 양파를 기름에 5분 볶고 소고기를 넣어 센 불로 71°C가 되게 볶는다.
-    칠리 파우더, 토마토, 콩, 소금을 넣는다.
+    칠리 파우더, 쿠민, 토마토, 콩, 소금을 넣는다.
     반쯤 덮어 35분 끓이고 사워크림을 올린다.
   zh: |
-    辣豆炖牛肉末
+    墨西哥辣豆肉酱
     洋葱末用油炒5分钟，加牛肉末大火炒至71°C。
-    加辣椒粉炒香，放番茄、红腰豆和盐。
+    加墨西哥辣椒粉和孜然炒香，放番茄、红腰豆和盐。
     半盖炖35分钟至浓稠，配酸奶油。
 bean-corn-and-rice-skillet:
   category: rice

@@ -75,7 +75,7 @@ carrot-and-lentil-soup:
   zh: |
     胡萝卜红扁豆汤
     洋葱和胡萝卜切碎，用油中火炒6分钟，加孜然。
-    加入洗净的扁豆和水，煮20分钟至豆子软烂。
+    加入洗净的红扁豆和水，煮20分钟至豆子软烂。
     打成浓汤，加盐调味。
 broccoli-cheddar-soup:
   category: soup

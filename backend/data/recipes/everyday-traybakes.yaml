@@ -50,32 +50,32 @@ sausage-pepper-and-onion-traybake:
   en: |
     Sheet-pan sausages with peppers and onion
     Heat the oven to 210°C. Cut the peppers and onion into thick strips and toss on a tray with the oil and salt.
-    Add the sausages and roast for 30 minutes, turning once, until browned and 71°C inside.
+    Add the sausages and roast for 30 minutes, turning once, until browned and 74°C inside.
     Pile onto the bread with the juices from the tray.
   fr: |
     Saucisses rôties aux poivrons et à l’oignon
     Chauffez le four à 210°C. Étalez poivrons et oignon en lanières sur une plaque avec l’huile et du sel.
-    Ajoutez les saucisses et rôtissez 30 minutes en les retournant, jusqu’à 71°C à cœur.
+    Ajoutez les saucisses et rôtissez 30 minutes en les retournant, jusqu’à 74°C à cœur.
     Servez sur le pain, arrosé du jus.
   es: |
     Salchichas al horno con pimientos y cebolla
     Calienta el horno a 210°C. Pon pimientos y cebolla en tiras en una bandeja con el aceite y sal.
-    Añade las salchichas y asa 30 minutos, dándoles la vuelta, hasta 71°C en el centro.
+    Añade las salchichas y asa 30 minutos, dándoles la vuelta, hasta 74°C en el centro.
     Sirve sobre el pan con el jugo.
   ja: |
     ソーセージとパプリカのオーブン焼き
     オーブンを210°Cに熱する。太めに切ったパプリカと玉ねぎに油と塩をからめ、天板に広げる。
-    ソーセージをのせ、途中で返して中心が71°Cになるまで30分焼く。
+    ソーセージをのせ、途中で返して中心が74°Cになるまで30分焼く。
     焼き汁ごとパンにのせる。
   ko: |
     소시지 파프리카 오븐구이
     오븐을 210°C로 예열한다. 파프리카와 양파를 굵게 썰어 기름, 소금에 버무려 팬에 편다.
-    소시지를 올리고 한 번 뒤집으며 속이 71°C가 되도록 30분 굽는다.
+    소시지를 올리고 한 번 뒤집으며 속이 74°C가 되도록 30분 굽는다.
     육즙과 함께 빵에 올린다.
   zh: |
     彩椒洋葱烤香肠
     烤箱预热至210°C。彩椒和洋葱切粗条，拌油和盐铺入烤盘。
-    放上香肠烤30分钟，中途翻面，至中心达71°C。
+    放上香肠烤30分钟，中途翻面，至中心达74°C。
     连同汤汁盛在面包上。
 salmon-broccoli-and-potato-traybake:
   category: roast

@@ -384,32 +384,32 @@ french-sausages-with-lentils:
   en: |
     Saucisses-lentilles (sausages with lentils)
     Brown the sausages in the oil over medium heat for 6 minutes, then add the chopped onion and carrots for 5 minutes.
-    Add the rinsed lentils and the water, cover and simmer for 35 minutes, until the lentils are tender and the sausages reach 71°C.
+    Add the rinsed lentils and the water, cover and simmer for 35 minutes, until the lentils are tender and the sausages reach 74°C.
     Boil off any excess liquid, and only now add salt and pepper.
   fr: |
     Saucisses aux lentilles
     Dorez les saucisses dans l’huile 6 minutes à feu moyen, puis faites revenir avec elles l’oignon et les carottes coupés 5 minutes.
-    Ajoutez les lentilles rincées et l’eau, couvrez et laissez mijoter 35 minutes, jusqu’à ce qu’elles soient tendres et les saucisses à 71°C.
+    Ajoutez les lentilles rincées et l’eau, couvrez et laissez mijoter 35 minutes, jusqu’à ce qu’elles soient tendres et les saucisses à 74°C.
     Réduisez le jus au besoin, puis salez et poivrez.
   es: |
     Lentejas con salchichas a la francesa
     Dora las salchichas en el aceite 6 minutos a fuego medio y sofríe con ellas la cebolla y las zanahorias picadas 5 minutos.
-    Añade las lentejas lavadas y el agua, tapa y cuece 35 minutos, hasta que estén tiernas y las salchichas alcancen 71°C.
+    Añade las lentejas lavadas y el agua, tapa y cuece 35 minutos, hasta que estén tiernas y las salchichas alcancen 74°C.
     Reduce el líquido si sobra y salpimienta al final.
   ja: |
     ソーセージとレンズ豆の煮込み
     ソーセージを油で中火で6分焼き、刻んだ玉ねぎとにんじんを加えて5分炒める。
-    洗ったレンズ豆と水を加えてふたをし、35分、豆がやわらかくソーセージの中心が71°Cになるまで煮る。
+    洗ったレンズ豆と水を加えてふたをし、35分、豆がやわらかくソーセージの中心が74°Cになるまで煮る。
     汁が多ければ煮詰め、最後に塩、こしょうで調える。
   ko: |
     소시지 렌틸콩 스튜
     소시지를 기름에 중불로 6분 굽고 썬 양파와 당근을 넣어 5분 볶는다.
-    헹군 렌틸콩과 물을 넣고 덮어 35분, 콩이 무르고 소시지 속이 71°C가 되도록 끓인다.
+    헹군 렌틸콩과 물을 넣고 덮어 35분, 콩이 무르고 소시지 속이 74°C가 되도록 끓인다.
     국물이 많으면 졸이고 마지막에 소금, 후추로 간한다.
   zh: |
     法式香肠炖小扁豆
     香肠用油中火煎6分钟，加洋葱丁和胡萝卜丁炒5分钟。
-    加洗净的小扁豆和水，加盖炖35分钟，至豆软、香肠中心达71°C。
+    加洗净的小扁豆和水，加盖炖35分钟，至豆软、香肠中心达74°C。
     汤多就略收干，最后加盐和黑胡椒。
 
 rabbit-with-mustard:

@@ -453,32 +453,32 @@ tomates-farcies:
     Tomates farcies (stuffed tomatoes on rice)
     Heat the oven to 180°C. Cut lids off the tomatoes, scoop out and chop the pulp, and mix it in a dish with the rice, boiling water and salt.
     Mix the meat with the minced onion, garlic, parsley, salt and pepper. Fill the tomatoes, replace the lids, set on the rice and drizzle with the oil.
-    Bake covered for 30 minutes, then uncovered for 20 minutes, until the rice is tender and the filling reaches 71°C.
+    Bake covered for 30 minutes, then uncovered for 20 minutes, until the rice is tender and the filling reaches 74°C.
   fr: |
     Tomates farcies au riz
     Chauffez le four à 180°C. Décalottez et évidez les tomates. Mêlez la pulpe hachée au riz, à l’eau bouillante et à du sel dans un plat.
     Mélangez la viande, l’oignon, l’ail et le persil hachés, du sel et du poivre. Farcissez les tomates, coiffez-les, posez-les sur le riz et huilez.
-    Cuisez 30 minutes à couvert, puis 20 minutes à découvert, jusqu’à ce que le riz soit tendre et la farce à 71°C.
+    Cuisez 30 minutes à couvert, puis 20 minutes à découvert, jusqu’à ce que le riz soit tendre et la farce à 74°C.
   es: |
     Tomates rellenos de carne sobre arroz
     Calienta el horno a 180°C. Corta una tapa a los tomates, vacíalos y mezcla la pulpa picada en una fuente con el arroz, el agua hirviendo y sal.
     Mezcla la carne con la cebolla, el ajo y el perejil picados, sal y pimienta. Rellena, tapa, coloca sobre el arroz y riega con el aceite.
-    Hornea 30 minutos cubierto y 20 minutos descubierto, hasta que el arroz esté tierno y el relleno alcance 71°C.
+    Hornea 30 minutos cubierto y 20 minutos descubierto, hasta que el arroz esté tierno y el relleno alcance 74°C.
   ja: |
     トマトのファルシ
     オーブンを180°Cに温める。トマトの上部を切って中をくり抜き、刻んだ果肉を米、熱湯、塩と耐熱皿で混ぜる。
     ひき肉に刻んだ玉ねぎ、にんにく、パセリ、塩、こしょうを混ぜて詰め、上部をかぶせて米の上に並べ、油をかける。
-    ホイルで覆って30分、外して20分、米がやわらかくなり肉の中心が71°Cになるまで焼く。
+    ホイルで覆って30分、外して20分、米がやわらかくなり肉の中心が74°Cになるまで焼く。
   ko: |
     토마토 파르시 (고기 채운 토마토)
     오븐을 180°C로 예열한다. 토마토 윗부분을 자르고 속을 파내 다진 뒤 그릇에 쌀, 끓는 물, 소금과 섞는다.
     고기에 다진 양파, 마늘, 파슬리, 소금, 후추를 섞어 채우고 윗부분을 덮어 쌀 위에 놓고 기름을 뿌린다.
-    포일을 덮어 30분, 벗기고 20분, 쌀이 익고 고기 속이 71°C가 되도록 굽는다.
+    포일을 덮어 30분, 벗기고 20분, 쌀이 익고 고기 속이 74°C가 되도록 굽는다.
   zh: |
     法式酿番茄焗饭
     烤箱预热至180°C。番茄切下顶盖，挖出果肉切碎，在烤盘中与大米、沸水和盐拌匀。
     肉末加洋葱末、蒜末、欧芹碎、盐和黑胡椒拌匀，填入番茄，盖上顶盖，放在米上，淋油。
-    盖锡纸烤30分钟，揭开再烤20分钟，至米熟、肉馅达71°C。
+    盖锡纸烤30分钟，揭开再烤20分钟，至米熟、肉馅达74°C。
 
 zucchini-and-rice-gratin:
   category: bake

@@ -281,37 +281,37 @@ chicken-cacciatore:
   servings: 2
   minutes: 45
   colour: red
-  ingredients: [chicken 450 g, canned_tomato 400 g, bell_pepper 1 piece, onion 1 piece, olive_oil 2 tbsp, salt, black_pepper]
+  ingredients: [chicken 450 g, canned_tomato 400 g, mushroom 200 g, rosemary 1 sprig optional, olive 40 g optional, olive_oil 2 tbsp, salt, black_pepper]
   en: |
     Chicken cacciatore
     Season the chicken pieces and brown them in the oil over medium-high heat for 8 minutes.
-    Add the sliced onion and bell pepper and cook for 5 minutes.
-    Add the tomatoes and simmer, half covered, for 25 minutes, until the sauce is thick and the chicken reaches 74°C.
+    Add the quartered mushrooms and the rosemary and cook for 5 minutes.
+    Add the tomatoes and olives and simmer, half covered, for 25 minutes, until the sauce is thick and the chicken reaches 74°C.
   fr: |
     Poulet cacciatore
     Assaisonnez les morceaux de poulet et dorez-les 8 minutes dans l’huile.
-    Ajoutez oignon et poivron émincés et cuisez 5 minutes.
-    Versez les tomates et laissez mijoter 25 minutes à demi couvert, jusqu’à 74°C à cœur.
+    Ajoutez les champignons en quartiers et le romarin et cuisez 5 minutes.
+    Ajoutez tomates et olives et laissez mijoter 25 minutes à demi couvert, jusqu’à 74°C à cœur.
   es: |
     Pollo a la cazadora
     Salpimienta el pollo troceado y dóralo 8 minutos en el aceite.
-    Añade cebolla y pimiento en tiras y rehoga 5 minutos.
-    Vierte el tomate y guisa medio tapado 25 minutos, hasta que el pollo alcance 74°C.
+    Añade los champiñones en cuartos y el romero y rehoga 5 minutos.
+    Agrega el tomate y las aceitunas y guisa medio tapado 25 minutos, hasta que el pollo alcance 74°C.
   ja: |
     鶏肉のカチャトーラ
     鶏肉に塩こしょうし、油で強めの中火で8分焼く。
-    薄切りの玉ねぎとパプリカを加えて5分炒める。
-    トマトを加え、ふたをずらして鶏肉が74°Cになるまで25分煮る。
+    四つ割りのきのことローズマリーを加えて5分炒める。
+    トマトとオリーブを加え、ふたをずらして鶏肉が74°Cになるまで25分煮る。
   ko: |
     치킨 카차토레
     닭고기에 소금, 후추를 뿌려 기름에 중강불로 8분 굽는다.
-    채 썬 양파와 파프리카를 넣고 5분 볶는다.
-    토마토를 넣고 뚜껑을 반쯤 덮어 닭이 74°C가 되게 25분 끓인다.
+    큼직하게 썬 버섯과 로즈메리를 넣고 5분 볶는다.
+    토마토와 올리브를 넣고 뚜껑을 반쯤 덮어 닭이 74°C가 되게 25분 끓인다.
   zh: |
     意式猎人烩鸡
     鸡块撒盐和胡椒，用油中大火煎8分钟。
-    加洋葱丝和彩椒丝炒5分钟。
-    加番茄，半盖炖25分钟至汁浓、鸡肉达74°C。
+    加蘑菇块和迷迭香炒5分钟。
+    加番茄和橄榄，半盖炖25分钟至汁浓、鸡肉达74°C。
 turkey-piccata:
   category: skillet
   cuisine: italian
@@ -528,7 +528,7 @@ salami-tortilla-pizza:
     Retournez-les, étalez la sauce et ajoutez le fromage râpé et le salami.
     Enfournez 6 minutes, jusqu’à ce que les bords dorent.
   es: |
-    Pizza de tortilla con salami
+    Pizza de salami en tortilla de trigo
     Tuesta las tortillas 3 minutos en el horno a 220°C.
     Dales la vuelta, extiende la salsa y añade el queso rallado y el salami.
     Hornea 6 minutos, hasta que se doren los bordes.
@@ -625,3 +625,42 @@ steak-tagliata:
     牛排撒盐和胡椒，用一半油大火每面煎4分钟至63°C，静置5分钟。
     芝麻菜和对半切的小番茄拌余油和盐。
     牛排切薄片，连汁铺上，刨上帕玛森。
+pear-and-blue-cheese-pizza:
+  category: pizza
+  cuisine: italian
+  slots: [lunch, dinner]
+  moods: [adventurous]
+  servings: 2
+  minutes: 30
+  colour: golden
+  ingredients: [pizza_dough 300 g, pear 1 piece, blue_cheese 110 g, nuts 30 g optional, olive_oil 1 tbsp, black_pepper]
+  en: |
+    Pear and blue cheese pizza
+    Heat the oven to 250°C with a tray inside, and stretch the dough thinly on baking paper.
+    Brush with the oil, cover with the cored, thinly sliced pear and crumble on the blue cheese.
+    Bake on the hot tray for 10 minutes, until the crust is brown, and finish with the chopped nuts and pepper.
+  fr: |
+    Pizza à la poire et au bleu
+    Chauffez le four à 250°C avec une plaque et étirez finement la pâte sur du papier cuisson.
+    Huilez, couvrez de fines lamelles de poire et émiettez le bleu.
+    Faites dorer 10 minutes sur la plaque chaude, puis parsemez de fruits à coque concassés et poivrez.
+  es: |
+    Pizza de pera y queso azul
+    Calienta el horno a 250°C con la bandeja dentro y estira la masa fina sobre papel de horno.
+    Pinta con el aceite, cubre con la pera en láminas y desmenuza el queso azul.
+    Hornea 10 minutos en la bandeja caliente, hasta que se dore, y termina con los frutos secos picados y pimienta.
+  ja: |
+    洋梨とブルーチーズのピザ
+    天板ごとオーブンを250°Cに熱し、生地をオーブンシートの上で薄くのばす。
+    油を塗り、芯を除いて薄く切った洋梨を並べ、ブルーチーズを崩してのせる。
+    熱い天板で10分こんがり焼き、刻んだナッツとこしょうを散らす。
+  ko: |
+    배 블루치즈 피자
+    팬을 넣은 채 오븐을 250°C로 예열하고 반죽을 종이 포일 위에 얇게 편다.
+    기름을 바르고 씨를 빼 얇게 썬 배와 부순 블루치즈를 올린다.
+    뜨거운 팬에서 10분 노릇하게 굽고 다진 견과와 후추를 뿌린다.
+  zh: |
+    香梨蓝纹奶酪披萨
+    烤箱连烤盘预热至250°C，面团在烘焙纸上抻薄。
+    刷油，铺上去核切薄片的梨，撒蓝纹奶酪碎。
+    放在热烤盘上烤10分钟至饼边金黄，撒坚果碎和胡椒。

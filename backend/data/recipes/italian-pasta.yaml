@@ -363,32 +363,32 @@ sausage-and-fennel-pasta:
   ingredients: [sausage 3 piece, fennel 1 piece, pasta 170 g, parmesan 20 g optional, olive_oil 1 tbsp, salt]
   en: |
     Sausage and fennel pasta
-    Skin the sausages, break them into the oil and brown over medium-high heat for 6 minutes, to 71°C.
+    Skin the sausages, break them into the oil and brown over medium-high heat for 6 minutes, to 74°C.
     Add the thinly sliced fennel, cover and cook gently for 12 minutes, while you boil the pasta in salted water until al dente.
     Toss everything with a ladle of the cooking water and the grated parmesan.
   fr: |
     Pâtes à la saucisse et au fenouil
-    Émiettez la chair des saucisses dans l’huile et dorez-la 6 minutes à feu assez vif, jusqu’à 71°C.
+    Émiettez la chair des saucisses dans l’huile et dorez-la 6 minutes à feu assez vif, jusqu’à 74°C.
     Ajoutez le fenouil émincé et laissez fondre 12 minutes à couvert ; cuisez les pâtes al dente à l’eau salée.
     Mélangez le tout avec une louche d’eau de cuisson et le parmesan râpé.
   es: |
     Pasta con salchicha e hinojo
-    Desmenuza las salchichas sin piel en el aceite y dóralas 6 minutos a fuego medio-alto, hasta 71°C.
+    Desmenuza las salchichas sin piel en el aceite y dóralas 6 minutos a fuego medio-alto, hasta 74°C.
     Añade el hinojo en juliana y póchalo tapado 12 minutos; cuece la pasta al dente en agua con sal.
     Mezcla todo con un cazo del agua de cocción y el parmesano rallado.
   ja: |
     ソーセージとフェンネルのパスタ
-    ソーセージの皮を除いてほぐし、油で強めの中火で6分、71°Cになるまで炒める。
+    ソーセージの皮を除いてほぐし、油で強めの中火で6分、74°Cになるまで炒める。
     薄切りのフェンネルを加え、ふたをして弱火で12分蒸す。パスタは塩湯でアルデンテにゆでる。
     ゆで汁少々とおろしたパルメザンを加えて全体をあえる。
   ko: |
     소시지 펜넬 파스타
-    소시지 껍질을 벗겨 으깨고 기름에 중강불로 6분, 71°C가 되게 볶는다.
+    소시지 껍질을 벗겨 으깨고 기름에 중강불로 6분, 74°C가 되게 볶는다.
     얇게 썬 펜넬을 넣고 덮어 약불로 12분 익힌다. 파스타는 소금물에 알덴테로 삶는다.
     면수 한 국자와 간 파르메산을 넣고 모두 버무린다.
   zh: |
     香肠球茎茴香意面
-    香肠去肠衣捏碎，用油中大火炒6分钟至71°C。
+    香肠去肠衣捏碎，用油中大火炒6分钟至74°C。
     加茴香薄片，加盖小火焖12分钟，同时用盐水把意面煮至弹牙。
     加一勺面汤和帕玛森碎，全部拌匀。
 tuna-and-tomato-pasta:
@@ -519,32 +519,32 @@ pasta-with-quick-meat-sauce:
   ingredients: [ground_meat 225 g, pasta 170 g, pasta_sauce 350 g, cheese 30 g optional, salt, black_pepper]
   en: |
     Pasta with quick meat sauce
-    Brown the seasoned ground meat over high heat for 6 minutes, breaking it up, until it reaches 71°C (74°C for poultry).
+    Brown the seasoned ground meat over high heat for 6 minutes, breaking it up, until it reaches 74°C.
     Add the pasta sauce and simmer for 10 minutes while you boil the pasta in salted water until al dente.
     Drain, toss with the sauce and grate the cheese over.
   fr: |
-    Pâtes à la viande express
-    Faites dorer la viande assaisonnée 6 minutes à feu vif en l’égrenant, jusqu’à 71°C (74°C pour la volaille).
+    Pâtes express à la viande hachée
+    Faites dorer la viande assaisonnée 6 minutes à feu vif en l’égrenant, jusqu’à 74°C.
     Ajoutez la sauce et laissez mijoter 10 minutes ; cuisez les pâtes al dente à l’eau salée.
     Égouttez, mêlez à la sauce et râpez le fromage dessus.
   es: |
     Pasta rápida con carne picada
-    Dora la carne salpimentada 6 minutos a fuego fuerte, desmenuzándola, hasta 71°C (74°C si es de ave).
+    Dora la carne salpimentada 6 minutos a fuego fuerte, desmenuzándola, hasta 74°C.
     Añade la salsa y cuece 10 minutos mientras hierves la pasta al dente en agua con sal.
     Escurre, mezcla con la salsa y ralla el queso encima.
   ja: |
     時短ミートパスタ
-    ひき肉に塩こしょうし、強火で6分、71°C（鶏肉は74°C）になるまでほぐし炒める。
+    ひき肉に塩こしょうし、強火で6分、74°Cになるまでほぐし炒める。
     パスタソースを加えて10分煮る。パスタは塩湯でアルデンテにゆでる。
     湯をきってソースとあえ、チーズをおろしかける。
   ko: |
     간단 미트소스 파스타
-    다진 고기에 소금, 후추를 뿌려 센 불에서 6분, 71°C(가금류는 74°C)가 되게 볶는다.
+    다진 고기에 소금, 후추를 뿌려 센 불에서 6분, 74°C가 되게 볶는다.
     파스타 소스를 넣어 10분 끓이고, 파스타는 소금물에 알덴테로 삶는다.
     면을 건져 소스에 버무리고 치즈를 갈아 올린다.
   zh: |
     快手肉酱意面
-    肉末加盐和胡椒，大火炒散6分钟至71°C（禽肉74°C）。
+    肉末加盐和胡椒，大火炒散6分钟至74°C。
     加意面酱煮10分钟，同时用盐水把意面煮至弹牙。
     捞出拌酱，擦上奶酪丝。
 smoked-salmon-pasta:

@@ -459,32 +459,32 @@ albondigas-in-almond-sauce:
     Albóndigas (Spanish meatballs in almond sauce)
     Dampen and crumble half of the bread. Knead with the meat, egg, a little minced garlic, salt and pepper, and roll into small balls.
     Fry the almonds and the remaining bread and garlic in the oil over medium heat for 3 minutes. Lift out and blend with the wine and water.
-    Brown the balls in the same pan for 6 minutes, add the sauce and salt, and simmer for 15 minutes, until they reach 71°C.
+    Brown the balls in the same pan for 6 minutes, add the sauce and salt, and simmer for 15 minutes, until they reach 74°C.
   fr: |
     Albóndigas (boulettes en sauce aux amandes)
     Humectez et émiettez la moitié du pain. Malaxez avec la viande, l’œuf, un peu d’ail haché, du sel et du poivre, et formez des boulettes.
     Dorez les amandes et le reste du pain et de l’ail dans l’huile 3 minutes à feu moyen. Mixez-les avec le vin et l’eau.
-    Dorez les boulettes 6 minutes dans la même poêle, ajoutez la sauce, salez et laissez mijoter 15 minutes, jusqu’à 71°C à cœur.
+    Dorez les boulettes 6 minutes dans la même poêle, ajoutez la sauce, salez et laissez mijoter 15 minutes, jusqu’à 74°C à cœur.
   es: |
     Albóndigas en salsa de almendras
     Humedece y desmiga la mitad del pan. Amasa con la carne, el huevo, un poco del ajo picado, sal y pimienta y forma bolitas.
     Fríe las almendras y el resto del pan y del ajo en el aceite 3 minutos a fuego medio. Tritúralos con el vino y el agua.
-    Dora las albóndigas en la misma sartén 6 minutos, añade la salsa y sal y cuece 15 minutos, hasta 71°C en el centro.
+    Dora las albóndigas en la misma sartén 6 minutos, añade la salsa y sal y cuece 15 minutos, hasta 74°C en el centro.
   ja: |
     アルボンディガス（肉だんごのアーモンドソース煮）
     パンの半量を湿らせてほぐし、ひき肉、卵、刻んだにんにく少々、塩、こしょうと練って小さく丸める。
     アーモンドと残りのパン、にんにくを油で中火で3分焼いて取り出し、ワイン、水と攪拌する。
-    同じフライパンで肉だんごを6分焼き、ソースと塩を加えて15分、中心が71°Cになるまで煮る。
+    同じフライパンで肉だんごを6分焼き、ソースと塩を加えて15分、中心が74°Cになるまで煮る。
   ko: |
     알본디가스 (아몬드 소스 미트볼)
     빵 절반을 적셔 부수고 고기, 달걀, 다진 마늘 약간, 소금, 후추와 치대 작게 빚는다.
     아몬드와 남은 빵, 마늘을 기름에 중불로 3분 구워 건지고 와인, 물과 간다.
-    같은 팬에 완자를 6분 굽고 소스와 소금을 넣어 15분, 속이 71°C가 되도록 끓인다.
+    같은 팬에 완자를 6분 굽고 소스와 소금을 넣어 15분, 속이 74°C가 되도록 끓인다.
   zh: |
     西班牙巴旦木酱肉丸
     一半面包打湿捏碎，与肉末、鸡蛋、少许蒜末、盐和黑胡椒揉匀，搓成小丸子。
     巴旦木和其余面包、蒜用油中火煎3分钟，捞出，加白葡萄酒和水打成汁。
-    原锅煎肉丸6分钟，加酱汁和盐煮15分钟，至中心达71°C。
+    原锅煎肉丸6分钟，加酱汁和盐煮15分钟，至中心达74°C。
 
 macarrones-con-chorizo:
   category: pasta

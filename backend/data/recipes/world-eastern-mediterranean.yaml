@@ -424,8 +424,8 @@ mujaddara:
     채 썬 양파를 기름에 중불로 25분 진한 갈색이 나게 볶는다.
     절반은 기름째 밥에 섞고 나머지는 위에 올린다.
   zh: |
-    中东焦洋葱扁豆饭
-    扁豆加水，加盖煮15分钟，放大米、孜然和盐，小火焖20分钟。
+    中东焦洋葱小扁豆饭
+    小扁豆加水，加盖煮15分钟，放大米、孜然和盐，小火焖20分钟。
     洋葱丝用油中火炒25分钟至深褐色。
     一半连油拌入饭中，其余铺在上面。
 falafel-pita:
@@ -470,7 +470,7 @@ falafel-pita:
 chicken-shawarma:
   category: wrap
   cuisine: middle_eastern
-  slots: [dinner]
+  slots: [lunch, dinner]
   moods: [adventurous]
   servings: 2
   minutes: 40

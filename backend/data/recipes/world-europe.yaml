@@ -50,32 +50,32 @@ bratwurst-with-sauerkraut:
   en: |
     Bratwurst with sauerkraut and potatoes
     Brown the sausages in the oil over medium heat for 6 minutes.
-    Add the drained sauerkraut, grated apple and water, cover and simmer for 20 minutes, until the sausages are 71°C.
+    Add the drained sauerkraut, grated apple and water, cover and simmer for 20 minutes, until the sausages are 74°C.
     Meanwhile, boil the quartered potatoes in salted water for 18 minutes and serve alongside.
   fr: |
     Saucisses grillées, choucroute et pommes de terre
     Dorez les saucisses 6 minutes dans l’huile à feu moyen.
-    Ajoutez choucroute égouttée, pomme râpée et eau et laissez mijoter 20 minutes à couvert, jusqu’à 71°C à cœur.
+    Ajoutez choucroute égouttée, pomme râpée et eau et laissez mijoter 20 minutes à couvert, jusqu’à 74°C à cœur.
     Servez avec les pommes de terre cuites 18 minutes à l’eau salée.
   es: |
     Salchichas con chucrut y patatas
     Dora las salchichas 6 minutos en el aceite a fuego medio.
-    Añade el chucrut escurrido, la manzana rallada y el agua y cuece tapado 20 minutos, hasta 71°C.
+    Añade el chucrut escurrido, la manzana rallada y el agua y cuece tapado 20 minutos, hasta 74°C.
     Sirve con las patatas en cuartos, hervidas 18 minutos con sal.
   ja: |
     ソーセージとザワークラウトの蒸し煮
     ソーセージを油で中火で6分焼く。
-    汁をきったザワークラウト、おろしたりんご、水を加え、ふたをして71°Cになるまで20分煮る。
+    汁をきったザワークラウト、おろしたりんご、水を加え、ふたをして74°Cになるまで20分煮る。
     切ったじゃがいもを塩湯で18分ゆでて添える。
   ko: |
     소시지와 사워크라우트
     소시지를 기름에 중불로 6분 굽는다.
-    물기 뺀 사워크라우트, 간 사과, 물을 넣고 덮어 소시지가 71°C가 되게 20분 끓인다.
+    물기 뺀 사워크라우트, 간 사과, 물을 넣고 덮어 소시지가 74°C가 되게 20분 끓인다.
     썬 감자를 소금물에 18분 삶아 곁들인다.
   zh: |
     德式酸菜香肠配土豆
     香肠用油中火煎6分钟。
-    加沥干的酸菜、苹果丝和水，加盖焖20分钟至香肠达71°C。
+    加沥干的酸菜、苹果丝和水，加盖焖20分钟至香肠达74°C。
     土豆切块，用盐水煮18分钟作配菜。
 potato-pancakes-with-applesauce:
   category: fritters
@@ -395,37 +395,37 @@ pork-and-clams-alentejana:
   slots: [dinner]
   moods: [adventurous]
   servings: 2
-  minutes: 45
+  minutes: 50
   colour: orange
   ingredients: [pork 280 g, clams 350 g, potato 2 piece, white_wine 120 ml, garlic 3 clove, paprika 2 tsp, olive_oil 2 tbsp, salt]
   en: |
     Pork and clams Alentejo style
-    Rub the cubed pork with the paprika, crushed garlic and salt. Fry the diced potatoes in the oil over medium heat for 18 minutes and lift out.
+    Soak the clams in cold salted water for 30 minutes. Meanwhile rub the cubed pork with the paprika, crushed garlic and salt. Fry the diced potatoes in the oil over medium heat for 18 minutes and lift out.
     Brown the pork in the pan for 7 minutes, until no pink is left.
     Add the wine and scrubbed clams and cover for 6 minutes, until they open. Discard any that stay closed and stir in the potatoes.
   fr: |
     Porc aux palourdes à l’alentejana
-    Frottez le porc en cubes de paprika, d’ail écrasé et de sel. Dorez les pommes de terre en dés 18 minutes dans l’huile et réservez.
+    Faites dégorger les palourdes 30 minutes dans l’eau froide salée. Entre-temps, frottez le porc en cubes de paprika, d’ail écrasé et de sel. Dorez les pommes de terre en dés 18 minutes dans l’huile et réservez.
     Saisissez le porc 7 minutes, jusqu’à ce qu’il ne soit plus rosé.
     Ajoutez vin et palourdes lavées et laissez ouvrir 6 minutes à couvert. Jetez celles restées fermées et ajoutez les pommes de terre.
   es: |
     Cerdo con almejas a la alentejana
-    Adoba el cerdo en dados con pimentón, ajo majado y sal. Fríe las patatas en dados 18 minutos en el aceite y sácalas.
+    Deja las almejas 30 minutos en agua fría con sal. Mientras, adoba el cerdo en dados con pimentón, ajo majado y sal. Fríe las patatas en dados 18 minutos en el aceite y sácalas.
     Dora el cerdo 7 minutos, hasta que no quede rosado.
     Añade el vino y las almejas limpias y tapa 6 minutos, hasta que se abran. Desecha las cerradas y mezcla con las patatas.
   ja: |
     豚肉とあさりのアレンテージョ風
-    角切りの豚肉にパプリカ粉、にんにく、塩をもみ込む。角切りのじゃがいもを油で18分焼いて取り出す。
+    あさりは冷たい塩水で30分砂抜きする。その間に角切りの豚肉にパプリカ粉、にんにく、塩をもみ込む。角切りのじゃがいもを油で18分焼いて取り出す。
     豚肉を赤みがなくなるまで7分焼く。
-    ワインと砂抜きしたあさりを加えて6分蒸す。開かないものは捨て、いもを混ぜる。
+    ワインと洗ったあさりを加えて6分蒸す。開かないものは捨て、いもを混ぜる。
   ko: |
     알렌테주식 돼지고기 조개 볶음
-    깍둑 썬 돼지고기에 파프리카 가루, 다진 마늘, 소금을 바른다. 깍둑 썬 감자는 기름에 18분 구워 덜어 둔다.
+    조개는 찬 소금물에 30분 해감한다. 그동안 깍둑 썬 돼지고기에 파프리카 가루, 다진 마늘, 소금을 바른다. 깍둑 썬 감자는 기름에 18분 구워 덜어 둔다.
     고기를 붉은 기가 없게 7분 볶는다.
-    와인과 해감한 조개를 넣고 덮어 6분 익힌다. 입을 안 벌린 것은 버리고 감자를 섞는다.
+    와인과 씻은 조개를 넣고 덮어 6분 익힌다. 입을 안 벌린 것은 버리고 감자를 섞는다.
   zh: |
     葡式蛤蜊炒猪肉
-    猪肉丁用红椒粉、蒜泥和盐抓匀。土豆丁用油煎18分钟后盛出。
+    蛤蜊用冷盐水泡30分钟吐沙。同时将猪肉丁用红椒粉、蒜泥和盐抓匀。土豆丁用油煎18分钟后盛出。
     猪肉煎7分钟至熟透。
     加酒和洗净的蛤蜊，加盖焖6分钟至开口，丢弃未开口的，拌入土豆。
 baked-trout-with-dill-potatoes:
@@ -471,41 +471,41 @@ lecso:
   category: stew
   cuisine: eastern_european
   slots: [lunch, dinner]
-  moods: [light, comforting]
+  moods: [comforting]
   servings: 2
-  minutes: 35
+  minutes: 40
   colour: red
-  ingredients: [bell_pepper 4 piece, tomato 3 piece, onion 1 piece, egg 4 piece, cooking_oil 2 tbsp, salt, black_pepper]
+  ingredients: [bell_pepper 4 piece, smoked_sausage 2 piece, tomato 3 piece, onion 1 piece, paprika 2 tsp optional, cooking_oil 1 tbsp, salt]
   en: |
-    Lecsó (Hungarian pepper stew with eggs)
-    Fry the sliced onion and peppers in the oil over medium heat for 10 minutes.
-    Add the cut-up tomatoes, season and simmer for 15 minutes, until soft and thick.
-    Stir in the beaten eggs and cook for 3 minutes, until set.
+    Lecsó (Hungarian pepper and sausage stew)
+    Fry the sliced sausages and onion in the oil over medium heat for 6 minutes, then stir in the paprika off the heat.
+    Add the peppers in wide strips and a little salt, cover and cook over medium heat for 10 minutes.
+    Add the cut-up tomatoes and simmer uncovered for 15 minutes, until soft and thick.
   fr: |
-    Lecsó (ragoût hongrois de poivrons aux œufs)
-    Faites revenir oignon et poivrons émincés 10 minutes dans l’huile.
-    Ajoutez les tomates coupées, assaisonnez et laissez compoter 15 minutes.
-    Incorporez les œufs battus et cuisez 3 minutes, jusqu’à ce qu’ils soient pris.
+    Lecsó (ragoût hongrois de poivrons à la saucisse)
+    Faites revenir saucisses et oignon émincés 6 minutes dans l’huile à feu moyen, puis ajoutez le paprika hors du feu.
+    Ajoutez les poivrons en larges lanières, salez un peu et cuisez 10 minutes à couvert, à feu moyen.
+    Ajoutez les tomates coupées et laissez compoter 15 minutes à découvert.
   es: |
-    Lecsó (guiso húngaro de pimientos con huevo)
-    Sofríe la cebolla y los pimientos en tiras 10 minutos en el aceite.
-    Añade el tomate picado, salpimienta y cuece 15 minutos.
-    Incorpora los huevos batidos y cocina 3 minutos, hasta que cuajen.
+    Lecsó (guiso húngaro de pimientos y salchicha)
+    Sofríe las salchichas en rodajas y la cebolla en juliana 6 minutos en el aceite y añade el pimentón fuera del fuego.
+    Agrega los pimientos en tiras anchas y algo de sal y cocina tapado 10 minutos a fuego medio.
+    Añade el tomate troceado y cuece destapado 15 minutos, hasta que espese.
   ja: |
-    レチョー（パプリカと卵の煮込み）
-    細切りの玉ねぎとパプリカを油で中火で10分炒める。
-    刻んだトマトと塩こしょうを加え、15分煮る。
-    溶き卵を混ぜ、固まるまで3分火を通す。
+    レチョー（パプリカとソーセージの煮込み）
+    輪切りのソーセージと薄切りの玉ねぎを油で中火で6分炒め、火を止めてパプリカ粉を混ぜる。
+    太めに切ったパプリカと塩少々を加え、ふたをして中火で10分蒸し煮にする。
+    ざく切りのトマトを加え、ふたを外してとろりとするまで15分煮る。
   ko: |
-    레초 (헝가리식 파프리카 달걀 스튜)
-    채 썬 양파와 파프리카를 기름에 중불로 10분 볶는다.
-    썬 토마토, 소금, 후추를 넣고 15분 졸인다.
-    푼 달걀을 섞어 굳을 때까지 3분 익힌다.
+    레초 (헝가리식 파프리카 소시지 스튜)
+    썬 소시지와 양파를 기름에 중불로 6분 볶고 불을 끈 뒤 파프리카 가루를 섞는다.
+    굵게 썬 파프리카와 소금 약간을 넣고 덮어 중불로 10분 익힌다.
+    썬 토마토를 넣고 뚜껑을 연 채 15분 걸쭉하게 졸인다.
   zh: |
-    匈牙利彩椒番茄烩蛋
-    洋葱丝和彩椒丝用油中火炒10分钟。
-    加番茄丁、盐和胡椒，炖15分钟至浓稠。
-    拌入蛋液，煮3分钟至凝固。
+    匈牙利彩椒番茄炖香肠
+    香肠片和洋葱丝用油中火炒6分钟，离火拌入红椒粉。
+    加彩椒宽条和少许盐，加盖中火焖10分钟。
+    加番茄块，开盖炖15分钟至软烂浓稠。
 tavce-gravce:
   category: bake
   cuisine: eastern_european
