@@ -1,21 +1,18 @@
 import { UNMEASURED, formatNumber, quantityAtShare } from '@meal-planner/kitchen';
-import { useForm, useStore } from '@tanstack/react-form';
 import { useMemo, useState } from 'react';
 import { BLANK_FORM, formOfItem, itemFormSchema, readItemForm } from '../store/itemForm';
-import { useFormErrors } from './useFormErrors';
+import { useCheckedForm } from './useCheckedForm';
 import { useWords } from './useWords';
 
 /** The item editor's state, for a new item or for `item`. `submit(save)` saves a valid draft. */
 export const useItemForm = (item) => {
   const { language } = useWords();
   const [defaultValues] = useState(() => (item ? formOfItem(item, language) : BLANK_FORM));
-  const form = useForm({
+  const { form, values, errors } = useCheckedForm({
     defaultValues,
-    validators: { onSubmit: itemFormSchema(language) },
+    schema: itemFormSchema(language),
     onSubmit: ({ value, meta: { save } }) => save(readItemForm(value, item, language).draft),
   });
-  const values = useStore(form.store, (state) => state.values);
-  const errors = useFormErrors(form);
   const { draft, shownUnit } = useMemo(
     () => readItemForm(values, item, language),
     [values, item, language],

@@ -1,23 +1,26 @@
-import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { currentDay } from '../store/clock';
 import { weightFormSchema } from '../store/weights';
-import { useFormErrors } from './useFormErrors';
+import { useCheckedForm } from './useCheckedForm';
 import { useWords } from './useWords';
 
 /** The weight form's state. `submit(save)` saves a valid `{ kg, day }`. */
 export const useWeightForm = () => {
   const schema = weightFormSchema(useWords().language);
   const [defaultValues] = useState(() => ({ kg: '', day: currentDay() }));
-  const form = useForm({
+  const { form, values, errors } = useCheckedForm({
     defaultValues,
-    validators: { onSubmit: schema },
+    schema,
     onSubmit: ({ value, meta: { save } }) => save(schema.parse(value)),
   });
   return {
-    values: useStore(form.store, (state) => state.values),
-    errors: useFormErrors(form),
+    values,
+    errors,
     set: form.setFieldValue,
-    submit: (save) => form.handleSubmit({ save }),
+    submit: async (save) => {
+      // With no mounted fields, `handleSubmit` would stop at the errors of the last attempt.
+      await form.validate('submit');
+      return form.handleSubmit({ save });
+    },
   };
 };
