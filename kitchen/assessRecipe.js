@@ -3,9 +3,17 @@ import { EMPTY_TALLY, addTallies, likeBonusOf, rankOf, scoreOf, tallyIngredient 
 import { drawStock } from './stock/drawStock.js';
 import { isBasic } from './vocabulary.js';
 
+// A basic is never missing, but measured oil still comes off the bottle. Water comes from the tap.
+const drawBasic = (ingredient, stock, left) => {
+  const isDrawn = ingredient.amount !== null && ingredient.code !== 'water';
+  return isDrawn ? drawStock(ingredient, stock.basics.get(ingredient.code) ?? [], left).draws : [];
+};
+
 const assessIngredient = (ingredient, stock, left) => {
   const bare = { ingredient, source: null, draws: [], lacking: ingredient.amount };
-  if (isBasic(ingredient.code)) return { ...bare, status: 'basic' };
+  if (isBasic(ingredient.code)) {
+    return { ...bare, status: 'basic', draws: drawBasic(ingredient, stock, left) };
+  }
   const sources = stock.covers.get(ingredient.code);
   if (!sources) {
     const spoiled = stock.spoiled.get(ingredient.code);
@@ -33,7 +41,7 @@ export const assessRecipe = (recipe, stock, { like = 0, scale = 1, left = new Ma
   );
   const tally = lines
     .filter(({ status }) => status !== 'basic')
-    .map(({ ingredient, source }) => tallyIngredient(ingredient.optional, source?.entry))
+    .map(({ ingredient, source }) => tallyIngredient(ingredient.optional, source))
     .reduce(addTallies, EMPTY_TALLY);
   const likeBonus = likeBonusOf(like);
   const toBuy = lines.filter(

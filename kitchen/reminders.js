@@ -39,6 +39,7 @@ export const planReminders = (items, preferences, announcedAt, now) => {
       moments.set(item.expiresOn, momentFor(item.expiresOn, preferences, now) ?? lastChance);
     }
     const at = moments.get(item.expiresOn);
+    if (at === lastChance && dayOf(new Date(at)) > item.expiresOn) continue;
     if (!groups.has(at)) groups.set(at, { at, items: [] });
     groups.get(at).items.push(item);
   }

@@ -32,6 +32,15 @@ const rankRecipes = (catalogue, covers) => {
   return { ranks: usesStock ? ranks : ranks.fill(0), missing };
 };
 
+// Keeping the best few in order is quickest, until a late page makes them many.
+const MOST_KEPT_IN_ORDER = 120;
+
+const sortAll = (positions, count, { ranks, order, missing, mostMissing }) =>
+  [...positions]
+    .filter((position) => missing[position] <= mostMissing)
+    .sort((a, b) => ranks[b] + order[b] - (ranks[a] + order[a]))
+    .slice(0, count);
+
 const takeBest = (positions, count, { ranks, order, missing, mostMissing }) => {
   const best = [];
   const keys = [];
@@ -68,7 +77,8 @@ export const suggest = (catalogue, request, day) => {
   const pageOf = (slot) => {
     const fitting = catalogue.bySlotAndMood.get(slot).get(mood);
     if (skipped >= fitting.length) return [];
-    return takeBest(fitting, skipped + PAGE_SIZE, standings)
+    const rank = skipped < MOST_KEPT_IN_ORDER ? takeBest : sortAll;
+    return rank(fitting, skipped + PAGE_SIZE, standings)
       .slice(skipped)
       .map((position) => catalogue.recipes[position]);
   };

@@ -14,7 +14,7 @@ const COOKING_WORDS = new Set(
   patty cake ball meatball pancake crepe omelette fritter dumpling toast sandwich wrap roll crust crouton
   curry stew porridge smoothie mince slice piece strip stick ring chip crisp round wedge cube shell seed
   white yolk curd ice mix roast brown sweet syrup pickle liquid sprout stock base heart rib breast leg
-  fry sprinkle thinly sliced`.split(/\s+/),
+  fry sprinkle thinly sliced chopped diced dip`.split(/\s+/),
 );
 
 const singular = (word) =>

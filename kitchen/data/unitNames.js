@@ -5,7 +5,7 @@ export default {
   oz: { en: '# oz', fr: '# oz', es: '# oz', ja: '#oz', ko: '#oz', zh: '#盎司' },
   lb: { en: '# lb', fr: '# lb', es: '# lb', ja: '#lb', ko: '#lb', zh: '#磅' },
   ml: { en: '# ml', fr: '# ml', es: '# ml', ja: '#ml', ko: '#ml', zh: '#毫升' },
-  l: { en: '# l', fr: '# l', es: '# l', ja: '#L', ko: '#L', zh: '#升' },
+  l: { en: '# L', fr: '# L', es: '# L', ja: '#L', ko: '#L', zh: '#升' },
   fl_oz: { en: '# fl oz', fr: '# oz liq.', es: '# oz líq.', ja: '#液量oz', ko: '#fl oz', zh: '#液盎司' },
   gal: { en: '# gal', fr: '# gal', es: '# gal', ja: '#ガロン', ko: '#갤런', zh: '#加仑' },
   cup: { en: '# cup|# cups', fr: '# tasse|# tasses', es: '# taza|# tazas', ja: '#カップ', ko: '#컵', zh: '#杯' },

@@ -5,7 +5,7 @@ const CLOSENESS = { same: 0, kind: 0, parent: 1, standIn: 2 };
 
 let standInUses;
 
-/** The ingredients that a food can serve as, each `{ need, relation }`. Basics need no cover. */
+/** The ingredients that a food can serve as, each `{ need, relation, basic }`. */
 export const needsServedBy = perFood((code) => {
   standInUses ??= listStandInUses();
   const relations = new Map();
@@ -19,9 +19,7 @@ export const needsServedBy = perFood((code) => {
       relations.set(need, isParent ? 'parent' : 'standIn');
     }
   }
-  return [...relations]
-    .filter(([need]) => !isBasic(need))
-    .map(([need, relation]) => ({ need, relation }));
+  return [...relations].map(([need, relation]) => ({ need, relation, basic: isBasic(need) }));
 });
 
 // Lower is used first: food about to go, then the closest food, the soonest, the most plentiful.
@@ -34,12 +32,14 @@ const turnOf = ({ expiry, quantity }, relation) =>
 /**
  * For each ingredient that the stock covers, its sources `{ entry, relation }`, the first to use
  * leading. An entry is `{ code, expiry, quantity }` in bands; expired ones cover nothing.
+ * Basics are left out, as they never score; with `ofBasics`, only they are covered.
  */
-export const coverNeeds = (entries) => {
+export const coverNeeds = (entries, { ofBasics = false } = {}) => {
   const covers = new Map();
   for (const entry of entries) {
     if (entry.expiry === 'expired') continue;
-    for (const { need, relation } of needsServedBy(entry.code)) {
+    for (const { need, relation, basic } of needsServedBy(entry.code)) {
+      if (basic !== ofBasics) continue;
       const source = { entry, relation, turn: turnOf(entry, relation) };
       const sources = covers.get(need);
       if (!sources) covers.set(need, [source]);

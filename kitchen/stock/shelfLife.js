@@ -51,7 +51,7 @@ export const expiryAfterMove = (item, place, today) => {
 
   // Between pantry and fridge, the share of its life that is left carries over.
   const [before, after] = [keepingDays(code, location), keepingDays(code, place)];
-  if (after === null || (openedOn && after > before)) return expiresOn;
+  if (after === null || (after > before && (openedOn || place === 'pantry'))) return expiresOn;
   const shareLeft = daysLeft === null || !before ? 1 : Math.min(1, daysLeft / before);
   return before === after ? expiresOn : addDays(today, Math.floor(shareLeft * after));
 };

@@ -26,7 +26,13 @@ export const surveyStock = (items, preferences, today) => {
     }
   }
   const usable = entries.filter(({ expiry }) => expiry !== 'expired');
-  return { exclusions, usable, spoiled, covers: coverNeeds(usable) };
+  return {
+    exclusions,
+    usable,
+    spoiled,
+    covers: coverNeeds(usable),
+    basics: coverNeeds(usable, { ofBasics: true }),
+  };
 };
 
 /** All that the server learns of the stock: each code once, with the bands of its soonest good batch. */

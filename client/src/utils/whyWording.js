@@ -73,9 +73,10 @@ export const shortfallInWords = (t, { status, lacking, ingredient }) =>
 
 /** Each of the cook's own items that a recipe draws on: `{ code, name, facts, isDue }`. */
 export const itemsInWords = (t, { lines }, today) =>
-  lines.flatMap((line) =>
-    (line.draws.length > 0 ? line.draws : [line.source].filter(Boolean)).map(
-      ({ entry, relation }, at, all) => ({
+  lines
+    .filter(({ source }) => source)
+    .flatMap((line) =>
+      (line.draws.length > 0 ? line.draws : [line.source]).map(({ entry, relation }, at, all) => ({
         code: entry.code,
         name: entry.item.name,
         isDue: entry.expiry === 'within_2_days',
@@ -86,9 +87,8 @@ export const itemsInWords = (t, { lines }, today) =>
           entry.quantity === 'low' && t('why.runningLow'),
           at === all.length - 1 && shortfallInWords(t, line),
         ]),
-      }),
-    ),
-  );
+      })),
+    );
 
 /** What else speaks for a dish: the mood, past cooking, and the exclusions that it respects. */
 export const fitInWords = (
