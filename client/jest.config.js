@@ -27,6 +27,8 @@ const projectFor = (platform) => {
       ...preset.moduleNameMapper,
       '^axios$': require.resolve('axios'),
       '^expo-crypto$': standIn('crypto'),
+      '^expo-file-system$': standIn('fileSystem'),
+      '^expo-(image-manipulator|image-picker|sharing)$': standIn('media'),
       '^expo-notifications$': standIn('notifications'),
       '^expo-sqlite$': standIn('sqlite'),
       '^react-native-gesture-handler$': sourceOf('react-native-gesture-handler'),
@@ -34,4 +36,9 @@ const projectFor = (platform) => {
   };
 };
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  testTimeout: 60_000,
+  // Under a stopped clock an animation never ends, and would keep the process alive.
+  forceExit: true,
+};

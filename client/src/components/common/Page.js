@@ -3,9 +3,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../constants/layout';
 import { palette, shadows, sizes, space } from '../../constants/tokens';
 import { useWords } from '../../hooks/useWords';
+import { useToast } from '../../store/toast';
 import Backdrop from './Backdrop';
 import IconButton from './IconButton';
 import Words from './Words';
+
+// A toast takes the title's place while it shows.
+const Title = (props) => {
+  const isCovered = useToast(({ toast }) => toast !== null);
+  return <Words aria-level={1} style={isCovered && styles.covered} {...props} />;
+};
 
 /**
  * A screen's frame: backdrop, title with `actions`, content and a pinned `footer`. The content
@@ -23,11 +30,7 @@ const Page = ({ title, onBack, actions, footer, hasList, isTab, children }) => {
             <IconButton icon="arrow-back" kind="soft" label={t('common.back')} onPress={onBack} />
           )}
           <View style={layout.fill}>
-            {title && (
-              <Words variant={onBack ? 'title' : 'display'} aria-level={1}>
-                {title}
-              </Words>
-            )}
+            {title && <Title variant={onBack ? 'title' : 'display'}>{title}</Title>}
           </View>
           {actions}
         </View>
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  covered: { opacity: 0 },
   content: { gap: space.snug, paddingHorizontal: space.md, paddingBottom: space.md },
   footer: {
     alignItems: 'stretch',

@@ -1,0 +1,141 @@
+import assert from 'node:assert/strict';
+import { browserTest } from './support/browserTest.js';
+import {
+  addFoods,
+  button,
+  checkbox,
+  eventually,
+  field,
+  inventoryRows,
+  onboard,
+  openEditor,
+  openTab,
+  radio,
+  seeText,
+  sheet,
+} from './support/cook.js';
+
+const expectRows = (page, ...patterns) =>
+  eventually(async () => {
+    const rows = await inventoryRows(page);
+    assert.equal(rows.length, patterns.length, rows.join('\n'));
+    patterns.forEach((pattern, at) => assert.match(rows[at], pattern));
+  });
+
+const dragLeft = async (page, locator, from, to) => {
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.move(x + width * from, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * to, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+};
+
+browserTest(
+  'check 5: 500 g slid to 0% asks whether to remove it or add it to the list',
+  async (page) => {
+    await onboard(page);
+    await addFoods(page, ['500 g flour', 'rice']);
+    await page.getByRole('button', { name: /^flour/ }).click();
+    await dragLeft(page, page.getByRole('slider'), 0.98, 0.5);
+    assert.equal(await field(page, 'Quantity').inputValue(), '250');
+    await dragLeft(page, page.getByRole('slider'), 0.5, 0);
+    await seeText(sheet(page), 'Remove item or add to list?');
+    await button(page, 'Add to list').click();
+    await expectRows(page, /^rice/);
+    await openTab(page, 'List');
+    await seeText(page, '500 g');
+  },
+);
+
+browserTest(
+  'rows sort by date and narrow by place, band and text; a swipe deletes, with undo',
+  async (page) => {
+    await onboard(page);
+    await addFoods(page, [
+      'Mystery jar',
+      { line: 'Cheddar', days: 5 },
+      { line: 'Ham', days: -1 },
+      { line: 'Bread', days: 2, place: 'Pantry' },
+    ]);
+    await expectRows(
+      page,
+      /^Ham \| Expired/,
+      /^Bread \| In 2 days/,
+      /^Cheddar/,
+      /^Mystery jar \| No date/,
+    );
+    await radio(page, 'Pantry, 1').click();
+    await expectRows(page, /^Bread/);
+    await radio(page, 'All, 4').click();
+    await checkbox(page, '1 expired').click();
+    await expectRows(page, /^Ham/);
+    await checkbox(page, '1 expired').click();
+
+    await dragLeft(page, page.getByTestId('item-row').filter({ hasText: 'Bread' }), 0.7, 0.1);
+    await expectRows(page, /^Ham/, /^Cheddar/, /^Mystery/);
+    await button(page, 'Undo').click();
+    await expectRows(page, /^Ham/, /^Bread/, /^Cheddar/, /^Mystery/);
+    await field(page, 'Find or add food').fill('CHEESE');
+    await expectRows(page, /^Cheddar/);
+  },
+);
+
+browserTest('the grid, the find field and a pasted list each add food', async (page) => {
+  await onboard(page);
+  await openTab(page, 'Inventory');
+  await seeText(page, 'Nothing tracked yet');
+  for (const food of ['Eggs', 'Onions']) await checkbox(page, food).click();
+  await button(page, 'Done · 2 items').click();
+  await field(page, 'Find or add food').fill('brocc');
+  await button(page, 'Add broccoli').click();
+  await radio(page, 'All, 3').waitFor();
+
+  await openEditor(page);
+  await field(page, 'Name').fill('- cream 0,25 l\n卵 10個\n2 lbs ground beef');
+  await button(page, 'Review 3 items').click();
+  await button(page, 'Remove ground beef').click();
+  await button(page, 'Add 2 items').click();
+  await radio(page, 'All, 5').waitFor();
+  assert.match((await inventoryRows(page)).join('\n'), /cream.*250 ml[^]*卵.*10 pieces/);
+});
+
+browserTest(
+  'the editor refuses 30 February, keeps the typing, and asks before losing it',
+  async (page) => {
+    await onboard(page);
+    await openEditor(page);
+    await field(page, 'Name').fill('Qwyx');
+    await seeText(page, 'won’t shape suggestions');
+    await field(page, 'Expiry date').pressSequentially('02302027');
+    await button(page, 'Add').click();
+    await seeText(page, 'There is no such date');
+    await button(page, 'Back').click();
+    await button(page, 'Keep editing').click();
+    await button(page, 'Change which food Qwyx is').click();
+    await field(page, 'Find a food').fill('tofu');
+    await button(page, 'Tofu').click();
+    await button(page, '+3 days').click();
+    await field(page, 'Name').press('Enter');
+    await seeText(page, /^Added Qwyx/);
+    await field(page, 'Name').fill('qwyx');
+    await seeText(page, 'Counts as tofu');
+  },
+);
+
+browserTest(
+  'at midnight the badge and the reason change together, and a due reminder shows in the page',
+  async (page) => {
+    await page.clock.install({ time: new Date('2027-03-10T23:50:00+01:00') });
+    await onboard(page);
+    await addFoods(page, [{ line: 'Spinach', days: 0 }]);
+    await expectRows(page, /^Spinach \| Today/);
+    await openTab(page, 'Today');
+    await seeText(page, 'uses spinach expiring today');
+    await page.clock.fastForward('02:00');
+    await seeText(page, 'Expiring today: Spinach');
+    await page.clock.fastForward('09:00');
+    await page.getByText('uses spinach').first().waitFor({ state: 'detached' });
+    await openTab(page, 'Inventory');
+    await expectRows(page, /^Spinach \| Expired/);
+  },
+);
