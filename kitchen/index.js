@@ -20,6 +20,7 @@ export * from './entry/splitEntries.js';
 export * from './stock/bands.js';
 export * from './stock/coverage.js';
 export * from './stock/deductions.js';
+export * from './stock/receiptDates.js';
 export * from './stock/shelfLife.js';
 export * from './stock/surveyStock.js';
 export * from './shopping.js';

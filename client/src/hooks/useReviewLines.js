@@ -4,7 +4,7 @@ import { useWords } from './useWords';
 
 /**
  * Lines to check before they become items. Each starts as `{ name, code, printed, isFlagged }`, all
- * but the name optional; `estimate(draft)` may give it another estimated date than the vocabulary's.
+ * but the name optional; `estimate(draft, line)` may give it another estimated date than the vocabulary's.
  */
 export const useReviewLines = (starts, estimate) => {
   const { language } = useWords();
@@ -13,7 +13,10 @@ export const useReviewLines = (starts, estimate) => {
       const { draft } = readItemForm(line.values, null, language);
       return {
         ...line,
-        draft: estimate && draft.expiryEstimated ? { ...draft, expiresOn: estimate(draft) } : draft,
+        draft:
+          estimate && draft.expiryEstimated
+            ? { ...draft, expiresOn: estimate(draft, line) }
+            : draft,
       };
     },
     [language, estimate],

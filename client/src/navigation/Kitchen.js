@@ -11,6 +11,7 @@ import { watchClock } from '../store/clock';
 import { openStorage, useStorage } from '../store/commit';
 import { watchNetwork } from '../store/connection';
 import { useDevice } from '../store/device';
+import { sweepFiles } from '../store/photos';
 import { remindersShowInPage, watchReminders } from '../store/reminders';
 import Screens from './Screens';
 
@@ -19,6 +20,10 @@ const OpenKitchen = () => {
   useEffect(() => watchClock(), []);
   useEffect(() => watchNetwork(), []);
   useEffect(() => watchReminders(), []);
+  useEffect(() => {
+    // What can't be swept now is tried again at the next launch.
+    sweepFiles().catch(() => {});
+  }, []);
   return (
     <GestureHandlerRootView style={layout.fill}>
       <SheetHost>

@@ -5,14 +5,17 @@ import { useEffect, useState } from 'react';
 import CrashGuard from '../components/common/CrashGuard';
 import { useWords } from '../hooks/useWords';
 import HealthScreen from '../screens/HealthScreen';
+import EraseDataScreen from '../screens/EraseDataScreen';
 import InventoryScreen from '../screens/InventoryScreen';
 import ItemEditorScreen from '../screens/ItemEditorScreen';
 import ListScreen from '../screens/ListScreen';
 import LogScreen from '../screens/LogScreen';
+import MealEditorScreen from '../screens/MealEditorScreen';
 import MoreScreen from '../screens/MoreScreen';
 import PastedListScreen from '../screens/PastedListScreen';
 import PaywallScreen from '../screens/PaywallScreen';
 import PlanScreen from '../screens/PlanScreen';
+import ReceiptScanScreen from '../screens/ReceiptScanScreen';
 import RecipeScreen from '../screens/RecipeScreen';
 import SearchScreen from '../screens/SearchScreen';
 import SettingsScreen from '../screens/SettingsScreen';
@@ -74,6 +77,9 @@ const Screens = () => {
         <Stack.Screen name="Plan" component={PlanScreen} />
         <Stack.Screen name="Health" component={HealthScreen} />
         <Stack.Screen name="Weight" component={WeightScreen} />
+        <Stack.Screen name="ReceiptScan" component={ReceiptScanScreen} />
+        <Stack.Screen name="MealEditor" component={MealEditorScreen} />
+        <Stack.Screen name="EraseData" component={EraseDataScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

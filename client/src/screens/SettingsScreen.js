@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import Card from '../components/common/Card';
 import Page from '../components/common/Page';
+import DataCards from '../components/data/DataCards';
 import AllergenChips from '../components/preferences/AllergenChips';
 import DietChips from '../components/preferences/DietChips';
 import DislikesField from '../components/preferences/DislikesField';
@@ -27,6 +28,7 @@ const SettingsScreen = () => {
         <DislikesField text={dislike} onText={setDislike} />
       </Card>
       <ReminderSettings />
+      <DataCards />
     </Page>
   );
 };

@@ -1,7 +1,9 @@
 import { dayOf } from '@meal-planner/kitchen';
 import { randomUUID } from 'expo-crypto';
 import { rememberLast } from '../utils/rememberLast';
-import { useRecords } from './tables';
+import { commit } from './commit';
+import { releasePhotos } from './photos';
+import { recordOf, useRecords } from './tables';
 
 const SLOT_ENDS = [
   ['breakfast', 11],
@@ -20,6 +22,20 @@ export const newMealOf = (fields) => ({
   eatenAt: new Date().toISOString(),
   ...fields,
 });
+
+/** Saves a new meal, or with an `id` a change to one. */
+export const saveMeal = (fields, id) =>
+  commit(() => ({ meals: { put: [newMealOf({ ...recordOf('meals', id), ...fields })] } }));
+
+export const deleteMeal = async (id) => {
+  const photoPath = recordOf('meals', id)?.photoPath;
+  const saved = await commit(() => ({ meals: { remove: [id] } }));
+  await releasePhotos([photoPath]);
+  return saved;
+};
+
+export const newestFirst = (meals) =>
+  [...meals].sort((a, b) => Number(a.eatenAt < b.eatenAt) - Number(a.eatenAt > b.eatenAt));
 
 const historyOf = rememberLast((meals) => {
   const latest = new Map();

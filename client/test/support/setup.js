@@ -1,4 +1,12 @@
 import 'react-native-gesture-handler/jestSetup';
+import { formatDisk, removeDisk } from './fileSystem';
+import { resetMedia } from './media';
+
+beforeEach(() => {
+  formatDisk();
+  resetMedia();
+});
+afterAll(removeDisk);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

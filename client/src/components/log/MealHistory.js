@@ -1,0 +1,42 @@
+import { dayOf } from '@meal-planner/kitchen';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { layout } from '../../constants/layout';
+import { space } from '../../constants/tokens';
+import { useWords } from '../../hooks/useWords';
+import { useToday } from '../../store/clock';
+import { newestFirst } from '../../store/meals';
+import { loggedDayInWords } from '../../utils/mealWording';
+import ListHead from '../common/ListHead';
+import MealRow from './MealRow';
+
+const NO_ANCHOR = { disabled: true };
+const idOf = ({ id }) => id;
+const dayEaten = (meal) => meal && dayOf(new Date(meal.eatenAt));
+
+const MealHistory = ({ meals }) => {
+  const t = useWords();
+  const today = useToday();
+  const sorted = useMemo(() => newestFirst(meals), [meals]);
+  // A day's first meal carries the heading, so only the rows in view need their day worked out.
+  const renderMeal = ({ item, index }) => (
+    <>
+      {dayEaten(item) !== dayEaten(sorted[index - 1]) && (
+        <ListHead title={loggedDayInWords(t, dayEaten(item), today)} />
+      )}
+      <MealRow meal={item} />
+    </>
+  );
+  return (
+    <FlashList
+      data={sorted}
+      renderItem={renderMeal}
+      keyExtractor={idOf}
+      drawDistance={space.xxl}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      contentContainerStyle={layout.listContent}
+    />
+  );
+};
+
+export default MealHistory;
