@@ -66,4 +66,8 @@ export const matchedCodesOf = ({ ingredients }, codes) =>
 export const joinChunks = (chunks) =>
   Buffer.concat(chunks.map((chunk) => (typeof chunk === 'string' ? Buffer.from(chunk) : chunk)));
 
-export const sendJson = (reply, bytes) => reply.type('application/json; charset=utf-8').send(bytes);
+export const sendJson = (reply, bytes) =>
+  reply
+    .type('application/json; charset=utf-8')
+    .header('x-content-type-options', 'nosniff')
+    .send(bytes);

@@ -8,7 +8,7 @@ export const slots = {
 };
 
 export const moods = {
-  quick: { en: 'quick|fast|easy|simple|speedy', fr: 'rapide|express|vite|facile|simple', es: 'rápido|rápida|exprés|fácil|sencillo|sencilla', ja: '時短|簡単|かんたん|手軽|お手軽|手早く|すぐできる|早い', ko: '간단|간단한|간편|간편한|빠른|빠르게|초간단|쉬운', zh: '快手|快速|简单|省时|快' },
+  quick: { en: 'quick|fast|easy|simple|speedy|minutes', fr: 'rapide|express|vite|facile|simple|minutes', es: 'rápido|rápida|exprés|fácil|sencillo|sencilla|minutos', ja: '時短|簡単|かんたん|手軽|お手軽|手早く|すぐできる|早い', ko: '간단|간단한|간편|간편한|빠른|빠르게|초간단|쉬운', zh: '快手|快速|分钟|简单|省时|快' },
   light: { en: 'light|healthy', fr: 'léger|légère|sain|saine', es: 'ligero|ligera|saludable|sano|sana', ja: 'あっさり|さっぱり|軽め|軽い|ヘルシー', ko: '가벼운|가볍게|담백한|건강한|다이어트', zh: '清淡|清爽|轻食|健康' },
   comforting: { en: 'comforting|comfort|cosy|cozy|hearty|warming', fr: 'réconfortant|réconfortante|réconfort|copieux', es: 'reconfortante|contundente', ja: 'ほっこり|ほっとする|がっつり', ko: '든든한|든든하게|포근한|푸근한', zh: '暖心|暖胃|治愈' },
   adventurous: { en: 'adventurous|exotic|unusual', fr: 'dépaysant|dépaysante|audacieux|exotique|original', es: 'atrevido|atrevida|aventurero|exótico|exótica', ja: '冒険|珍しい|変わり種', ko: '색다른|색다르게|이색|도전', zh: '尝鲜|新奇|异国' },
@@ -42,9 +42,20 @@ export const broadKinds = {
   mushrooms: { among: '@mushrooms', en: 'mushrooms', fr: 'champignons', es: 'setas|hongos', ja: 'きのこ', ko: '버섯', zh: '菌菇|蘑菇' },
   pulses: { among: 'beans dried_beans chickpeas dried_chickpeas lentils split_peas toor_dal chana_dal mung_beans adzuki_beans soybeans baked_beans refried_beans', en: 'pulses|legumes', fr: 'légumineuses|légumes secs', es: 'legumbres', ja: '豆類|豆', ko: '콩류', zh: '豆类' },
   cheese: { among: '@cheese', en: 'cheese|cheesy', fr: 'fromage', es: 'queso', ja: 'チーズ', ko: '치즈', zh: '奶酪|芝士|起司' },
+  spicy: { among: 'chili dried_chili chili_flakes chili_powder cayenne gochujang gochugaru doubanjiang harissa sambal sriracha hot_sauce chipotle_in_adobo chili_crisp chili_oil red_curry_paste green_curry_paste kimchi', en: 'spicy', fr: 'pimenté|pimentée|épicé|épicée|piquant', es: 'picante', ja: '辛い|ピリ辛|激辛', ko: '매운|매콤|매콤한|얼큰한', zh: '辣|香辣|辣味' },
   nuts: { marks: 'tree_nuts peanuts', en: 'nuts', fr: 'fruits à coque', es: 'frutos secos', ja: 'ナッツ', ko: '견과류|견과', zh: '坚果' },
   dairy: { marks: 'milk', en: 'dairy|lactose', fr: 'produits laitiers|laitages|lactose', es: 'lácteos|lactosa', ja: '乳製品', ko: '유제품', zh: '乳制品|奶制品' },
   gluten: { marks: 'gluten', en: 'gluten', fr: 'gluten', es: 'gluten', ja: 'グルテン', ko: '글루텐', zh: '麸质' },
+};
+
+// Words that titles use for one another: a query for any of a group finds them all.
+export const titleSynonyms = {
+  en: ['satay|sate', 'omelette|omelet', 'mac and cheese|macaroni cheese|macaroni and cheese', 'burger|hamburger|cheeseburger', 'skewers|kebab|kabob', 'bolognese|ragù', 'porridge|oatmeal|congee', 'dal|dahl|dhal|daal', 'gimbap|kimbap', 'shakshuka|shakshouka', 'kofta|köfte|kefta', 'scrambled|scramble'],
+  fr: ['satay|saté', 'burger|hamburger', 'tajine|tagine', 'chakchouka|shakshuka', 'riz cantonais|riz sauté|riz frit', 'dal|dahl|dhal'],
+  es: ['satay|saté', 'brochetas|pinchos|pinchitos', 'arroz frito|arroz chaufa|arroz tres delicias', 'revuelto|revueltos'],
+  ja: ['サテ|サテー|サテイ', '味噌汁|みそ汁|みそしる|お味噌汁', '唐揚げ|から揚げ|からあげ', 'とんかつ|豚カツ', 'チャーハン|炒飯|焼き飯', '生姜焼き|しょうが焼き|しょうがやき', '照り焼き|照焼|てりやき', '卵焼き|玉子焼き|たまごやき|だし巻き', '焼きそば|やきそば', 'おにぎり|おむすび', '丼|どんぶり|丼もの', '鍋|なべ|鍋もの|鍋物', '寿司|すし|ずし', '親子丼|おやこどん', '牛丼|ぎゅうどん', '麻婆|マーボー', 'お好み焼き|おこのみやき', '豚汁|とんじる|ぶたじる', '肉じゃが|にくじゃが', 'すき焼き|すきやき'],
+  ko: ['사테|사태이|사테이', '돈가스|돈까스|돈카츠', '짜장|자장', '계란말이|달걀말이', '계란찜|달걀찜', '계란국|달걀국', '오믈렛|오믈레트', '제육볶음|제육|두루치기', '닭볶음탕|닭도리탕'],
+  zh: ['沙爹|沙嗲', '宫保|宫爆', '炒蛋|炒鸡蛋', '川菜|川味|四川|麻婆|宫保|回锅|鱼香', '凉菜|凉拌|拍黄瓜', '盖饭|盖浇饭', '馄饨|云吞|抄手'],
 };
 
 // Words that name nothing. `without` rules out what follows it, and `free` what comes before.

@@ -6,7 +6,7 @@ import {
   tallyIngredient,
   traitsOfFood,
 } from '../../kitchen/index.js';
-import { listUnder } from './listUnder.js';
+import { listUnder } from './positions.js';
 import { buildRecipe } from './recipe.js';
 import { readRecipeFiles } from './recipeFiles.js';
 

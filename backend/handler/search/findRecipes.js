@@ -1,5 +1,6 @@
 import { LIMITS } from '../../../kitchen/index.js';
 import { languagesOf } from '../../../kitchen/names/spelling.js';
+import { positionsWhere } from '../../repository/positions.js';
 import { keyOfName } from '../../repository/search/keys.js';
 import { STRENGTH, matchTerm, ruledOutBy } from './matchTerm.js';
 
@@ -18,7 +19,7 @@ const identityOf = ({ food, keys }) => food ?? keys[0]?.[1];
  */
 const standingsOf = (matches, size) => {
   const hasFoods = matches.some(({ isFood }) => isFood);
-  return Uint16Array.from({ length: size }, (_, position) => {
+  return new Uint16Array(size).map((_, position) => {
     let [answered, weakest, hasFood] = [0, STRENGTH.named, false];
     for (const { strengths, isFood, isOptional } of matches) {
       const strength = strengths[position];
@@ -57,7 +58,7 @@ const liftTitles = (standings, { query, language, terms }, index) => {
 };
 
 const inTiers = (standings, recipes) => {
-  const found = [...standings.keys()].filter((position) => standings[position] > 0);
+  const found = positionsWhere(standings, Boolean);
   const tiers = [...new Set(found.map((position) => standings[position]))].sort((a, b) => a - b);
   return found
     .sort((a, b) => standings[b] - standings[a] || recipes[b].loved - recipes[a].loved)
@@ -75,17 +76,21 @@ export const findRecipes = (index, reading) => {
     isFood: isFood(term, mode),
     isOptional: isFood(term, mode) || term.isDescriptive,
   }));
-  // In a list of foods, one that we don't know is one more that no dish has.
-  const mayIgnoreUnknown = mode === 'ingredient' && matches.some(({ isFood }) => isFood);
-  const isUnderstood = known.length > 0 && (known.length === terms.length || mayIgnoreUnknown);
+  // In a list of foods, one that we don't know is one more that no dish has. Beside a single food
+  // it is more likely a dish that we lack: "chicken vindaloo".
+  const foodCount = mode === 'ingredient' ? matches.filter(({ isFood }) => isFood).length : 0;
+  const isPassable = ({ isUnknown, standsApart }) =>
+    !isUnknown || foodCount > (standsApart ? 0 : 1);
+  const isUnderstood = known.length > 0 && terms.every(isPassable);
 
   const size = index.recipes.length;
   let standings = isUnderstood ? standingsOf(matches, size) : new Uint16Array(size);
   for (const term of distinct(known.filter(({ isRuledOut }) => isRuledOut))) {
     for (const position of ruledOutBy(term, index)) standings[position] = 0;
   }
-  if (mode === 'category') standings = dropPartialMatches(standings, matches.length);
   liftTitles(standings, reading, index);
+  const namesADish = standings.includes(foodCount === matches.length ? EXACT : TITLED);
+  if (mode === 'category' || namesADish) standings = dropPartialMatches(standings, matches.length);
   return {
     relevance: new Map(inTiers(standings, index.recipes)),
     codes: new Set(matches.flatMap(({ codes }) => codes)),

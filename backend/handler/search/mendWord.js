@@ -4,7 +4,7 @@ import { languagesOf } from '../../../kitchen/names/spelling.js';
 import { lettersOf } from '../../repository/search/spellings.js';
 
 const SHORTEST_START = 2;
-const withoutDoubles = (letters) => letters.replace(/(.)\1|ー/g, '$1');
+const withoutDoubles = (letters) => letters.replace(/(.)\1|[ーっ]/g, '$1');
 
 /** The known spelling that an unknown word is the start of, or a slip for; else undefined. */
 export const mendWord = (word, isBeingTyped, language, index) => {
@@ -12,7 +12,8 @@ export const mendWord = (word, isBeingTyped, language, index) => {
   const single = withoutDoubles(typed);
   const isStart = (letters) =>
     isBeingTyped && typed.length >= SHORTEST_START && letters.startsWith(typed);
-  const isSlip = (letters) => isSlipOf(typed, letters) || withoutDoubles(letters) === single;
+  const isAlike = (other) => other === single || isSlipOf(single, other);
+  const isSlip = (letters) => isSlipOf(typed, letters) || isAlike(withoutDoubles(letters));
 
   const languages = languagesOf(word, language);
   for (const each of languages) {
@@ -23,5 +24,5 @@ export const mendWord = (word, isBeingTyped, language, index) => {
     if (found) return found.text;
   }
   const code = matchIngredient(word, language);
-  return code ? foodName(code, languages[0]) : undefined;
+  return code && index.foods.kindsOf(code).length > 0 ? foodName(code, languages[0]) : undefined;
 };

@@ -1,5 +1,5 @@
-import { isKnownCode } from '../../../kitchen/index.js';
-import { unitsOf } from '../../repository/search/keys.js';
+import { isKnownCode, readEntry } from '../../../kitchen/index.js';
+import { keyOfName, unitsOf } from '../../repository/search/keys.js';
 import { mendWord } from './mendWord.js';
 import { splitTerms } from './splitTerms.js';
 
@@ -10,14 +10,17 @@ const MOST_MENDED = 4;
 const countUnknown = (terms) => terms.filter(({ isUnknown }) => isUnknown).length;
 
 // A code is that food in every language, and keeps what else the word means: `pizza`, `fish`.
-const codeTerm = (code, index) => {
+const codeTerm = (code, { language, index }) => {
   const [first, ...others] = splitTerms(code, 'en', index);
   const word = others.length === 0 && !first.isUnknown && !first.role ? first : { keys: [] };
-  return { ...word, isTitle: false, food: code, language: 'en' };
+  // A French cook who types "prune" means a plum.
+  const namesake = index.dictionaryOf(language).lookUp(keyOfName(code, language), code)?.food;
+  return { ...word, isTitle: false, food: code, namesake, language: 'en' };
 };
 
 /** A part's terms, with those of its words replaced that are unknown and can be mended. */
-const readPart = (part, isLast, { language, index, budget }) => {
+const readPart = (typed, isLast, { language, index, budget }) => {
+  const part = /\d/.test(typed) ? (readEntry(typed, language).name ?? '') : typed;
   let [text, terms] = [part, splitTerms(part, language, index)];
   const words = [...part.matchAll(WORD)].reverse();
   for (const { 0: word, index: at } of countUnknown(terms) > 0 ? words : []) {
@@ -31,7 +34,8 @@ const readPart = (part, isLast, { language, index, budget }) => {
     text = text.slice(0, at) + mended + text.slice(at + word.length);
     terms = splitTerms(text, language, index);
   }
-  return terms;
+  const isStrange = countUnknown(terms) === terms.length;
+  return terms.map((term) => ({ ...term, standsApart: isStrange }));
 };
 
 /** "Without" and "free" rule out the term beside them; then the little words have done their job. */
@@ -57,7 +61,7 @@ export const readQuery = (query, language, index) => {
     .filter(Boolean);
   return [...new Set(parts)].flatMap((part) =>
     isKnownCode(part)
-      ? [codeTerm(part, index)]
+      ? [codeTerm(part, context)]
       : applyLittleWords(readPart(part, part === parts.at(-1), context)),
   );
 };

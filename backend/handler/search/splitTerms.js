@@ -1,23 +1,26 @@
 import { isLatin, languagesOf } from '../../../kitchen/names/spelling.js';
-import { isLatinWord, keyOf, unitsOf } from '../../repository/search/keys.js';
+import { keyOf, scriptOf, unitsOf } from '../../repository/search/keys.js';
 
 const MOST_UNITS = { latin: 6, cjk: 16 };
 // What a unit is worth in each sort of term. Every term has a cost, so longer ones win; a name
 // is worth more than a piece of a title, so "番茄鸡蛋" is two foods though a title has it.
 const WORTH = { name: 10, titleCharacter: 9, titleWord: 7, little: 8.5 };
 const TERM_COST = 2.9;
+const MOST_TITLE_WORDS = 2;
+const SHORTEST_FOREIGN_WORD = 4;
 
 // The script is told from the typed text, since folding turns katakana into hiragana.
 const languagesFor = (text, language) => {
   const latin = languagesOf('', language);
-  const cjk = languagesOf(text, language).filter((each) => !isLatin(each));
+  const found = languagesOf(text, language);
+  const cjk = isLatin(found[0]) ? ['ja'] : found;
   return { latin, cjk };
 };
 
 const keyedUnitsOf = (text, language) => {
   const languages = languagesFor(text, language);
   return unitsOf(text).map((unit) => {
-    const script = isLatinWord(unit.text) ? 'latin' : 'cjk';
+    const script = scriptOf(unit.text);
     const keys = languages[script].map((each) => [each, keyOf(unit.text, each)]);
     return { ...unit, script, keys };
   });
@@ -48,9 +51,17 @@ const isAlone = (units, { from, size }) => !units[from].glued && !units[from + s
 
 const titlePieceOf = (span, units, index) => {
   const { keys, script, size } = span;
+  if (script === 'latin' && size > MOST_TITLE_WORDS) return null;
   if (size === 1 && (script === 'cjk' ? !isAlone(units, span) : keys[0][1].length < 3)) return null;
+  // Any two kana are in some title.
+  if (size === 2 && /^[ぁ-ゖー]+$/.test(keys[0][1]) && !isAlone(units, span)) return null;
   const describing = keys.find(([each, key]) => index.dictionaryOf(each).isDescriptive(key));
-  const isInTitle = keys.some(([each, key]) => key && index.titlesOf(each).has(key));
+  const isInTitle = keys.some(
+    ([each, key], at) =>
+      (at === 0 || script === 'cjk' || key.length >= SHORTEST_FOREIGN_WORD) &&
+      key &&
+      index.dictionaryOf(each).synonymsOf(key).some(index.titlesOf(each).has),
+  );
   if (isInTitle) return { isTitle: true, isDescriptive: describing === keys[0] };
   return describing && (size === 1 || script === 'cjk') ? { role: 'filler' } : null;
 };

@@ -1,6 +1,6 @@
 import { describeIngredient, lineageOf, needsServedBy, originsOf } from '../../../kitchen/index.js';
 import { among } from '../../../kitchen/names/foodGroups.js';
-import { listUnder } from '../listUnder.js';
+import { listUnder } from '../positions.js';
 
 // To a cook, ground chicken is chicken and cooked rice is rice; butter is not milk.
 const isStillItsSource = among('@meat @seafood cooked_rice dried_beans dried_chickpeas');

@@ -2,6 +2,7 @@ import { categories, cuisines } from '../../../kitchen/data/dishKinds.js';
 import { dataKeyOf, describeIngredient } from '../../../kitchen/index.js';
 import { among } from '../../../kitchen/names/foodGroups.js';
 import { broadKinds, diets, moods, regions, slots } from '../../data/searchWords.js';
+import { positionsWhere } from '../positions.js';
 
 const DISH_KINDS = [
   ['category', categories, (recipe, code) => recipe.category === code],
@@ -20,7 +21,7 @@ export const listDishKinds = (recipes) =>
     Object.entries(kinds).map(([code, words]) => ({
       facet,
       words,
-      positions: [...recipes.keys()].filter((position) => fits(recipes[position], code)),
+      positions: positionsWhere(recipes, (recipe) => fits(recipe, code)),
     })),
   );
 

@@ -1,9 +1,9 @@
 import { foldText } from '../../../kitchen/index.js';
 import { isLatin } from '../../../kitchen/names/spelling.js';
-import { listUnder } from '../listUnder.js';
+import { listUnder, positionsWhere } from '../positions.js';
 import { keyOf, unitsOf } from './keys.js';
 
-const positionsWhere = (texts, test) => [...texts.keys()].filter((at) => test(texts[at]));
+const MOST_JOINED = 3;
 
 const indexWords = (titles, language) => {
   const [byKey, keys] = [new Map(), new Map()];
@@ -13,7 +13,9 @@ const indexWords = (titles, language) => {
     words.forEach((word, at) => {
       listUnder(byKey, word, position);
       // "Pad thai" is also typed "padthai".
-      if (at > 0) listUnder(byKey, words[at - 1] + word, position);
+      for (let from = Math.max(0, at - MOST_JOINED + 1); from < at; from += 1) {
+        listUnder(byKey, words.slice(from, at + 1).join(''), position);
+      }
     });
     return words.join('');
   });
@@ -26,12 +28,14 @@ const indexCharacters = (titles, language) => {
   // One character means itself only at the end of a word: 국 ends 미역국, and starts 국수.
   const ending = (key) => {
     const pattern = new RegExp(`${key}(?!\\p{L})`, 'u');
-    return positionsWhere(titles, (title) => pattern.test(title));
+    return positionsWhere(titles, (title) => title.includes(key) && pattern.test(title));
   };
-  const containing = (key) => positionsWhere(keyed, (title) => title.includes(key));
+  // Two syllables either side of a space are no word: "채소 파에야" has no "소파".
+  const textsFor = (key) => (language === 'ko' && key.length === 2 ? titles : keyed);
+  const containing = (key) => positionsWhere(textsFor(key), (title) => title.includes(key));
   return {
     keyed,
-    has: (key) => all.includes(key),
+    has: (key) => all.includes(key) && textsFor(key).some((title) => title.includes(key)),
     find: (key, isWord) => (key.length === 1 && isWord ? ending(key) : containing(key)),
   };
 };
@@ -46,7 +50,9 @@ export const indexTitles = (recipes, language) => {
   return {
     ...index,
     containing: (key) => positionsWhere(keyed, (title) => title.includes(key)),
+    holds: (position, key) => keyed[position].includes(key),
     isCalled: (position, key) =>
-      keyed[position].startsWith(key) && keyOf(bareTitle(titles[position]), language) === key,
+      keyed[position] === key ||
+      (keyed[position].startsWith(key) && keyOf(bareTitle(titles[position]), language) === key),
   };
 };

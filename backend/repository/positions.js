@@ -4,3 +4,9 @@ export const listUnder = (index, key, position) => {
   if (!positions) index.set(key, [position]);
   else if (positions.at(-1) !== position) positions.push(position);
 };
+
+export const positionsWhere = (list, test) => {
+  const positions = [];
+  for (let at = 0; at < list.length; at += 1) if (test(list[at])) positions.push(at);
+  return positions;
+};
