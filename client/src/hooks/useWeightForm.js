@@ -17,10 +17,6 @@ export const useWeightForm = () => {
     values,
     errors,
     set: form.setFieldValue,
-    submit: async (save) => {
-      // With no mounted fields, `handleSubmit` would stop at the errors of the last attempt.
-      await form.validate('submit');
-      return form.handleSubmit({ save });
-    },
+    submit: (save) => form.handleSubmit({ save }),
   };
 };

@@ -2,10 +2,10 @@
 import { momentOf } from '@meal-planner/kitchen';
 
 // The same for a day at every reading, and between 0 and 1.
-const wobbleOf = (day) => Math.abs(Math.sin(Date.parse(day)));
+const wobbleOf = (day) => Math.abs(1000 * Math.sin(Date.parse(day))) % 1;
 
 const SAMPLES = {
-  activeEnergy: (day) => Math.round(120 + 260 * wobbleOf(day)),
+  activeEnergy: (day) => Math.round(200 + 200 * wobbleOf(day)),
   weight: (day) => Math.round(700 + 8 * wobbleOf(day)) / 10,
 };
 

@@ -1,5 +1,6 @@
 import { PAGE_SIZE, PLAN_DAYS, SLOTS, dueFoodsUnusedBy } from '@meal-planner/kitchen';
 import { requestSearch } from '../services/api';
+import { candidatesOf, createAssessor } from './candidates';
 import { currentPreferences } from './preferences';
 import { currentStock } from './stock';
 import { fetchSuggestionPages, suggestionRequestOf } from './suggestionPages';
@@ -12,10 +13,11 @@ const MOST_FOODS_SOUGHT = 8;
 const withoutRepeats = (recipes) =>
   recipes.filter((recipe, at) => recipes.findIndex(({ id }) => id === recipe.id) === at);
 
-const cachedDishes = (language) => {
-  const cached = recordsOf('recipes');
-  const translated = cached.filter((record) => record.language === language);
-  return (translated.length > 0 ? translated : cached).map(({ recipe }) => recipe);
+const cachedDishes = (stock, language) => {
+  const cache = { recipes: recordsOf('recipes'), suggestions: [], language };
+  return Object.values(candidatesOf(cache, createAssessor(stock, new Map()), {}))
+    .flat()
+    .map(({ recipe }) => recipe);
 };
 
 // The ranking favours well-stocked dishes, so its top may have none for a food that is about to go.
@@ -44,7 +46,9 @@ export const gatherDishes = async (slots, language) => {
     wantsMore: (slot, found) => found[slot].filter(isAllowed).length < DISHES_PER_SLOT,
   });
   const unused = ranked && dueFoodsUnusedBy(Object.values(ranked).flat().filter(isAllowed), stock);
-  const others = ranked ? await seekDishes(unused, language, isAllowed) : cachedDishes(language);
+  const others = ranked
+    ? await seekDishes(unused, language, isAllowed)
+    : cachedDishes(stock, language);
   const dishesFor = (slot) =>
     withoutRepeats([
       ...(ranked?.[slot] ?? []),
