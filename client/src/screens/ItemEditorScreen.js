@@ -6,7 +6,12 @@ import Card from '../components/common/Card';
 import IconButton from '../components/common/IconButton';
 import Page from '../components/common/Page';
 import { askToDiscard } from '../components/common/QuestionSheet';
-import { addDrafts, deleteItem, findDishesWith } from '../components/inventory/itemActions';
+import {
+  addDrafts,
+  deleteItem,
+  findDishesWith,
+  isCookedWith,
+} from '../components/inventory/itemActions';
 import ItemFields from '../components/inventory/ItemFields';
 import NameField from '../components/inventory/NameField';
 import UsedUpSheet, { askIfUsedUp } from '../components/inventory/UsedUpSheet';
@@ -89,7 +94,7 @@ const ItemEditorScreen = ({ route }) => {
           inputRef={nameInput}
           onSubmit={submit}
         />
-        {item?.ingredientCode && (
+        {item && isCookedWith(item) && (
           <ActionRow
             icon="bulb-outline"
             tone="soon"

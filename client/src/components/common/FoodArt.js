@@ -7,7 +7,7 @@ const UNKNOWN_FOOD = 'package';
 
 const FoodArt = ({ code, size = sizes.art }) => (
   <Image
-    alt=""
+    accessibilityLabel=""
     source={foodPictures[describeIngredient(code)?.art ?? UNKNOWN_FOOD]}
     style={{ width: size, height: size }}
   />

@@ -23,16 +23,14 @@ const DraftReview = ({ starts, estimate, source, header }) => {
 
   const add = async () => {
     const faulty = check();
-    if (faulty >= 0) return list.current.scrollToIndex({ index: faulty, animated: true });
-    if (
-      !(await addDrafts(
-        lines.map(({ draft }) => draft),
-        source,
-      ))
-    )
-      return undefined;
+    if (faulty >= 0) {
+      list.current.scrollToIndex({ index: faulty, animated: true });
+      return;
+    }
+    const drafts = lines.map(({ draft }) => draft);
+    if (!(await addDrafts(drafts, source))) return;
     allowLeaving();
-    return goToTab('Inventory');
+    goToTab('Inventory');
   };
 
   return (

@@ -13,7 +13,7 @@ const TONES = {
 };
 
 /** An item's date as `{ title, tone }`: in words as well as colour. */
-export const describeExpiry = (t, item, today) => {
+const describeExpiry = (t, item, today) => {
   const daysLeft = daysLeftOf(item, today);
   const band = expiryBand(daysLeft);
   const tone = TONES[band];

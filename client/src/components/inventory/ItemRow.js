@@ -7,20 +7,18 @@ import { useWords } from '../../hooks/useWords';
 import { openSheet } from '../../store/sheet';
 import { goTo } from '../../utils/navigate';
 import { amountLeftOf, joinFacts } from '../../utils/wording';
-import Badge from '../common/Badge';
 import Bar from '../common/Bar';
 import FoodArt from '../common/FoodArt';
 import IconButton from '../common/IconButton';
 import Touchable from '../common/Touchable';
 import Words from '../common/Words';
-import { describeExpiry } from './ExpiryBadge';
+import ExpiryBadge from './ExpiryBadge';
 import { deleteItem } from './itemActions';
 import ItemSheet from './ItemSheet';
 import SwipeToDelete from './SwipeToDelete';
 
 const ItemRow = ({ item, today }) => {
   const t = useWords();
-  const expiry = describeExpiry(t, item, today);
   const facts = joinFacts([
     amountLeftOf(t, item),
     t(`places.${item.location}`),
@@ -32,7 +30,6 @@ const ItemRow = ({ item, today }) => {
         {(isSwiped) => (
           <View testID="item-row" style={styles.row}>
             <Touchable
-              label={joinFacts([item.name, facts, expiry.title])}
               onPress={() => isSwiped() || goTo('ItemEditor', { id: item.id })}
               style={styles.main}
             >
@@ -42,7 +39,7 @@ const ItemRow = ({ item, today }) => {
                   <Words variant="strong" numberOfLines={2} style={styles.name}>
                     {item.name}
                   </Words>
-                  <Badge {...expiry} />
+                  <ExpiryBadge item={item} today={today} />
                 </View>
                 <View style={layout.row}>
                   <Words variant="small" muted style={layout.shrink}>

@@ -20,7 +20,7 @@ import FoodArt from '../common/FoodArt';
 import Words from '../common/Words';
 import AmountSlider from './AmountSlider';
 import ExpiryBadge from './ExpiryBadge';
-import { deleteItem, findDishesWith, moveItem, openItem } from './itemActions';
+import { deleteItem, findDishesWith, isCookedWith, moveItem, openItem } from './itemActions';
 import { askIfUsedUp } from './UsedUpSheet';
 
 const moveKeyOf = (from, to) =>
@@ -61,7 +61,7 @@ const ItemSheet = ({ id }) => {
         onSettle={saveShare}
       />
       <View>
-        {item.ingredientCode && daysLeftOf(item, today) >= 0 && (
+        {isCookedWith(item) && daysLeftOf(item, today) >= 0 && (
           <ActionRow
             icon="bulb-outline"
             tone="soon"

@@ -1,4 +1,4 @@
-import { afterOpening, expiryAfterMove } from '@meal-planner/kitchen';
+import { afterOpening, describeIngredient, expiryAfterMove } from '@meal-planner/kitchen';
 import { currentDay } from '../../store/clock';
 import { currentTranslator } from '../../store/device';
 import { addItems, editItem, removeItems } from '../../store/inventory';
@@ -78,6 +78,10 @@ export const openItem = (item) => {
   const { location, expiresOn } = afterOpening(item, currentDay());
   return changeWithDate(item, { location, openedOn: currentDay() }, expiresOn);
 };
+
+/** False for what no recipe takes: an unknown food, leftovers, or household goods. */
+export const isCookedWith = ({ ingredientCode: code }) =>
+  code !== null && code !== 'leftovers' && describeIngredient(code)?.section !== 'household';
 
 /** Only the food's code goes to Search, and so to the server: never the cook's name for it. */
 export const findDishesWith = (code) => {

@@ -15,7 +15,7 @@ import Words from '../common/Words';
 import RecipePicture from './RecipePicture';
 import WhyChip from './WhyChip';
 
-export const timeAndEnergyOf = (t, { minutes, kcalPerServing }) =>
+const timeAndEnergyOf = (t, { minutes, kcalPerServing }) =>
   joinFacts([
     minutes && t('recipe.minutes', { count: minutes }),
     kcalPerServing && t('recipe.kcal', { count: kcalPerServing }),
@@ -34,11 +34,7 @@ const DishCard = ({ assessment, slot, mood, onBackFromWhy, children }) => {
 
   return (
     <Card kind="outlined" testID="recipe-card">
-      <Touchable
-        label={joinFacts([recipe.title, facts, missing])}
-        onPress={open}
-        style={styles.summary}
-      >
+      <Touchable onPress={open} style={styles.summary}>
         <RecipePicture recipe={recipe} style={styles.picture} />
         <View style={styles.words}>
           <Words testID="recipe-title" variant="strong">

@@ -10,7 +10,7 @@ const RecipePicture = ({ recipe, style }) => (
   <View style={[layout.centred, styles.frame, style]}>
     <Icon name="restaurant" colour={palette.green} />
     <Image
-      alt=""
+      accessibilityLabel=""
       source={pictureAddress(recipe)}
       recyclingKey={recipe.id}
       contentFit="cover"

@@ -15,14 +15,15 @@ import Card from '../common/Card';
 import Chip from '../common/Chip';
 import ChipStrip from '../common/ChipStrip';
 import FoodChips from '../inventory/FoodChips';
+import { isCookedWith } from '../inventory/itemActions';
 
 const FOODS_SHOWN = 18;
 
 /** The foods to offer as one-tap terms: the kitchen's, soonest first, or common ones if it is empty. */
 export const starterFoods = (stock, language) => {
   const own = stock.usable
-    .map(({ code }) => code)
-    .filter((code) => !isBasic(code) && code !== 'leftovers');
+    .filter(({ code, item }) => !isBasic(code) && isCookedWith(item))
+    .map(({ code }) => code);
   const codes = own.length > 0 ? [...new Set(own)] : commonFoodsOf(language);
   return codes.slice(0, FOODS_SHOWN).map((code) => ({ code, name: foodName(code, language) }));
 };

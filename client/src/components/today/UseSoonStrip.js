@@ -1,36 +1,52 @@
-import { entriesUsedBy, foodName } from '@meal-planner/kitchen';
+import { byExpiry, daysLeftOf, expiryBand, foodName } from '@meal-planner/kitchen';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, space, tones } from '../../constants/tokens';
 import { useWords } from '../../hooks/useWords';
-import { goToTab } from '../../utils/navigate';
+import { useToday } from '../../store/clock';
+import { openSheet } from '../../store/sheet';
 import { capitalised, joinFacts, shortListOf, whenDue } from '../../utils/wording';
 import Card from '../common/Card';
 import Chip from '../common/Chip';
 import ChipStrip from '../common/ChipStrip';
 import FoodArt from '../common/FoodArt';
 import Words from '../common/Words';
-import { findDishesWith } from '../inventory/itemActions';
+import { findDishesWith, isCookedWith } from '../inventory/itemActions';
+import ItemSheet from '../inventory/ItemSheet';
 
-const MOST_SHOWN = 8;
-const LEFTOVERS = 'leftovers';
+const MOST_SHOWN = 6;
 
-/** The food that is due, those that no pick uses first. Each leads to dishes that use it. */
-const UseSoonStrip = ({ stock, picks }) => {
-  const t = useWords();
-  const used = new Set(picks.flatMap(entriesUsedBy).map(({ code }) => code));
-  const soonestByFood = new Map();
-  for (const entry of stock.usable) {
-    if (entry.expiry === 'within_2_days' && !soonestByFood.has(entry.code))
-      soonestByFood.set(entry.code, entry);
+/** The soonest batch of each food that is due. */
+const dueItemsOf = (items, today) => {
+  const isDue = (item) =>
+    item.quantity > 0 && expiryBand(daysLeftOf(item, today)) === 'within_2_days';
+  const soonest = new Map();
+  for (const item of items.filter(isDue).sort(byExpiry)) {
+    const food = isCookedWith(item) ? item.ingredientCode : item.id;
+    if (!soonest.has(food)) soonest.set(food, item);
   }
-  const due = [...soonestByFood.values()];
+  return [...soonest.values()];
+};
+
+const follow = (item) =>
+  isCookedWith(item) ? findDishesWith(item.ingredientCode) : openSheet(ItemSheet, { id: item.id });
+
+/** The food that is due, with what no pick uses first. Each leads to dishes that use it. */
+const UseSoonStrip = ({ items, meals }) => {
+  const t = useWords();
+  const today = useToday();
+  const due = useMemo(() => dueItemsOf(items, today), [items, today]);
   if (due.length === 0) return null;
 
-  const unused = due.filter(({ code }) => !used.has(code));
-  const nameOf = ({ code }) => foodName(code, t.language);
-  // Leftovers are eaten as they are: no dish is made from them.
-  const follow = ({ code, item }) =>
-    code === LEFTOVERS ? goToTab('Inventory', { reminded: [item.id] }) : findDishesWith(code);
+  const draws = meals.flatMap(({ pick }) => pick?.lines ?? []).flatMap((line) => line.draws);
+  const used = new Set(draws.map(({ entry }) => entry.code));
+  const unused = due.filter(({ ingredientCode }) => !used.has(ingredientCode));
+  const nameOf = (item) =>
+    isCookedWith(item) ? foodName(item.ingredientCode, t.language) : item.name;
+  const verdict =
+    unused.length > 0
+      ? t('today.notInPicks', { foods: shortListOf(t, unused.map(nameOf)) })
+      : t('today.allInPicks');
 
   return (
     <Card testID="use-soon" style={styles.card}>
@@ -38,16 +54,16 @@ const UseSoonStrip = ({ stock, picks }) => {
         <Words variant="label" colour={tones.soon.text}>
           {t('today.useSoon')}
         </Words>
-        {`  ${unused.length > 0 ? t('today.notInPicks', { foods: shortListOf(t, unused.map(nameOf)) }) : t('today.allInPicks')}`}
+        {` · ${verdict}`}
       </Words>
       <ChipStrip>
-        {[...new Set([...unused, ...due])].slice(0, MOST_SHOWN).map((entry) => (
+        {[...new Set([...unused, ...due])].slice(0, MOST_SHOWN).map((item, at) => (
           <Chip
-            key={entry.code}
-            tone={used.has(entry.code) ? undefined : 'soon'}
-            leading={<FoodArt code={entry.code} size={sizes.icon} />}
-            title={joinFacts([capitalised(nameOf(entry)), whenDue(t, entry.daysLeft)])}
-            onPress={() => follow(entry)}
+            key={at}
+            tone={at < unused.length ? 'soon' : undefined}
+            leading={<FoodArt code={item.ingredientCode} size={sizes.icon} />}
+            title={joinFacts([capitalised(nameOf(item)), whenDue(t, daysLeftOf(item, today))])}
+            onPress={() => follow(item)}
           />
         ))}
       </ChipStrip>
@@ -59,4 +75,4 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.snug },
 });
 
-export default UseSoonStrip;
+export default memo(UseSoonStrip);
