@@ -1,4 +1,3 @@
-import { formatNumber } from '@meal-planner/kitchen';
 import { requestReceipt } from '../services/api';
 import { clearPickedCopies } from '../services/files';
 import { encodeJpeg, pickImage } from '../services/imagePicker';
@@ -13,7 +12,6 @@ const CAUSES = {
   429: 'busy',
   503: 'busy',
 };
-const SECTION_PLACES = { frozen: 'freezer', pantry: 'pantry', household: 'pantry' };
 
 /** A picked receipt as base64 JPEG, of which no file stays; null if the cook backs out. */
 export const pickReceipt = async (source, onPicked) => {
@@ -34,6 +32,10 @@ export const readReceipt = async (image, language, options) => {
   return data.lines.length > 0 ? { receipt: data } : { cause: 'noReceipt' };
 };
 
+// The currency isn't known, and yen and won have no cents.
+const priceInWords = (price, language) =>
+  price.toLocaleString(language, { minimumFractionDigits: Number.isInteger(price) ? 0 : 2 });
+
 /** A scanned line as `useReviewLines` starts from it. */
 export const reviewStartOf = (scanned, language) => {
   const { text, name, code, price, category } = scanned;
@@ -41,9 +43,8 @@ export const reviewStartOf = (scanned, language) => {
     scanned,
     name: capitalised(name ?? ''),
     code: code ?? undefined,
-    // A known food has a usual place, which follows the cook's habits.
-    location: category === 'frozen' || (name && !code) ? SECTION_PLACES[category] : undefined,
-    printed: joinFacts([text, price !== null && formatNumber(price, language)]),
+    location: category === 'frozen' ? 'freezer' : undefined,
+    printed: joinFacts([text, price !== null && priceInWords(price, language)]),
     isFlagged: name === null,
   };
 };
