@@ -61,8 +61,7 @@ export const useTodaysMeals = (isTouched) => {
     ...refresh,
     meals,
     wish,
-    stock,
-    hasItems: items.length > 0,
+    items,
     hasCache: recipes.length > 0,
   };
 };

@@ -16,8 +16,7 @@ import { goTo, goToTab } from '../utils/navigate';
 const TodayScreen = () => {
   const t = useWords();
   const [isTouched, touchHandlers] = useTouchHold();
-  const { meals, wish, stock, hasItems, hasCache, isLoading, isOffline, retry } =
-    useTodaysMeals(isTouched);
+  const { meals, wish, items, hasCache, isLoading, isOffline, retry } = useTodaysMeals(isTouched);
 
   return (
     <Page
@@ -35,7 +34,7 @@ const TodayScreen = () => {
       {isOffline && hasCache && (
         <Notice icon="cloud-offline-outline" tone="soon" message={t('today.offline')} />
       )}
-      {!hasItems && (
+      {items.length === 0 && (
         <Notice icon="basket-outline" message={t('today.emptyHint')}>
           <Button
             kind="quiet"
@@ -44,7 +43,7 @@ const TodayScreen = () => {
           />
         </Notice>
       )}
-      <UseSoonStrip stock={stock} picks={meals.map(({ pick }) => pick).filter(Boolean)} />
+      <UseSoonStrip items={items} meals={meals} />
       <WishBar wish={wish} />
       {isOffline && !hasCache ? (
         <EmptyState
