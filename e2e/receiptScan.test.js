@@ -12,7 +12,7 @@ import {
   radio,
   seeText,
 } from './support/cook.js';
-import { choosePicture, plainPicture } from './support/pictures.js';
+import { choosePicture, plainPicture, receiptPicture } from './support/pictures.js';
 
 const PARSE = '**/receipts/parse';
 // Tall enough for every card to be drawn at once.
@@ -29,6 +29,32 @@ const openScan = async (page) => {
 const cardOf = (page, printed) => page.getByTestId('draft').filter({ hasText: printed });
 const expectRows = (page, pattern) =>
   eventually(async () => assert.match((await inventoryRows(page)).join('\n'), pattern));
+
+browserTest(
+  'check 6: only the kept lines of a scanned receipt are added, sorted by expiry',
+  async (page) => {
+    await openScan(page);
+    const receipt = await receiptPicture([
+      ['CORNER MARKET'],
+      ['RICE', '2.10'],
+      ['MILK', '1.45'],
+      ['BANANAS', '1.80'],
+      ['CHICKEN BREAST', '5.25'],
+      ['TOTAL', '10.60'],
+      ['CASH', '20.00'],
+    ]);
+    await choosePicture(page, receipt);
+    await button(page, 'Add 4 items').waitFor();
+    await field(cardOf(page, 'MILK'), 'Name').fill('2 l whole milk');
+    await button(page, 'Remove Bananas').click();
+    await button(page, 'Add 3 items').click();
+    await expectRows(
+      page,
+      /^Chicken breast .*In 2 days.*\nwhole milk .*In 7 days \| 2 L.*\nRice .*$/i,
+    );
+  },
+  TALL,
+);
 
 browserTest(
   'dates count from the purchase and follow a line; a flagged line needs a name',
