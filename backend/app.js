@@ -3,6 +3,7 @@ import limitRate from '@fastify/rate-limit';
 import fastify from 'fastify';
 import { sendConnectionError, sendError, sendNotFound } from './controller/errors.js';
 import { receiptsRoute } from './controller/receipts.js';
+import { picturesRoute } from './controller/pictures.js';
 import { searchRoute } from './controller/search.js';
 import { suggestionsRoute } from './controller/suggestions.js';
 import { webAppRoutes } from './controller/webApp.js';
@@ -24,7 +25,9 @@ const serverOptions = ({ headMs, requestMs, silenceMs }) => ({
   },
   // A request that arrives on an open connection during shutdown is answered like any other.
   return503OnClosing: false,
-  frameworkErrors: sendError,
+  // Requests are checked with zod, and loading Fastify's own compilers would slow the start.
+schemaController: { compilersFactory: { buildValidator: () => {}, buildSerializer: () => {} } },
+frameworkErrors: sendError,
   clientErrorHandler: sendConnectionError,
 });
 
@@ -46,6 +49,7 @@ export const buildApp = async ({
   });
 
   app.get('/health', () => ({ status: 'ok' }));
+  await app.register(picturesRoute, { catalogue });
   if (webFolder) await app.register(webAppRoutes, { folder: webFolder });
 
   await app.register(async (api) => {
