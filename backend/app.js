@@ -26,8 +26,8 @@ const serverOptions = ({ headMs, requestMs, silenceMs }) => ({
   // A request that arrives on an open connection during shutdown is answered like any other.
   return503OnClosing: false,
   // Requests are checked with zod, and loading Fastify's own compilers would slow the start.
-schemaController: { compilersFactory: { buildValidator: () => {}, buildSerializer: () => {} } },
-frameworkErrors: sendError,
+  schemaController: { compilersFactory: { buildValidator: () => {}, buildSerializer: () => {} } },
+  frameworkErrors: sendError,
   clientErrorHandler: sendConnectionError,
 });
 

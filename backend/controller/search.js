@@ -7,8 +7,10 @@ import { sendCompressed } from './compression.js';
 import { joinChunks, matchedCodesOf, recipeArrayChunks } from './recipeJson.js';
 import { requestLanguage } from './requestLanguage.js';
 
-// A piece at a time, so that requests are answered in between.
-const prepare = async (index) => {
+// Once the server is listening, and a piece at a time, so that requests are answered in between.
+const prepare = async (indexOf) => {
+  await nextTurn();
+  const index = indexOf();
   for (const build of [index.dictionaryOf, index.titlesOf, index.spellingsOf]) {
     for (const language of LANGUAGES) {
       await nextTurn();
@@ -18,18 +20,19 @@ const prepare = async (index) => {
 };
 
 export const searchRoute = async (app, { catalogue }) => {
-  const index = buildSearchIndex(catalogue);
-  app.addHook('onListen', async () => void prepare(index));
+  let built;
+  const indexOf = () => (built ??= buildSearchIndex(catalogue));
+  app.addHook('onListen', async () => void prepare(indexOf));
 
   app.get('/search', (request, reply) => {
     const language = requestLanguage(request);
     const query = searchRequest.parse(request.query);
-    const { relevance, codes, nearSpellings } = search(index, query, language);
+    const { relevance, codes, nearSpellings } = search(indexOf(), query, language);
     const recipes = recipeArrayChunks([...relevance.keys()], language, (recipe) => ({
       matchedCodes: matchedCodesOf(recipe, codes),
       relevance: relevance.get(recipe),
     }));
     const ending = `,"nearSpellings":${JSON.stringify(nearSpellings)}}`;
-    return sendCompressed(request, reply, joinChunks(['{"recipes":', ...recipes, ending]));
+    sendCompressed(request, reply, joinChunks(['{"recipes":', ...recipes, ending]));
   });
 };

@@ -1,11 +1,10 @@
-import serveFiles from '@fastify/static';
-
 // Expo puts a hash of the content in every name but the page's own.
 const cacheFor = (path) =>
   /index\.html/.test(path) ? 'no-cache' : 'public, max-age=31536000, immutable';
 
 export const webAppRoutes = async (app, { folder }) => {
-  await app.register(serveFiles, {
+  // Imported here, so that the API alone starts without it.
+  await app.register(import('@fastify/static'), {
     root: folder,
     preCompressed: true,
     cacheControl: false,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { suggestionsReply, suggestionsRequest } from '../../kitchen/api.js';
 import {
   ALLERGENS,

@@ -25,6 +25,11 @@ const indexWords = (titles, language) => {
 const indexCharacters = (titles, language) => {
   const keyed = titles.map((title) => keyOf(title, language));
   const all = keyed.join('|');
+  // Most runs of characters are in no title, which their ends tell without a scan.
+  const pairs = new Set(Array.from({ length: all.length }, (_, at) => all.slice(at, at + 2)));
+  const mayBeIn = (key) =>
+    key.length === 1 ||
+    (pairs.has(key.slice(0, 2)) && pairs.has(key.slice(-2)) && all.includes(key));
   // One character means itself only at the end of a word: 국 ends 미역국, and starts 국수.
   const ending = (key) => {
     const pattern = new RegExp(`${key}(?!\\p{L})`, 'u');
@@ -35,7 +40,7 @@ const indexCharacters = (titles, language) => {
   const containing = (key) => positionsWhere(textsFor(key), (title) => title.includes(key));
   return {
     keyed,
-    has: (key) => all.includes(key) && textsFor(key).some((title) => title.includes(key)),
+    has: (key) => mayBeIn(key) && textsFor(key).some((title) => title.includes(key)),
     find: (key, isWord) => (key.length === 1 && isWord ? ending(key) : containing(key)),
   };
 };
