@@ -12,7 +12,7 @@ export default {
     fr: 'pain de mie|pain tranché',
     es: 'pan de molde|pan de caja|pan lactal|pan bimbo|pan tajado',
     ja: '食パン|しょくぱん|サンドイッチ用パン|超熟|トースト', ko: '식빵|우유식빵|토스트|샌드위치 식빵', zh: '吐司|切片面包|吐司面包|土司|面包片',
-    parent: 'bread', standIns: ['bread'], allergens: ['soy', 'milk'], place: 'pantry',
+    parent: 'bread', contains: ['flour', 'yeast', 'milk', 'soybeans'], standIns: ['bread'], allergens: ['soy', 'milk'], place: 'pantry',
     days: { pantry: 7, freezer: 120 }, grams: { piece: 570, cup: 40, slice: 30 },
   },
   whole_wheat_bread: {
@@ -56,7 +56,7 @@ export default {
   gluten_free_bread: {
     en: 'gluten-free bread|gluten-free loaf|gluten-free rolls', fr: 'pain sans gluten', es: 'pan sin gluten',
     ja: 'グルテンフリーパン', ko: '글루텐프리 빵', zh: '无麸质面包',
-    parent: 'bread', contains: ['rice', 'corn', 'potato', 'yeast'], allergens: ['egg'], freeOf: ['gluten'],
+    parent: 'bread', contains: ['rice', 'corn', 'potato', 'yeast'], allergens: ['egg', 'soy'], freeOf: ['gluten'],
     kcal: 248,
   },
   seeded_bread: {
@@ -76,28 +76,28 @@ export default {
     fr: 'pains à burger|pains à hamburger|pain burger',
     es: 'panes de hamburguesa|pan de hamburguesa|pan para hamburguesa',
     ja: 'バンズ|ハンバーガーバンズ', ko: '햄버거빵|버거번|햄버거 번', zh: '汉堡胚|汉堡面包|汉堡坯',
-    contains: ['bread', 'sesame_seeds'], standIns: ['bread_roll', 'english_muffin'], allergens: ['milk', 'egg', 'soy'],
+    contains: ['bread', 'sesame_seeds', 'egg', 'milk', 'soybeans'], standIns: ['bread_roll', 'english_muffin'], allergens: ['milk', 'egg', 'soy'],
     section: 'bakery', place: 'pantry', unit: 'piece', art: 'bread',
     days: { pantry: 7, freezer: 90 }, kcal: 279, grams: { piece: 55 }, // SR 18350
   },
   hot_dog_bun: {
     en: 'hot dog buns|hot dog rolls|finger rolls', fr: 'pains à hot-dog', es: 'pan de perrito|pan para hot dog|medias noches',
     ja: 'ホットドッグ用パン|コッペパン|ドッグパン', ko: '핫도그빵|핫도그 번', zh: '热狗面包|热狗胚',
-    contains: ['bread'], standIns: ['bread_roll'], allergens: ['milk', 'soy'],
+    contains: ['bread', 'milk', 'soybeans'], standIns: ['bread_roll'], allergens: ['milk', 'soy'],
     section: 'bakery', place: 'pantry', unit: 'piece', art: 'bread',
     days: { pantry: 7, freezer: 90 }, kcal: 279, grams: { piece: 45 }, // SR 18350
   },
   bagel: {
     en: 'bagels', fr: 'bagels', es: 'bagels',
     ja: 'ベーグル', ko: '베이글', zh: '贝果|百吉饼',
-    contains: ['bread'], standIns: ['english_muffin'], allergens: ['sesame'],
+    contains: ['bread', 'sesame_seeds'], standIns: ['english_muffin'], allergens: ['sesame'],
     section: 'bakery', place: 'pantry', unit: 'piece', art: 'bagel',
     days: { pantry: 4, freezer: 90 }, kcal: 264, grams: { piece: 100 }, // SR 18001
   },
   english_muffin: {
     en: 'English muffins', fr: 'muffins anglais', es: 'muffins ingleses|panecillos ingleses',
     ja: 'イングリッシュマフィン', ko: '잉글리시 머핀|잉글리쉬 머핀', zh: '英式松饼|英式马芬',
-    contains: ['bread'], standIns: ['bagel', 'bread'], allergens: ['milk', 'soy'],
+    contains: ['bread', 'milk', 'soybeans'], standIns: ['bagel', 'bread'], allergens: ['milk', 'soy'],
     section: 'bakery', place: 'pantry', unit: 'piece', art: 'bread',
     days: { pantry: 7, freezer: 90 }, kcal: 227, grams: { piece: 57 }, // SR 18258
   },
@@ -125,7 +125,7 @@ export default {
   naan: {
     en: 'naan|naan bread|garlic naan', fr: 'naans|pain naan', es: 'naan|pan naan',
     ja: 'ナン', ko: '난|난 빵', zh: '印度烤饼|馕',
-    contains: ['bread', 'yogurt'], standIns: ['pita', 'chapati'], allergens: ['egg'],
+    contains: ['bread', 'yogurt', 'egg'], standIns: ['pita', 'chapati'], allergens: ['egg'],
     section: 'bakery', place: 'pantry', unit: 'piece', art: 'flatbread',
     days: { pantry: 4, freezer: 90 }, kcal: 291, grams: { piece: 90 }, // SR 28307
   },
@@ -147,7 +147,7 @@ export default {
     fr: 'tortillas de blé|wraps|galettes de blé',
     es: 'tortillas de harina|tortillas de trigo|wraps',
     ja: 'フラワートルティーヤ', ko: '밀 또띠아|통밀 또띠아|밀 토르티야', zh: '小麦卷饼|面粉薄饼|全麦卷饼',
-    parent: 'tortilla', contains: ['flour'], standIns: ['tortilla', 'corn_tortilla'],
+    parent: 'tortilla', contains: ['flour', 'soybeans'], standIns: ['tortilla', 'corn_tortilla'], allergens: ['soy'],
   },
   corn_tortilla: {
     en: 'corn tortillas', fr: 'tortillas de maïs', es: 'tortillas de maíz',
@@ -164,7 +164,7 @@ export default {
   breadcrumbs: {
     en: 'breadcrumbs|bread crumbs|italian breadcrumbs|matzo meal', fr: 'chapelure|panure', es: 'pan rallado|pan molido|miga de pan',
     ja: 'パン粉|ぱんこ|乾燥パン粉', ko: '빵가루', zh: '面包糠|面包屑',
-    contains: ['bread'], standIns: ['panko', 'bread'], section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
+    contains: ['bread', 'soybeans'], standIns: ['panko', 'bread'], allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
     days: { pantry: 180 }, kcal: 395, grams: { cup: 108 }, // SR 18079, FoodKeeper 643
   },
   panko: {
@@ -179,7 +179,7 @@ export default {
     fr: 'pâte feuilletée|pâte feuilletée pur beurre',
     es: 'hojaldre|masa de hojaldre|pasta hojaldre',
     ja: 'パイシート|パイ生地|冷凍パイシート', ko: '퍼프 페이스트리|파이지|페이스트리 생지', zh: '酥皮|千层酥皮|起酥皮',
-    contains: ['flour', 'butter'], section: 'dairy', place: 'fridge', unit: 'piece', art: 'pie',
+    contains: ['flour', 'butter', 'soybeans'], allergens: ['soy'], section: 'dairy', place: 'fridge', unit: 'piece', art: 'pie',
     days: { fridge: 14, freezer: 360 }, opened: { fridge: 2 }, kcal: 400, grams: { piece: 250, sheet: 250 },
   },
   shortcrust_pastry: {
@@ -187,13 +187,13 @@ export default {
     fr: 'pâte brisée|pâte à tarte|pâte sablée|croûte à tarte|abaisse',
     es: 'masa quebrada|masa brisa|pasta brisa|masa para tarta',
     ja: 'タルト生地|タルトきじ|タルト台', ko: '타르트지|타르트 반죽|파이 크러스트', zh: '派皮|挞皮|蛋挞皮',
-    contains: ['flour', 'butter'], standIns: ['puff_pastry'], section: 'dairy', place: 'fridge', unit: 'piece', art: 'pie',
+    contains: ['flour', 'butter', 'soybeans'], standIns: ['puff_pastry'], allergens: ['soy'], section: 'dairy', place: 'fridge', unit: 'piece', art: 'pie',
     days: { fridge: 14, freezer: 60 }, opened: { fridge: 2 }, kcal: 445, grams: { piece: 230, sheet: 230 },
   },
   pizza_dough: {
     en: 'pizza dough|pizza base|pizza crust', fr: 'pâte à pizza', es: 'masa de pizza|masa para pizza|base de pizza|prepizza',
     ja: 'ピザ生地|ピザきじ|ピザクラスト', ko: '피자 도우|피자 반죽', zh: '披萨饼底|披萨面团|披萨饼皮',
-    contains: ['flour', 'yeast'], section: 'dairy', place: 'fridge', unit: 'piece', art: 'pizza',
+    contains: ['flour', 'yeast', 'soybeans'], allergens: ['soy'], section: 'dairy', place: 'fridge', unit: 'piece', art: 'flatbread',
     days: { fridge: 7, freezer: 90 }, opened: { fridge: 2 }, kcal: 260, grams: { piece: 400, sheet: 400 },
   },
   filo_pastry: {
@@ -225,7 +225,7 @@ export default {
     fr: 'crackers|craquelins|biscuits salés|tuc|biscuits apéritifs',
     es: 'galletas saladas|crackers|galletas de soda|galletitas de agua',
     ja: 'クラッカー|リッツ', ko: '크래커|참크래커|리츠', zh: '苏打饼干|咸饼干|梳打饼干',
-    contains: ['flour'], allergens: ['soy', 'milk'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'rice-cracker',
+    contains: ['flour', 'milk', 'soybeans'], allergens: ['soy', 'milk'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'rice-cracker',
     days: { pantry: 240 }, opened: { pantry: 30 }, kcal: 418, grams: { piece: 4, cup: 70 }, // SR 18228, FoodKeeper 377
   },
   crispbread: {
@@ -246,7 +246,7 @@ export default {
   stuffing_mix: {
     en: 'stuffing mix|stuffing', fr: 'mélange à farce', es: 'mezcla para relleno',
     ja: 'スタッフィングミックス', ko: '스터핑 믹스', zh: '面包填料',
-    contains: ['bread', 'onion', 'celery', 'sage'], allergens: ['soy'], notFor: ['pescatarian'],
+    contains: ['bread', 'onion', 'celery', 'sage', 'chicken'], allergens: ['soy'], notFor: ['pescatarian'],
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'bread',
     days: { pantry: 315 }, kcal: 386, grams: { cup: 60 }, // SR 18081, FoodKeeper 464
   },

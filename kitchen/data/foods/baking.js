@@ -4,7 +4,7 @@ export default {
     fr: 'farine|farine de blé|farine tout usage|farine T45|farine T55|farine de froment',
     es: 'harina|harina de trigo|harina de repostería|harina común',
     ja: '小麦粉|こむぎこ|薄力粉|はくりきこ|中力粉', ko: '밀가루|중력분|박력분|중력밀가루', zh: '面粉|中筋面粉|低筋面粉|小麦粉|普通面粉|低粉|饺子粉',
-    allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
+    contains: ['wheat'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
     days: { pantry: 270 }, opened: { pantry: 210 }, kcal: 364, grams: { cup: 125 }, // SR 20081, FoodKeeper 222
   },
   whole_wheat_flour: {
@@ -51,7 +51,7 @@ export default {
     en: 'buckwheat flour', fr: 'farine de sarrasin|farine de blé noir', es: 'harina de trigo sarraceno|harina de alforfón',
     ja: 'そば粉|そばこ|蕎麦粉', ko: '메밀가루', zh: '荞麦粉|荞麦面粉',
     contains: ['buckwheat'], section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
-    days: { pantry: 30, freezer: 60 }, kcal: 335, grams: { cup: 120 }, // SR 20011, FoodKeeper 580
+    days: { pantry: 90, freezer: 180 }, kcal: 335, grams: { cup: 120 }, // SR 20011, FoodKeeper 580
   },
   rice_flour: {
     en: 'rice flour|ground rice|brown rice flour', fr: 'farine de riz', es: 'harina de arroz',
@@ -84,8 +84,8 @@ export default {
   coconut_flour: {
     en: 'coconut flour', fr: 'farine de coco', es: 'harina de coco',
     ja: 'ココナッツフラワー', ko: '코코넛 밀가루', zh: '椰子面粉',
-    contains: ['desiccated_coconut'], section: 'pantry', place: 'fridge', unit: 'g', art: 'flour',
-    days: { fridge: 315, freezer: 315 }, kcal: 400, grams: { cup: 112 }, // FoodKeeper 654
+    contains: ['coconut'], section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
+    days: { pantry: 180, fridge: 315, freezer: 315 }, kcal: 400, grams: { cup: 112 }, // FoodKeeper 654
   },
   oat_flour: {
     en: 'oat flour', fr: 'farine d’avoine', es: 'harina de avena',
@@ -102,7 +102,7 @@ export default {
   soy_flour: {
     en: 'soy flour|soya flour|kinako|roasted soybean flour', fr: 'farine de soja|kinako', es: 'harina de soja|harina de soya',
     ja: 'きな粉|きなこ|黄な粉|大豆粉', ko: '콩가루|볶은 콩가루|날콩가루', zh: '黄豆粉|黄豆面',
-    allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
+    contains: ['soybeans'], allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
     days: { pantry: 180 }, kcal: 434, grams: { cup: 84 }, // SR 16115
   },
   masa_harina: {
@@ -126,7 +126,7 @@ export default {
     fr: 'fécule de maïs|maïzena|amidon de maïs|fécule',
     es: 'maicena|maizena|fécula de maíz|almidón de maíz',
     ja: 'コーンスターチ', ko: '옥수수전분|옥수수 녹말|콘스타치', zh: '玉米淀粉|淀粉|生粉|水淀粉|粟粉',
-    contains: ['corn'], standIns: ['potato_starch', 'tapioca_starch'],
+    contains: ['corn'], standIns: ['potato_starch', 'tapioca_starch', 'sweet_potato_starch'],
     section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
     days: { pantry: 630 }, opened: { pantry: 540 }, kcal: 381, grams: { cup: 128 }, // SR 20027, FoodKeeper 220
   },
@@ -135,7 +135,7 @@ export default {
     fr: 'fécule de pomme de terre',
     es: 'fécula de patata|fécula de papa|almidón de patata',
     ja: '片栗粉|かたくりこ|水溶き片栗粉', ko: '감자전분|전분|전분가루|녹말가루|녹말|전분물', zh: '土豆淀粉|马铃薯淀粉|太白粉',
-    contains: ['potato'], standIns: ['cornstarch', 'tapioca_starch'],
+    contains: ['potato'], standIns: ['cornstarch', 'tapioca_starch', 'sweet_potato_starch'],
     section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
     days: { pantry: 630 }, kcal: 357, grams: { cup: 160 }, // SR 11413
   },
@@ -188,12 +188,18 @@ export default {
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'flour',
     days: { pantry: 450 }, kcal: 400, grams: { cup: 130 }, // FoodKeeper 215
   },
+  wheat_gluten: {
+    en: 'gluten|wheat gluten|vital wheat gluten', fr: 'gluten|gluten de blé', es: 'gluten|gluten de trigo',
+    ja: 'グルテン|グルテン粉', ko: '글루텐|활성 글루텐', zh: '麸质|谷朊粉',
+    contains: ['wheat'], alsoMeans: ['wheat', 'barley', 'rye_flour', 'oats'], section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
+    days: { pantry: 365 }, kcal: 370, grams: { cup: 120 },
+  },
   baking_powder: {
     en: 'baking powder',
     fr: 'levure chimique|poudre à pâte|poudre à lever',
     es: 'levadura química|polvo de hornear|polvo para hornear|impulsor|levadura en polvo',
     ja: 'ベーキングパウダー|ふくらし粉', ko: '베이킹파우더', zh: '泡打粉|发粉',
-    section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
+    contains: ['wheat', 'cornstarch'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
     days: { pantry: 360 }, opened: { pantry: 135 }, kcal: 53, grams: { cup: 220 }, // SR 18369, FoodKeeper 212
   },
   baking_soda: {
@@ -241,7 +247,7 @@ export default {
   agar: {
     en: 'agar|agar-agar', fr: 'agar-agar', es: 'agar-agar',
     ja: '寒天|かんてん|粉寒天|アガー', ko: '한천|한천가루', zh: '琼脂|寒天粉',
-    section: 'pantry', place: 'pantry', unit: 'pack', art: 'flour',
+    contains: ['sea_vegetables'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'flour',
     days: { pantry: 730 }, kcal: 306, grams: { cup: 130 }, // SR 11663
   },
   pectin: {
@@ -255,7 +261,7 @@ export default {
     fr: 'sucre|sucre en poudre|sucre semoule|sucre blanc|sucre de canne|sucre en morceaux',
     es: 'azúcar|azúcar blanco|azúcar blanca|azúcar de caña',
     ja: '砂糖|さとう|お砂糖|上白糖|グラニュー糖|てんさい糖', ko: '설탕|백설탕|흰설탕|하얀설탕', zh: '白糖|糖|白砂糖|砂糖|细砂糖|绵白糖',
-    section: 'pantry', place: 'pantry', unit: 'g', art: 'sugar',
+    standIns: ['powdered_sugar'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sugar',
     days: { pantry: 730 }, opened: { pantry: 630 }, kcal: 387, grams: { cup: 200 }, // SR 19335, FoodKeeper 240
   },
   brown_sugar: {
@@ -268,7 +274,7 @@ export default {
   rock_sugar: {
     en: 'rock sugar', fr: 'sucre candi', es: 'azúcar cande|azúcar piedra',
     ja: '氷砂糖|こおりざとう', ko: '얼음설탕|빙탕', zh: '冰糖|黄冰糖|老冰糖',
-    parent: 'sugar', standIns: ['sugar'], grams: { piece: 5, cup: 200 },
+    contains: ['sugar'], standIns: ['sugar'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sugar', days: { pantry: 730 }, opened: { pantry: 630 }, kcal: 387, grams: { cup: 200, piece: 5 },
   },
   palm_sugar: {
     en: 'palm sugar|coconut sugar|jaggery|piloncillo',
@@ -282,7 +288,7 @@ export default {
     fr: 'sucre glace|sucre à glacer',
     es: 'azúcar glas|azúcar glass|azúcar impalpable|azúcar en polvo',
     ja: '粉砂糖|こなざとう|粉糖', ko: '슈가파우더|슈거파우더|분당', zh: '糖粉|糖霜',
-    contains: ['sugar'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sugar',
+    contains: ['sugar', 'cornstarch'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sugar',
     days: { pantry: 730 }, opened: { pantry: 630 }, kcal: 389, grams: { cup: 120 }, // SR 19336, FoodKeeper 241
   },
   vanilla_sugar: {
@@ -498,7 +504,7 @@ export default {
   quince_paste: {
     en: 'quince paste|membrillo|guava paste', fr: 'pâte de coing', es: 'dulce de membrillo|carne de membrillo|ate|pasta de guayaba',
     ja: 'メンブリージョ', ko: '멤브리요', zh: '榅桲膏',
-    contains: ['sugar'], section: 'pantry', place: 'pantry', unit: 'g', art: 'jar',
+    contains: ['sugar', 'quince'], section: 'pantry', place: 'pantry', unit: 'g', art: 'jar',
     days: { pantry: 365 }, opened: { fridge: 60 }, kcal: 260, grams: { slice: 25 },
   },
   dulce_de_leche: {
@@ -521,7 +527,7 @@ export default {
     fr: 'beurre de cacahuète|beurre d’arachide|pâte d’arachide',
     es: 'crema de cacahuete|mantequilla de maní|crema de cacahuate|mantequilla de cacahuete',
     ja: 'ピーナッツバター|ピーナツバター|ピーナッツクリーム', ko: '땅콩버터|땅콩잼|피넛버터', zh: '花生酱',
-    contains: ['peanut'], standIns: ['almond_butter'], allergens: ['peanuts'],
+    contains: ['peanut'], standIns: ['almond_butter', 'nut_butter'], allergens: ['peanuts'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'peanuts',
     days: { pantry: 450 }, opened: { pantry: 75 }, kcal: 598, grams: { cup: 258 }, // SR 16098, FoodKeeper 387
   },

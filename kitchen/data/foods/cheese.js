@@ -124,7 +124,7 @@ export default {
   goat_cheese: {
     en: 'goat cheese|goat’s cheese|goats cheese|chèvre', fr: 'fromage de chèvre|chèvre|bûche de chèvre|crottin|chèvre frais', es: 'queso de cabra|rulo de cabra',
     ja: 'シェーブルチーズ|ヤギのチーズ|シェーブル', ko: '염소치즈|고트치즈', zh: '山羊奶酪',
-    parent: 'cheese', standIns: ['feta', 'cream_cheese'], art: 'white-cheese',
+    parent: 'cheese', standIns: ['feta'], art: 'white-cheese',
     days: { fridge: 14, freezer: 180 }, opened: { fridge: 7 }, kcal: 264, grams: { cup: 140, piece: 150, slice: 20 }, // SR 01159, FoodKeeper 7
   },
   blue_cheese: {
@@ -166,7 +166,7 @@ export default {
   processed_cheese: {
     en: 'processed cheese|american cheese|cheese slices|Kraft singles|Velveeta|cheese singles', fr: 'fromage fondu|tranches de fromage fondu|toastinette', es: 'queso en lonchas|queso fundido|queso americano|queso amarillo|tranchetes',
     ja: 'スライスチーズ|プロセスチーズ|ベビーチーズ|6Pチーズ', ko: '슬라이스 치즈|가공치즈|체다 슬라이스', zh: '芝士片|奶酪片|再制干酪',
-    parent: 'cheese', standIns: ['cheddar', 'cheese', 'gouda'], allergens: ['soy'], unit: 'pack',
+    parent: 'cheese', contains: ['milk', 'soybeans'], standIns: ['cheddar', 'cheese', 'gouda'], allergens: ['soy'], unit: 'pack',
     days: { fridge: 24 }, kcal: 366, grams: { piece: 19, slice: 19, cup: 113 }, // SR 01042, FoodKeeper 6
   },
   queso_fresco: {

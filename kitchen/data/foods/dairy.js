@@ -40,6 +40,12 @@ export default {
     contains: ['duck_egg'], section: 'pantry', place: 'pantry', unit: 'piece', art: 'egg',
     days: { pantry: 60, fridge: 90 }, kcal: 190, grams: { piece: 60 },
   },
+  dairy: {
+    en: 'dairy products|dairy|lactose', fr: 'produits laitiers|laitages|lactose', es: 'lácteos|productos lácteos|lactosa',
+    ja: '乳製品|にゅうせいひん|乳糖', ko: '유제품|유당', zh: '乳制品|奶制品|乳糖',
+    alsoMeans: ['milk'], allergens: ['milk'], section: 'dairy', place: 'fridge', unit: 'pack', art: 'glass-of-milk',
+    days: { fridge: 7 }, kcal: 61,
+  },
   milk: {
     en: 'milk|semi-skimmed milk|semi skimmed|2% milk|1% milk|low-fat milk|reduced fat milk|cow’s milk|mlk', fr: 'lait|lait demi-écrémé|lait de vache|lait 1/2 écrémé|lait partiellement écrémé', es: 'leche|leche semidesnatada|leche semidescremada|leche de vaca|leche semi',
     ja: '牛乳|ぎゅうにゅう|ミルク|低脂肪乳|低脂肪牛乳', ko: '우유|흰우유|저지방 우유|멸균우유', zh: '牛奶|纯牛奶|鲜奶|鲜牛奶|低脂牛奶|牛乳|纯奶',
@@ -158,13 +164,13 @@ export default {
   yogurt: {
     en: 'yogurt|yoghurt|plain yogurt|natural yogurt|natural yoghurt|yogourt|dahi|ygrt', fr: 'yaourt|yaourt nature|yogourt|yogourt nature|yaourt brassé|bifidus', es: 'yogur|yogur natural|yogurt|yoghurt|yogures|bífidus',
     ja: 'ヨーグルト|プレーンヨーグルト|無糖ヨーグルト|ブルガリアヨーグルト', ko: '플레인 요거트|요거트|요구르트|플레인 요구르트', zh: '酸奶|原味酸奶|无糖酸奶|老酸奶|酸牛奶|发酵乳',
-    contains: ['milk'], standIns: ['plant_yogurt', 'sour_cream', 'fromage_blanc'], section: 'dairy', place: 'fridge', unit: 'g', art: 'yogurt',
+    contains: ['milk'], standIns: ['plant_yogurt', 'fromage_blanc'], section: 'dairy', place: 'fridge', unit: 'g', art: 'yogurt',
     days: { fridge: 10, freezer: 45 }, opened: { fridge: 5 }, kcal: 61, grams: { piece: 125, cup: 245 }, // SR 01116, FoodKeeper 33
   },
   greek_yogurt: {
     en: 'Greek yogurt|greek yoghurt|greek style yogurt|greek style yoghurt|strained yogurt|labneh|Fage|grk yogurt', fr: 'yaourt grec|yaourt à la grecque|yogourt grec|labné', es: 'yogur griego|yogurt griego',
     ja: 'ギリシャヨーグルト|水切りヨーグルト|オイコス', ko: '그릭요거트|그릭 요구르트', zh: '希腊酸奶',
-    parent: 'yogurt', standIns: ['yogurt', 'sour_cream', 'fromage_blanc'],
+    parent: 'yogurt', standIns: ['yogurt', 'fromage_blanc'],
     kcal: 97, grams: { piece: 150, cup: 250 }, // SR 01293
   },
   skyr: {
@@ -211,13 +217,13 @@ export default {
   plant_milk: {
     en: 'plant milk|plant-based milk|non-dairy milk|dairy-free milk|vegan milk', fr: 'boisson végétale|lait végétal', es: 'bebida vegetal|leche vegetal',
     ja: '植物性ミルク', ko: '식물성 우유|식물성 음료', zh: '植物奶',
-    standIns: ['milk'], allergens: ['soy', 'tree_nuts', 'gluten'], section: 'dairy', place: 'pantry', unit: 'ml', art: 'beverage-box',
+    contains: ['soybeans', 'almond', 'oats'], standIns: ['milk'], allergens: ['soy', 'tree_nuts', 'gluten'], section: 'dairy', place: 'pantry', unit: 'ml', art: 'beverage-box',
     days: { pantry: 180, fridge: 30 }, opened: { fridge: 8 }, kcal: 40, grams: { cup: 243 }, // FoodKeeper 408
   },
   soy_milk: {
     en: 'soy milk|soya milk|soymilk|soya drink|soy beverage', fr: 'lait de soja|boisson au soja|boisson de soya|boisson soja', es: 'leche de soja|bebida de soja|leche de soya',
     ja: '豆乳|とうにゅう|無調整豆乳|調製豆乳', ko: '두유|베지밀|콩물|콩국', zh: '豆浆|豆奶|豆乳',
-    parent: 'plant_milk', standIns: ['plant_milk', 'oat_milk', 'almond_milk', 'milk'], allergens: ['soy'], freeOf: ['tree_nuts', 'gluten'],
+    parent: 'plant_milk', contains: ['soybeans'], standIns: ['plant_milk'], allergens: ['soy'], freeOf: ['tree_nuts', 'gluten'],
     kcal: 54, // SR 16120
   },
   oat_milk: {
@@ -247,7 +253,7 @@ export default {
   plant_yogurt: {
     en: 'plant-based yogurt|plant yogurt|soy yogurt|soya yogurt|vegan yogurt|coconut yogurt|dairy-free yogurt|almond yogurt', fr: 'yaourt végétal|yaourt au soja|yaourt de soja|Sojasun', es: 'yogur vegetal|yogur de soja|yogur vegano',
     ja: '豆乳ヨーグルト|ソイヨーグルト|植物性ヨーグルト', ko: '식물성 요거트|두유 요거트|비건 요거트', zh: '植物酸奶|豆乳酸奶',
-    contains: ['coconut_milk'], standIns: ['yogurt'], allergens: ['soy', 'tree_nuts'], section: 'dairy', place: 'fridge', unit: 'g', art: 'yogurt',
+    contains: ['coconut_milk', 'soybeans'], standIns: ['yogurt'], allergens: ['soy', 'tree_nuts'], section: 'dairy', place: 'fridge', unit: 'g', art: 'yogurt',
     days: { fridge: 14 }, opened: { fridge: 5 }, kcal: 60, grams: { piece: 125, cup: 245 },
   },
   oat_yogurt: {
@@ -258,7 +264,7 @@ export default {
   plant_cream: {
     en: 'plant-based cream|soy cream|soya cream|oat cream|vegan cream|plant cream', fr: 'crème végétale|crème de soja|soja cuisine|crème d’avoine', es: 'nata vegetal|nata de soja|crema vegetal',
     ja: '豆乳クリーム', ko: '식물성 크림|두유 크림', zh: '纯素奶油|豆乳奶油',
-    standIns: ['coconut_milk', 'cream'], allergens: ['soy', 'gluten'], section: 'dairy', place: 'pantry', unit: 'ml', art: 'beverage-box',
+    contains: ['soybeans'], standIns: ['coconut_milk', 'cream'], allergens: ['soy', 'gluten'], section: 'dairy', place: 'pantry', unit: 'ml', art: 'beverage-box',
     days: { pantry: 180, fridge: 30 }, opened: { fridge: 5 }, kcal: 160, grams: { cup: 240 },
   },
 };

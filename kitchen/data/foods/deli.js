@@ -2,12 +2,12 @@ export default {
   bacon: {
     en: 'bacon|streaky bacon|back bacon|rashers|bacon rashers|smoked bacon|bacon strips|canadian bacon', fr: 'bacon|poitrine fumée|lard|lard fumé', es: 'beicon|bacon|tocino|tocineta',
     ja: 'ベーコン|ハーフベーコン', ko: '베이컨', zh: '培根|烟肉',
-    contains: ['pork'], standIns: ['ham', 'turkey_bacon'], section: 'meat_fish', place: 'fridge', unit: 'pack', art: 'bacon',
+    contains: ['pork'], standIns: ['turkey_bacon'], section: 'meat_fish', place: 'fridge', unit: 'pack', art: 'bacon',
     days: { fridge: 7, freezer: 30 }, opened: { fridge: 7 }, kcal: 417, grams: { piece: 25, slice: 25, cup: 150 }, // SR 10123, FoodKeeper 79
   },
   lardons: {
     en: 'lardons|bacon lardons|diced bacon|bacon pieces', fr: 'lardons|lardons fumés|allumettes de lardons|lardons nature', es: 'tiras de beicon|taquitos de bacon|bacon en tiras',
-    ja: '角切りベーコン|ブロックベーコン|ベーコンブロック', ko: '통베이컨|라르동', zh: '培根丁|培根碎',
+    ja: '角切りベーコン|ブロックベーコン|ベーコンブロック', ko: '깍둑 베이컨|통베이컨|라르동', zh: '培根丁|培根碎',
     parent: 'bacon', standIns: ['bacon', 'pancetta'], unit: 'g', kcal: 300,
   },
   pancetta: {
@@ -31,7 +31,7 @@ export default {
   ham: {
     en: 'ham|cooked ham|deli ham|honey ham|smoked ham|black forest ham|honey roast ham|ham steak', fr: 'jambon|jambon blanc|jambon cuit|jambon de Paris|dés de jambon|jambon supérieur|jbon', es: 'jamón|jamón cocido|jamón york|jamón de york|jamón dulce|lacón|jamón de pierna',
     ja: 'ハム|ロースハム|ボンレスハム', ko: '햄|슬라이스햄|샌드위치햄|김밥햄|잠봉', zh: '火腿|火腿片|方腿|三明治火腿',
-    contains: ['pork'], standIns: ['deli_turkey', 'deli_chicken'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
+    contains: ['pork', 'milk', 'soybeans'], standIns: ['deli_turkey', 'deli_chicken', 'cured_ham'], alsoMeans: ['cured_ham', 'gammon'], allergens: ['milk', 'soy'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
     days: { fridge: 14, freezer: 30 }, opened: { fridge: 3 }, kcal: 163, grams: { piece: 28, slice: 28, cup: 140 }, // SR 07029, FoodKeeper 515
   },
   gammon: {
@@ -43,7 +43,7 @@ export default {
   cured_ham: {
     en: 'cured ham|prosciutto|parma ham|serrano ham|iberico ham|prosciutto crudo|speck|country ham', fr: 'jambon cru|jambon sec|jambon de Bayonne|jambon de Parme|jambon serrano|prosciutto|speck', es: 'jamón serrano|jamón ibérico|jamón curado|jamón crudo|taquitos de jamón|paleta ibérica|prosciutto',
     ja: '生ハム|なまハム|プロシュート|ハモンセラーノ', ko: '생햄|프로슈토|하몽', zh: '生火腿|金华火腿|帕尔马火腿|西班牙火腿|宣威火腿',
-    contains: ['pork'], standIns: ['ham', 'pancetta', 'bacon'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
+    contains: ['pork'], standIns: ['ham'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
     days: { fridge: 60, freezer: 30 }, opened: { fridge: 5 }, kcal: 250, grams: { piece: 15, slice: 15, cup: 140 }, // FoodKeeper 675
   },
   cured_pork_loin: {
@@ -53,7 +53,7 @@ export default {
     days: { fridge: 60 }, opened: { fridge: 7 }, kcal: 300, grams: { slice: 8 },
   },
   deli_turkey: {
-    en: 'deli turkey|sliced turkey|turkey slices|smoked turkey|turkey ham|turkey lunch meat|oven roasted turkey|roasted turkey breast', fr: 'blanc de dinde|jambon de dinde|dinde fumée', es: 'pechuga de pavo|fiambre de pavo|jamón de pavo|pavo en lonchas',
+    en: 'deli turkey|sliced turkey|turkey slices|smoked turkey|turkey ham|turkey lunch meat|oven roasted turkey|roasted turkey breast', fr: 'blanc de dinde|jambon de dinde|dinde fumée', es: 'fiambre de pavo|pechuga de pavo|jamón de pavo|pavo en lonchas',
     ja: 'ターキーハム|スモークターキー', ko: '칠면조 햄|터키햄', zh: '火鸡火腿|火鸡肉片',
     contains: ['turkey'], standIns: ['ham', 'deli_chicken', 'cooked_chicken'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
     days: { fridge: 14, freezer: 30 }, opened: { fridge: 3 }, kcal: 106, grams: { piece: 20, slice: 20, cup: 140 }, // SR 07081, FoodKeeper 514
@@ -67,13 +67,13 @@ export default {
   cold_cuts: {
     en: 'cold cuts|deli meat|lunch meat|charcuterie', fr: 'charcuterie|viandes froides|assortiment de charcuterie', es: 'fiambre|embutidos|carnes frías',
     ja: 'ハム盛り合わせ|シャルキュトリー', ko: '모둠햄|샤퀴테리', zh: '冷切肉|熟食拼盘',
-    contains: ['pork', 'beef', 'chicken', 'turkey'], allergens: ['milk', 'soy', 'mustard'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
+    contains: ['pork', 'beef', 'chicken', 'turkey', 'milk', 'soybeans'], alsoMeans: ['ham', 'cured_ham', 'salami', 'chorizo', 'mortadella', 'deli_turkey', 'deli_chicken', 'pastrami', 'pate'], allergens: ['milk', 'soy', 'mustard'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
     days: { fridge: 3, freezer: 30 }, kcal: 250, grams: { slice: 20 }, // FoodKeeper 184
   },
   roast_beef: {
     en: 'roast beef|deli roast beef', fr: 'rosbif cuit|rôti de bœuf cuit', es: 'rosbif|carne mechada',
     ja: 'ローストビーフ', ko: '로스트비프', zh: '烤牛肉|酱牛肉|卤牛肉',
-    contains: ['beef'], standIns: ['pastrami'], allergens: ['soy', 'gluten'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
+    contains: ['beef', 'wheat', 'soybeans'], standIns: ['pastrami'], allergens: ['soy', 'gluten'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
     days: { fridge: 3, freezer: 30 }, kcal: 130, grams: { slice: 25 }, // FoodKeeper 184
   },
   pastrami: {
@@ -91,7 +91,7 @@ export default {
   salami: {
     en: 'salami|genoa salami|hard salami|soppressata|summer sausage|cured sausage', fr: 'saucisson|saucisson sec|salami|rosette|saucisse sèche', es: 'salami|salchichón|fuet|salame|espetec',
     ja: 'サラミ|カルパス', ko: '살라미', zh: '萨拉米|莎乐美肠|意式香肠',
-    contains: ['pork', 'beef', 'garlic'], standIns: ['chorizo'], allergens: ['milk'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
+    contains: ['pork', 'beef', 'garlic', 'milk'], allergens: ['milk'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
     days: { fridge: 21, freezer: 30 }, opened: { fridge: 14 }, kcal: 407, grams: { piece: 200, slice: 10, cup: 140 }, // SR 07071, FoodKeeper 104
   },
   pepperoni: {
@@ -103,7 +103,7 @@ export default {
   chorizo: {
     en: 'chorizo|chorizo sausage|spanish chorizo|mexican chorizo|linguica', fr: 'chorizo', es: 'chorizo|chistorra|longaniza|chorizo ibérico',
     ja: 'チョリソー|チョリソ', ko: '초리조|초리소', zh: '西班牙辣肠|西班牙香肠',
-    contains: ['pork', 'paprika', 'garlic'], standIns: ['smoked_sausage', 'pepperoni'], allergens: ['milk', 'soy'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
+    contains: ['pork', 'paprika', 'garlic', 'chili', 'milk', 'soybeans'], standIns: ['smoked_sausage', 'pepperoni'], allergens: ['milk', 'soy', 'sulphites'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
     days: { fridge: 7, freezer: 30 }, kcal: 455, grams: { piece: 60, slice: 5, cup: 140 }, // SR 07019, FoodKeeper 631
   },
   sobrasada: {
@@ -121,19 +121,19 @@ export default {
   sausage: {
     en: 'sausages|pork sausages|italian sausage|breakfast sausage|sausage links|bratwurst|brats|chipolatas|bangers|cumberland sausages|sausage patties', fr: 'saucisses|chipolatas|saucisses de Toulouse|saucisses italiennes|saucisses de porc|crépinettes', es: 'salchichas|salchichas frescas|butifarra|salchicha italiana',
     ja: 'ソーセージ|生ソーセージ|サルシッチャ', ko: '소시지|소세지|수제 소시지', zh: '香肠|烤肠|肉肠',
-    contains: ['pork', 'garlic'], allergens: ['gluten', 'sulphites'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
+    contains: ['pork', 'garlic', 'onion', 'wheat', 'milk', 'soybeans'], standIns: ['veggie_sausage'], alsoMeans: ['chorizo', 'salami', 'chinese_sausage', 'black_pudding', 'white_pudding'], allergens: ['gluten', 'sulphites', 'milk', 'soy'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
     days: { fridge: 1, freezer: 30 }, kcal: 288, grams: { piece: 70, cup: 140 }, // SR 07063, FoodKeeper 102
   },
   smoked_sausage: {
     en: 'smoked sausage|kielbasa|andouille|andouille sausage|polish sausage|kabanos', fr: 'saucisse fumée|saucisses fumées|saucisse de Morteau|saucisses de Montbéliard|kielbasa', es: 'salchicha ahumada|salchicha polaca',
     ja: 'スモークソーセージ|あらびきソーセージ', ko: '훈제 소시지|킬바사', zh: '烟熏香肠|红肠|哈尔滨红肠',
-    parent: 'sausage', contains: ['pork', 'beef', 'garlic'], standIns: ['sausage', 'chorizo', 'hot_dog'], allergens: ['milk', 'soy', 'mustard'],
+    parent: 'sausage', contains: ['pork', 'beef', 'garlic', 'wheat', 'milk', 'soybeans'], standIns: ['sausage', 'chorizo', 'hot_dog'], allergens: ['milk', 'soy', 'mustard'],
     days: { fridge: 7, freezer: 30 }, kcal: 310, grams: { piece: 85, cup: 140 }, // FoodKeeper 103
   },
   hot_dog: {
     en: 'hot dogs|hotdogs|frankfurters|franks|wieners|beef franks|vienna sausages', fr: 'saucisses de Strasbourg|saucisses de Francfort|knacks|knacki|saucisses à hot-dog', es: 'salchichas de Frankfurt|frankfurt|salchichas de Viena|vienesas|perritos calientes|salchichas de pavo',
     ja: 'ウインナー|ウィンナー|ウインナーソーセージ|フランクフルト|シャウエッセン|アルトバイエルン', ko: '비엔나소시지|비엔나|프랑크소시지|후랑크|비엔나소세지', zh: '热狗肠|火腿肠|法兰克福香肠|脆皮肠|热狗',
-    parent: 'sausage', contains: ['pork', 'beef', 'chicken', 'turkey', 'garlic'], standIns: ['smoked_sausage', 'sausage'], allergens: ['milk', 'soy', 'mustard'], unit: 'pack', art: 'hot-dog',
+    parent: 'sausage', contains: ['pork', 'beef', 'chicken', 'turkey', 'garlic', 'wheat', 'milk', 'soybeans'], standIns: ['smoked_sausage', 'sausage'], allergens: ['milk', 'soy', 'mustard'], unit: 'pack', art: 'sausage',
     days: { fridge: 14, freezer: 30 }, opened: { fridge: 7 }, kcal: 290, grams: { piece: 45, cup: 140 }, // FoodKeeper 98
   },
   merguez: {
@@ -145,7 +145,7 @@ export default {
   chicken_sausage: {
     en: 'chicken sausages|turkey sausages', fr: 'saucisses de volaille|saucisses de poulet', es: 'salchichas de pollo',
     ja: 'チキンソーセージ', ko: '닭가슴살 소시지|치킨 소시지', zh: '鸡肉肠',
-    parent: 'sausage', contains: ['chicken', 'turkey', 'garlic'], standIns: ['sausage'], kcal: 170,
+    parent: 'sausage', contains: ['chicken', 'turkey', 'garlic', 'pork'], standIns: ['sausage'], kcal: 170,
   },
   sausage_meat: {
     en: 'sausage meat|sausagemeat|ground sausage|bulk sausage', fr: 'chair à saucisse', es: 'carne de salchicha',
@@ -162,7 +162,7 @@ export default {
   black_pudding: {
     en: 'black pudding|blood sausage', fr: 'boudin noir|boudin', es: 'morcilla|moronga|morcilla de Burgos|prieta',
     ja: 'ブラッドソーセージ|スンデ', ko: '순대|찰순대', zh: '血肠|猪血肠',
-    contains: ['pork', 'onion', 'rice', 'oats'], allergens: ['gluten', 'milk', 'soy'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
+    contains: ['pork', 'onion', 'rice', 'oats', 'milk', 'soybeans'], allergens: ['gluten', 'milk', 'soy'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
     days: { fridge: 7, freezer: 30 }, kcal: 379, grams: { piece: 120, slice: 25 }, // SR 07005, FoodKeeper 103
   },
   blood_curd: {
@@ -192,7 +192,7 @@ export default {
   char_siu: {
     en: 'char siu|chashu|chinese bbq pork', fr: 'porc laqué|char siu', es: 'cerdo char siu|chashu',
     ja: 'チャーシュー|焼豚|焼き豚|やきぶた|煮豚', ko: '차슈', zh: '叉烧|叉烧肉',
-    contains: ['pork', 'soy_sauce', 'honey', 'garlic'], standIns: ['ham'], allergens: ['egg', 'sesame'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
+    contains: ['pork', 'soy_sauce', 'honey', 'garlic', 'egg', 'sesame_seeds'], standIns: ['ham'], allergens: ['egg', 'sesame'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
     days: { fridge: 4, freezer: 60 }, kcal: 230, grams: { slice: 20, cup: 140 },
   },
   pulled_pork: {
@@ -204,7 +204,7 @@ export default {
   luncheon_meat: {
     en: 'luncheon meat|Spam|canned ham|pork luncheon meat', fr: 'jambon en conserve|Spam|pain de viande en conserve', es: 'carne enlatada|Spam|magro de cerdo en lata|jamonilla',
     ja: 'ランチョンミート|スパム|ポークランチョンミート', ko: '스팸|런천미트|통조림 햄|리챔', zh: '午餐肉|世棒',
-    contains: ['pork', 'chicken'], standIns: ['ham', 'hot_dog'], allergens: ['soy', 'milk', 'gluten'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['pork', 'chicken', 'garlic', 'wheat', 'milk', 'soybeans'], standIns: ['ham', 'hot_dog'], allergens: ['soy', 'milk', 'gluten'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 315, grams: { piece: 340, can: 340, slice: 40, cup: 150 }, // SR 07908, FoodKeeper 372
   },
   corned_beef: {
@@ -222,7 +222,7 @@ export default {
   pate: {
     en: 'pâté|liver pâté|liverwurst|chicken liver pâté|terrine', fr: 'pâté|pâté de campagne|terrine|mousse de canard|pâté de foie|cretons', es: 'paté|paté de hígado',
     ja: 'パテ|レバーペースト|テリーヌ', ko: '파테|리버 페이스트', zh: '肝酱|法式肉酱',
-    contains: ['pork', 'chicken', 'duck', 'onion'], allergens: ['milk', 'egg', 'gluten', 'sulphites'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
+    contains: ['pork', 'chicken', 'duck', 'onion', 'wheat', 'egg', 'milk'], allergens: ['milk', 'egg', 'gluten', 'sulphites'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
     days: { fridge: 7, freezer: 30 }, opened: { fridge: 2 }, kcal: 319, grams: { cup: 210, slice: 30 }, // SR 07055, FoodKeeper 563
   },
   rillettes: {

@@ -15,7 +15,7 @@ export default {
     en: 'ice|ice cubes|crushed ice', fr: 'glaçons|glace pilée', es: 'hielo|cubitos de hielo',
     ja: '氷|こおり|ロックアイス', ko: '얼음|각얼음', zh: '冰块|食用冰',
     section: 'frozen', place: 'freezer', unit: 'g', art: 'ice',
-    days: { freezer: 365 }, kcal: 0, grams: { piece: 20, cup: 140 },
+    days: { fridge: 0, freezer: 365 }, kcal: 0, grams: { piece: 20, cup: 140 },
   },
   juice: {
     en: 'juice|fruit juice|nectar|juice boxes', fr: 'jus de fruits|jus|nectar|jus multifruits', es: 'zumo|jugo|zumo de frutas|jugo de frutas|néctar',
@@ -262,10 +262,16 @@ export default {
     contains: ['cocoa_powder', 'sugar'], allergens: ['milk', 'soy', 'gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'hot-beverage',
     days: { pantry: 540 }, opened: { pantry: 180 }, kcal: 400, grams: { cup: 130 },
   },
+  alcohol: {
+    en: 'alcohol|alcoholic drinks|booze', fr: 'alcool|boissons alcoolisées', es: 'alcohol|bebidas alcohólicas',
+    ja: 'アルコール|酒類', ko: '술|알코올|주류', zh: '酒类|酒精|酒水',
+    section: 'pantry', place: 'pantry', unit: 'bottle', art: 'wine-glass',
+    days: { pantry: 365 }, kcal: 83,
+  },
   wine: {
     en: 'wine|table wine', fr: 'vin|vin de table', es: 'vino|vino de mesa',
     ja: 'ワイン', ko: '와인|포도주', zh: '葡萄酒',
-    contains: ['grape'], allergens: ['sulphites'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'wine-glass',
+    contains: ['grape', 'alcohol'], alsoMeans: ['shaoxing_wine'], allergens: ['sulphites'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'wine-glass',
     days: { pantry: 540, fridge: 540 }, opened: { fridge: 3 }, kcal: 83, grams: { cup: 236 }, // SR 14084, FoodKeeper 463
   },
   white_wine: {
@@ -311,61 +317,61 @@ export default {
   beer: {
     en: 'beer|lager|ale|IPA|stout|pale ale|Guinness|Heineken|pilsner', fr: 'bière|bière blonde|bière brune|bière ambrée|Heineken', es: 'cerveza|cerveza rubia|cerveza negra|Mahou|Heineken',
     ja: 'ビール|生ビール|発泡酒|はっぽうしゅ|スーパードライ|一番搾り', ko: '맥주|캔맥주|흑맥주', zh: '啤酒|黑啤|青岛啤酒',
-    contains: ['barley'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'can', art: 'beer-mug',
+    contains: ['barley', 'alcohol'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'can', art: 'beer-mug',
     days: { pantry: 180, fridge: 180 }, opened: { fridge: 1 }, kcal: 43, grams: { cup: 237, can: 355 }, // SR 14003
   },
   cider: {
     en: 'cider|hard cider|dry cider', fr: 'cidre|cidre brut|cidre doux', es: 'sidra',
     ja: 'シードル', ko: '시드르|사과주', zh: '苹果酒|西打酒',
-    contains: ['apple'], standIns: ['white_wine', 'apple_juice'], allergens: ['sulphites'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'beer-mug',
+    contains: ['apple', 'alcohol'], standIns: ['white_wine', 'apple_juice'], allergens: ['sulphites'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'beer-mug',
     days: { pantry: 365, fridge: 365 }, opened: { fridge: 2 }, kcal: 50, grams: { cup: 237, can: 355 },
   },
   sake: {
     en: 'sake|cooking sake|japanese rice wine', fr: 'saké|saké de cuisine', es: 'sake|sake para cocinar',
     ja: '酒|料理酒|りょうりしゅ|日本酒|にほんしゅ|清酒|お酒|純米酒', ko: '청주|정종|사케|청하', zh: '清酒|日本清酒|日本酒',
-    contains: ['rice'], standIns: ['shaoxing_wine', 'white_wine', 'sherry'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sake',
+    contains: ['rice', 'alcohol'], standIns: ['shaoxing_wine', 'white_wine', 'sherry'], alsoMeans: ['alcohol'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sake',
     days: { pantry: 365, fridge: 365 }, opened: { fridge: 60 }, kcal: 134, grams: { cup: 233 }, // SR 43479
   },
   shaoxing_wine: {
     en: 'Shaoxing wine|chinese cooking wine|chinese rice wine|rice wine|shaoxing rice wine|shaohsing wine', fr: 'vin de Shaoxing|vin de riz|alcool de riz', es: 'vino de Shaoxing|vino de arroz',
     ja: '紹興酒|しょうこうしゅ|老酒', ko: '소흥주|사오싱주', zh: '料酒|绍兴酒|黄酒|花雕酒|绍酒|米酒|花雕',
-    contains: ['rice'], standIns: ['sake', 'sherry', 'white_wine'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sake',
+    contains: ['rice', 'wheat', 'alcohol'], standIns: ['sake', 'sherry', 'white_wine'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sake',
     days: { pantry: 730 }, opened: { pantry: 180 }, kcal: 110, grams: { cup: 236 },
   },
   mirin: {
     en: 'mirin|sweet rice wine|aji-mirin', fr: 'mirin', es: 'mirin',
     ja: 'みりん|味醂|本みりん|みりん風調味料', ko: '맛술|미림|미향|요리술', zh: '味醂|味淋|味啉',
-    contains: ['rice'], standIns: ['sake'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sake',
+    contains: ['rice', 'alcohol'], standIns: ['sake'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sake',
     days: { pantry: 540 }, opened: { pantry: 90 }, kcal: 240, grams: { cup: 288 },
   },
   soju: {
     en: 'soju|shochu', fr: 'soju|shochu', es: 'soju|shochu',
     ja: '焼酎|しょうちゅう|泡盛|ソジュ', ko: '소주|참이슬|처음처럼', zh: '烧酒|韩国烧酒',
-    contains: ['rice', 'barley', 'sweet_potato'], standIns: ['sake', 'vodka'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sake',
+    contains: ['rice', 'barley', 'sweet_potato', 'alcohol'], standIns: ['sake', 'vodka'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sake',
     days: { pantry: 730, fridge: 730 }, kcal: 130, grams: { cup: 232 },
   },
   makgeolli: {
     en: 'makgeolli', fr: 'makgeolli', es: 'makgeolli',
     ja: 'マッコリ', ko: '막걸리|탁주|동동주', zh: '马格利|韩国米酒',
-    contains: ['rice'], allergens: ['gluten'], section: 'pantry', place: 'fridge', unit: 'bottle', art: 'sake',
+    contains: ['rice', 'alcohol'], allergens: ['gluten'], section: 'pantry', place: 'fridge', unit: 'bottle', art: 'sake',
     days: { fridge: 14 }, opened: { fridge: 2 }, kcal: 50, grams: { cup: 240 },
   },
   plum_wine: {
     en: 'plum wine|umeshu', fr: 'vin de prune|umeshu', es: 'licor de ciruela|umeshu',
     ja: '梅酒|うめしゅ', ko: '매실주', zh: '梅酒|青梅酒',
-    contains: ['plum', 'sugar'], allergens: ['sulphites'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sake',
+    contains: ['plum', 'sugar', 'alcohol'], allergens: ['sulphites'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sake',
     days: { pantry: 730 }, kcal: 155, grams: { cup: 250 },
   },
   hard_seltzer: {
     en: 'hard seltzer|canned cocktail|alcopop', fr: 'cocktail en canette|hard seltzer', es: 'cóctel en lata|tinto de verano|sangría',
     ja: 'チューハイ|酎ハイ|ハイボール|レモンサワー', ko: '하이볼|캔 칵테일', zh: '预调鸡尾酒|鸡尾酒',
-    contains: ['sugar'], allergens: ['gluten', 'sulphites'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tumbler-glass',
+    contains: ['sugar', 'alcohol'], allergens: ['gluten', 'sulphites'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tumbler-glass',
     days: { pantry: 365, fridge: 365 }, opened: { fridge: 1 }, kcal: 50, grams: { cup: 237, can: 350 },
   },
   spirits: {
     en: 'spirits|liquor', fr: 'spiritueux|eau-de-vie', es: 'aguardiente|orujo|pisco',
     ja: '蒸留酒|スピリッツ', ko: '증류주|양주', zh: '烈酒|洋酒',
-    section: 'pantry', place: 'pantry', unit: 'bottle', art: 'tumbler-glass',
+    contains: ['alcohol'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'tumbler-glass',
     days: { pantry: 730 }, kcal: 231, grams: { cup: 222 }, // SR 14037, FoodKeeper 539
   },
   vodka: {
@@ -386,12 +392,12 @@ export default {
   whisky: {
     en: 'whisky|whiskey|bourbon|bourbon whiskey|scotch', fr: 'whisky|bourbon', es: 'whisky|güisqui|bourbon',
     ja: 'ウイスキー|バーボン', ko: '위스키|버번', zh: '威士忌',
-    parent: 'spirits', contains: ['barley'], standIns: ['brandy', 'rum'],
+    parent: 'spirits', contains: ['barley', 'alcohol'], standIns: ['brandy', 'rum'],
   },
   brandy: {
     en: 'brandy|cognac|calvados|armagnac', fr: 'cognac|armagnac|calvados|brandy', es: 'brandy|coñac',
     ja: 'ブランデー|コニャック', ko: '브랜디|코냑', zh: '白兰地|干邑',
-    parent: 'spirits', contains: ['grape'], standIns: ['whisky', 'rum'],
+    parent: 'spirits', contains: ['grape', 'alcohol'], standIns: ['whisky', 'rum'],
   },
   tequila: {
     en: 'tequila|mezcal', fr: 'tequila|mezcal', es: 'tequila|mezcal',
@@ -406,7 +412,7 @@ export default {
   liqueur: {
     en: 'liqueur|triple sec|Cointreau|Grand Marnier|amaretto|Kahlúa|Aperol|Campari', fr: 'liqueur|Cointreau|Grand Marnier|pastis|crème de cassis|amaretto', es: 'licor|Cointreau|pacharán|amaretto|licor de hierbas',
     ja: 'リキュール|コアントロー|カルーア', ko: '리큐어|리큐르|깔루아', zh: '利口酒|力娇酒|君度',
-    contains: ['sugar'], allergens: ['tree_nuts'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'tumbler-glass',
+    contains: ['sugar', 'alcohol'], allergens: ['tree_nuts'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'tumbler-glass',
     days: { pantry: 730 }, kcal: 320, grams: { cup: 260 }, // FoodKeeper 539
   },
   cream_liqueur: {

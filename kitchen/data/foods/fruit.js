@@ -11,7 +11,7 @@ export default {
     en: 'pears|bartlett|anjou pear|bosc|conference pear', fr: 'poires|poire williams|poire conférence', es: 'peras|pera conferencia',
     ja: '洋梨|洋なし|ようなし|ラフランス', ko: '서양배', zh: '西洋梨|啤梨',
     standIns: ['apple'], section: 'produce', place: 'fridge', unit: 'piece', art: 'pear',
-    days: { pantry: 4, fridge: 4, freezer: 60 }, kcal: 57, grams: { piece: 170, cup: 140 }, // SR 09252, FoodKeeper 266
+    days: { pantry: 4, fridge: 7, freezer: 60 }, kcal: 57, grams: { piece: 170, cup: 140 }, // SR 09252, FoodKeeper 266
   },
   asian_pear: {
     en: 'Asian pears|nashi|korean pear|nashi pear', fr: 'nashis|poire asiatique|poire nashi', es: 'peras asiáticas|nashi|pera nashi',
@@ -30,6 +30,13 @@ export default {
     ja: 'バナナ', ko: '바나나', zh: '香蕉',
     section: 'produce', place: 'pantry', unit: 'piece', art: 'banana',
     days: { pantry: 5, fridge: 3, freezer: 75 }, kcal: 89, grams: { piece: 118, cup: 150, bunch: 700 }, // SR 09040, FoodKeeper 251
+  },
+  citrus: {
+    en: 'citrus fruit|citrus', fr: 'agrumes', es: 'cítricos',
+    ja: '柑橘類|かんきつ類|かんきつるい', ko: '감귤류|시트러스', zh: '柑橘类|柑橘类水果',
+    alsoMeans: ['orange', 'mandarin', 'grapefruit', 'pomelo', 'lemon', 'lime', 'yuzu', 'sudachi', 'kumquat', 'makrut_lime_leaf'],
+    section: 'produce', place: 'fridge', unit: 'piece', art: 'tangerine',
+    days: { pantry: 10, fridge: 16 }, kcal: 47, grams: { piece: 130 },
   },
   orange: {
     en: 'oranges|navel orange|blood orange|orange zest|orange peel|cara cara',
@@ -211,7 +218,7 @@ export default {
     en: 'kiwis|kiwi fruit|kiwifruit', fr: 'kiwis', es: 'kiwis',
     ja: 'キウイ|キウイフルーツ|キウィ', ko: '키위|참다래|골드키위', zh: '猕猴桃|奇异果',
     section: 'produce', place: 'fridge', unit: 'piece', art: 'kiwi-fruit',
-    days: { pantry: 4, fridge: 5 }, kcal: 61, grams: { piece: 69, cup: 180 }, // SR 09148, FoodKeeper 263
+    days: { pantry: 4, fridge: 14 }, kcal: 61, grams: { piece: 69, cup: 180 }, // SR 09148, FoodKeeper 263
   },
   mango: {
     en: 'mangoes|mangos', fr: 'mangues', es: 'mangos',
@@ -385,6 +392,6 @@ export default {
     en: 'applesauce|apple sauce|apple puree', fr: 'compote de pommes|compote|purée de pommes', es: 'compota de manzana|puré de manzana',
     ja: 'アップルソース|りんごピューレ', ko: '사과퓌레|사과퓨레|애플소스', zh: '苹果泥|苹果酱',
     contains: ['apple'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 450, freezer: 60 }, opened: { fridge: 8 }, kcal: 42, grams: { cup: 244 }, // SR 09019, FoodKeeper 370
+    days: { pantry: 450, fridge: 10, freezer: 60 }, opened: { fridge: 8 }, kcal: 42, grams: { cup: 244 }, // SR 09019, FoodKeeper 370
   },
 };

@@ -93,7 +93,7 @@ export default {
     fr: 'gâteaux de riz coréens|tteok|tteokbokki',
     es: 'pasteles de arroz coreanos|tteok|tteokbokki',
     ja: 'トック|トッポギ|トッポッキ', ko: '떡|떡볶이떡|떡국떡|가래떡|쌀떡|조랭이떡', zh: '年糕|年糕条|年糕片|韩式年糕|宁波年糕',
-    contains: ['rice'], section: 'pantry', place: 'fridge', unit: 'g', art: 'rice-ball',
+    contains: ['rice', 'wheat'], allergens: ['gluten'], section: 'pantry', place: 'fridge', unit: 'g', art: 'rice-ball',
     days: { fridge: 14, freezer: 90 }, opened: { fridge: 3 }, kcal: 230, grams: { piece: 10, cup: 150 },
   },
   mochi: {
@@ -121,7 +121,7 @@ export default {
     fr: 'couscous|semoule de couscous|graine de couscous',
     es: 'cuscús|couscous|cous cous',
     ja: 'クスクス', ko: '쿠스쿠스', zh: '古斯米|库斯库斯|北非小米',
-    contains: ['semolina'], standIns: ['bulgur', 'quinoa'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sheaf-of-rice',
+    contains: ['semolina', 'wheat'], standIns: ['bulgur', 'quinoa'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sheaf-of-rice',
     days: { pantry: 365 }, kcal: 376, grams: { cup: 173 }, // SR 20028
   },
   bulgur: {
@@ -129,7 +129,7 @@ export default {
     fr: 'boulgour|boulghour|blé concassé',
     es: 'bulgur|trigo bulgur|burgol',
     ja: 'ブルグル', ko: '불구르', zh: '布格麦|碎小麦',
-    standIns: ['couscous', 'quinoa'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sheaf-of-rice',
+    contains: ['wheat'], standIns: ['couscous', 'quinoa'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sheaf-of-rice',
     days: { pantry: 270 }, kcal: 342, grams: { cup: 140 }, // SR 20012, FoodKeeper 637
   },
   barley: {
@@ -142,13 +142,13 @@ export default {
     en: 'millet', fr: 'millet', es: 'mijo',
     ja: 'きび|もちきび|もちあわ|ひえ', ko: '기장|좁쌀|차조|찰기장', zh: '小米|黄小米|大黄米|黄米',
     standIns: ['quinoa'], section: 'pantry', place: 'pantry', unit: 'g', art: 'seeds',
-    days: { pantry: 60, freezer: 120 }, kcal: 378, grams: { cup: 200 }, // SR 20031, FoodKeeper 583
+    days: { pantry: 180, freezer: 360 }, kcal: 378, grams: { cup: 200 }, // SR 20031, FoodKeeper 583
   },
   buckwheat: {
     en: 'buckwheat|buckwheat groats|kasha', fr: 'sarrasin|kasha|blé noir', es: 'trigo sarraceno|alforfón',
     ja: 'そばの実|そばのみ|蕎麦の実|そば米', ko: '메밀|메밀쌀', zh: '荞麦|荞麦米|苦荞',
     section: 'pantry', place: 'pantry', unit: 'g', art: 'seeds',
-    days: { pantry: 60, freezer: 120 }, kcal: 343, grams: { cup: 170 }, // SR 20008, FoodKeeper 579
+    days: { pantry: 180, freezer: 360 }, kcal: 343, grams: { cup: 170 }, // SR 20008, FoodKeeper 579
   },
   cornmeal: {
     en: 'cornmeal|corn meal|polenta|grits|maize meal',
@@ -169,14 +169,14 @@ export default {
   granola: {
     en: 'granola', fr: 'granola|muesli croustillant|cruesli', es: 'granola|muesli crujiente',
     ja: 'グラノーラ|フルグラ|フルーツグラノーラ', ko: '그래놀라|그라놀라', zh: '格兰诺拉|烤燕麦|格兰诺拉麦片',
-    contains: ['oats', 'nuts', 'honey', 'dried_fruit'], standIns: ['muesli'],
+    contains: ['oats', 'nuts', 'honey', 'dried_fruit', 'raisins', 'soybeans', 'peanut'], standIns: ['muesli'], allergens: ['peanuts', 'soy'],
     section: 'pantry', place: 'pantry', unit: 'g', art: 'oats',
     days: { pantry: 225 }, kcal: 470, grams: { cup: 115 }, // FoodKeeper 555
   },
   muesli: {
     en: 'muesli|bircher muesli', fr: 'muesli|musli', es: 'muesli|musli',
     ja: 'ミューズリー', ko: '뮤즐리', zh: '什锦麦片|水果麦片|木斯里',
-    parent: 'granola', contains: ['oats', 'nuts', 'dried_fruit'], standIns: ['granola'], allergens: ['milk'],
+    parent: 'granola', contains: ['oats', 'nuts', 'dried_fruit', 'raisins'], standIns: ['granola'], allergens: ['milk'],
     kcal: 360, grams: { cup: 85 },
   },
   breakfast_cereal: {
@@ -188,12 +188,18 @@ export default {
     section: 'pantry', place: 'pantry', unit: 'g', art: 'bowl-with-spoon',
     days: { pantry: 270 }, opened: { pantry: 75 }, kcal: 375, grams: { cup: 30 }, // FoodKeeper 374
   },
+  wheat: {
+    en: 'wheat grain|wheat berries', fr: 'blé|froment|ebly|blé précuit', es: 'trigo|trigo en grano',
+    ja: '小麦粒|こむぎ', ko: '밀|통밀', zh: '小麦|麦仁',
+    allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sheaf-of-rice',
+    days: { pantry: 180, freezer: 360 }, kcal: 327, grams: { cup: 192 },
+  },
   farro: {
-    en: 'farro|spelt|wheat berries|freekeh|emmer',
-    fr: 'épeautre|petit épeautre|blé|ebly|blé précuit',
-    es: 'espelta|farro|trigo|trigo en grano',
-    ja: 'スペルト小麦|ファッロ', ko: '파로|통밀|카무트|스펠트밀', zh: '麦仁|小麦|斯佩尔特小麦',
-    standIns: ['barley'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sheaf-of-rice',
+    en: 'farro|spelt|freekeh|emmer',
+    fr: 'épeautre|petit épeautre',
+    es: 'espelta|farro',
+    ja: 'スペルト小麦|ファッロ', ko: '파로|카무트|스펠트밀', zh: '斯佩尔特小麦',
+    contains: ['wheat'], standIns: ['barley'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'sheaf-of-rice',
     days: { pantry: 180, freezer: 360 }, kcal: 338, grams: { cup: 174 }, // SR 20140, FoodKeeper 581
   },
   sorghum: {
@@ -219,7 +225,7 @@ export default {
     fr: 'son de blé|son d’avoine|germe de blé',
     es: 'salvado|salvado de trigo|salvado de avena|germen de trigo',
     ja: '小麦ふすま|ふすま|小麦胚芽|オートブラン', ko: '밀기울|밀배아|오트브란', zh: '麦麸|小麦胚芽|燕麦麸',
-    allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'oats',
+    contains: ['wheat'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'oats',
     days: { pantry: 180 }, kcal: 216, grams: { cup: 58 }, // SR 20077
   },
   hominy: {

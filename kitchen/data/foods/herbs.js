@@ -9,8 +9,8 @@ export default {
     en: 'cilantro|coriander|fresh coriander|coriander leaves|coriander leaf|chinese parsley',
     fr: 'coriandre|coriandre fraîche|feuilles de coriandre',
     es: 'cilantro|culantro|hojas de cilantro',
-    ja: 'パクチー|香菜|シャンツァイ', ko: '고수|고수잎', zh: '香菜|芫荽|芫茜',
-    standIns: ['parsley'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'herb',
+    ja: 'パクチー|香菜|シャンツァイ|コリアンダー', ko: '고수|고수잎', zh: '香菜|芫荽|芫茜',
+    standIns: ['parsley'], alsoMeans: ['ground_coriander'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'herb',
     days: { fridge: 9, freezer: 45 }, kcal: 23, grams: { cup: 16, bunch: 60, sprig: 2 }, // SR 11165, FoodKeeper 288
   },
   basil: {
@@ -39,13 +39,13 @@ export default {
   chives: {
     en: 'chives', fr: 'ciboulette', es: 'cebollino|ciboulette|cebollín',
     ja: 'チャイブ|あさつき|浅葱', ko: '차이브', zh: '细香葱|虾夷葱',
-    standIns: ['spring_onion'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'herb',
+    contains: ['onion'], standIns: ['spring_onion'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'herb',
     days: { fridge: 9, freezer: 45 }, kcal: 30, grams: { cup: 48, bunch: 25, sprig: 1 }, // SR 11156, FoodKeeper 288
   },
   garlic_chives: {
     en: 'garlic chives|chinese chives|nira', fr: 'ciboulette chinoise|ciboule de Chine', es: 'cebollino chino',
     ja: 'にら|韮|黄にら', ko: '부추|영양부추|정구지', zh: '韭菜|韭黄|韭菜苔',
-    standIns: ['spring_onion', 'chives'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'spring-onion',
+    contains: ['onion', 'garlic'], standIns: ['spring_onion', 'chives'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'spring-onion',
     days: { fridge: 5, freezer: 45 }, kcal: 25, grams: { cup: 48, bunch: 100 },
   },
   thyme: {
@@ -105,7 +105,7 @@ export default {
   wild_chives: {
     en: 'wild chives|dallae', fr: 'ciboulette sauvage', es: 'cebollino silvestre',
     ja: 'のびる|野蒜', ko: '달래', zh: '野葱|小根蒜',
-    contains: ['garlic'], standIns: ['garlic_chives', 'chives'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'spring-onion',
+    contains: ['garlic', 'onion'], standIns: ['garlic_chives', 'chives'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'spring-onion',
     days: { fridge: 5 }, kcal: 35, grams: { cup: 48, bunch: 80 },
   },
   shiso: {

@@ -360,10 +360,10 @@ export default {
     section: 'household', place: 'pantry', unit: 'pack', art: 'pill',
   },
   first_aid: {
-    en: 'first aid|plasters|band-aids|bandages|antiseptic|gauze|thermometer|rubbing alcohol|hydrogen peroxide|surgical masks|condoms|contact lens solution',
-    fr: 'premiers secours|pansements|compresses|antiseptique|thermomètre|masques|préservatifs|eau oxygénée',
-    es: 'primeros auxilios|tiritas|curitas|vendas|gasas|agua oxigenada|termómetro|mascarillas|preservativos|cubrebocas',
-    ja: '救急用品|絆創膏|ばんそうこう|包帯|消毒液|マスク|体温計|カイロ', ko: '구급용품|반창고|밴드|붕대|소독약|마스크|체온계|핫팩', zh: '急救用品|创可贴|绷带|口罩|碘伏|体温计|避孕套',
+    en: 'first aid|plasters|band-aids|bandages|antiseptic|gauze|thermometer|rubbing alcohol|hydrogen peroxide|surgical masks|condoms|contact lens solution|isopropyl alcohol',
+    fr: 'premiers secours|pansements|compresses|antiseptique|thermomètre|masques|préservatifs|eau oxygénée|alcool à 70|alcool modifié',
+    es: 'primeros auxilios|tiritas|curitas|vendas|gasas|agua oxigenada|termómetro|mascarillas|preservativos|cubrebocas|alcohol 96|alcohol sanitario|alcohol etílico',
+    ja: '救急用品|絆創膏|ばんそうこう|包帯|消毒液|マスク|体温計|カイロ|消毒用アルコール', ko: '구급용품|반창고|밴드|붕대|소독약|마스크|체온계|핫팩|소독용 알코올|알코올 솜', zh: '急救用品|创可贴|绷带|口罩|碘伏|体温计|避孕套|医用酒精',
     section: 'household', place: 'pantry', unit: 'pack', art: 'pill',
   },
   batteries: {

@@ -179,7 +179,7 @@ export default {
     en: 'salad greens|mixed greens|salad leaves|mixed salad|spring mix|mesclun|baby greens|salad mix|mixed leaves|baby leaf salad|salad blend',
     fr: 'salade verte|salade|mesclun|jeunes pousses|salade mélangée|mélange printanier',
     es: 'hojas de ensalada|mezcla de lechugas|brotes tiernos|ensalada mezcla|mézclum|ensalada gourmet',
-    ja: 'ベビーリーフ|サラダミックス|ミックスリーフ', ko: '샐러드채소|어린잎채소|어린잎|쌈채소|베이비채소|샐러드믹스', zh: '沙拉菜|混合生菜|沙拉叶',
+    ja: 'サラダ用葉野菜|ベビーリーフ|サラダミックス|ミックスリーフ', ko: '샐러드채소|어린잎채소|어린잎|쌈채소|베이비채소|샐러드믹스', zh: '沙拉菜|混合生菜|沙拉叶',
     standIns: ['spinach'], section: 'produce', place: 'fridge', unit: 'pack', art: 'green-salad',
     days: { fridge: 4 }, kcal: 17, grams: { cup: 36 }, // FoodKeeper 415
   },
@@ -213,7 +213,7 @@ export default {
   },
   lambs_lettuce: {
     en: 'lamb’s lettuce|lambs lettuce|corn salad|mache', fr: 'mâche|doucette', es: 'canónigos',
-    ja: 'マーシュ', ko: '콘샐러드잎|마타리상추', zh: '羊生菜|野苣',
+    ja: 'マーシュ', ko: '마타리상추|콘샐러드잎', zh: '羊生菜|野苣',
     parent: 'salad_greens', standIns: ['salad_greens', 'spinach'], kcal: 21, grams: { cup: 30 }, // SR 11190
   },
   watercress: {

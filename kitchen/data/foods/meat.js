@@ -1,18 +1,30 @@
 export default {
   meat: {
-    en: 'meat|red meat', fr: 'viande|viande rouge', es: 'carne|carne roja',
+    en: 'meat', fr: 'viande', es: 'carne',
     ja: '肉|お肉|精肉', ko: '고기|육류|정육', zh: '肉|肉类|鲜肉',
     notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'cut-of-meat',
+    days: { fridge: 2, freezer: 120 }, kcal: 210,
+  },
+  red_meat: {
+    en: 'red meat', fr: 'viande rouge', es: 'carne roja',
+    ja: '牛・豚・羊肉|赤肉', ko: '붉은 고기|적색육', zh: '红肉',
+    contains: ['meat'], alsoMeans: ['beef', 'pork', 'lamb', 'goat_meat', 'venison'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'cut-of-meat',
     days: { fridge: 3, freezer: 120 }, kcal: 210,
+  },
+  poultry: {
+    en: 'poultry', fr: 'volailles|viande de volaille', es: 'aves|carne de ave',
+    ja: '家禽|家禽類', ko: '가금류', zh: '禽肉|禽类|家禽',
+    contains: ['meat'], alsoMeans: ['chicken', 'turkey', 'duck', 'goose', 'quail', 'guinea_fowl'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'poultry-leg',
+    days: { fridge: 1, freezer: 270 }, kcal: 215,
   },
   chicken: {
     en: 'chicken|chicken pieces|chicken parts|chicken meat|diced chicken|chkn|chix|ckn', fr: 'poulet|morceaux de poulet|volaille|sauté de poulet|plt', es: 'pollo|pollo troceado|carne de pollo|piezas de pollo|presas de pollo',
     ja: '鶏肉|とりにく|とり肉|鳥肉|鶏|チキン|若鶏|若どり|かしわ|鶏こま', ko: '닭고기|닭|닭볶음탕용|볶음탕용 닭|닭도리탕용|절단육|계육|닭살', zh: '鸡肉|鸡|鸡块|鸡丁|鸡肉块|鸡肉丁',
-    contains: ['meat'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'poultry-leg',
+    contains: ['meat'], standIns: ['turkey_breast'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'poultry-leg',
     days: { fridge: 1, freezer: 270 }, kcal: 215, grams: { piece: 150, cup: 140 }, // SR 05006, FoodKeeper 116
   },
   chicken_breast: {
-    en: 'chicken breast|chicken breast fillets|chicken fillets|chicken breast halves|chicken tenders|chicken tenderloins|chicken cutlets|chicken mini fillets|chicken strips|chkn brst|chicken brst|chkn breast', fr: 'blancs de poulet|filets de poulet|escalopes de poulet|poitrines de poulet|aiguillettes de poulet|suprêmes de poulet|émincé de poulet|filet plt', es: 'pechuga de pollo|pechugas de pollo|pechuga|filetes de pollo|solomillos de pollo|suprema de pollo|pechuga pollo',
+    en: 'chicken breast|chicken breast fillets|chicken fillets|chicken breast halves|chicken tenders|chicken tenderloins|chicken cutlets|chicken mini fillets|chicken strips|chkn brst|chicken brst|chkn breast', fr: 'blancs de poulet|filets de poulet|escalopes de poulet|poitrines de poulet|aiguillettes de poulet|suprêmes de poulet|émincé de poulet|filet plt', es: 'pechuga de pollo|pechugas de pollo|pechuga|filetes de pollo|solomillos de pollo|suprema de pollo|pechuga pollo|pechuga de ave',
     ja: '鶏むね肉|鶏胸肉|とりむねにく|とりむね|鶏むね|鶏胸|むね肉|胸肉|ささみ|ささ身|鶏ささみ|笹身|若鶏むね|若どりむね', ko: '닭가슴살|닭안심|닭안심살|가슴살', zh: '鸡胸肉|鸡胸|鸡脯肉|鸡大胸|鸡小胸|鸡里脊|鸡柳',
     parent: 'chicken', standIns: ['chicken', 'chicken_thigh', 'turkey_breast'],
     kcal: 120, grams: { piece: 180, cup: 140 }, // SR 05062
@@ -31,7 +43,7 @@ export default {
   chicken_wing: {
     en: 'chicken wings|wings|drumettes|wingettes|party wings', fr: 'ailes de poulet|manchons de poulet|ailerons de poulet', es: 'alitas de pollo|alas de pollo|alitas',
     ja: '手羽先|てばさき|手羽元|てばもと|手羽中|てばなか|手羽|鶏手羽', ko: '닭날개|닭봉|닭윙', zh: '鸡翅|鸡翅中|鸡中翅|翅中|鸡翅根|翅根|鸡翅膀|鸡全翅|鸡翼',
-    parent: 'chicken', standIns: ['chicken_drumstick'], kcal: 191, grams: { piece: 50 }, // SR 05100
+    contains: ['chicken'], standIns: ['chicken_drumstick'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'poultry-leg', days: { fridge: 1, freezer: 270 }, kcal: 191, grams: { piece: 50, cup: 140 }, // SR 05100
   },
   whole_chicken: {
     en: 'whole chicken|roasting chicken|fryer chicken|broiler chicken|stewing hen|capon|cornish hen|poussin', fr: 'poulet entier|poulet fermier|poulet prêt à cuire|poulet pac|coquelet|chapon|poularde', es: 'pollo entero|pollo campero|pollo de corral|gallina|picantón',
@@ -41,7 +53,7 @@ export default {
   cooked_chicken: {
     en: 'cooked chicken|rotisserie chicken|roast chicken|roasted chicken|shredded chicken|leftover chicken|grilled chicken|cooked chicken breast|pulled chicken', fr: 'poulet cuit|poulet rôti|restes de poulet|poulet grillé|effiloché de poulet', es: 'pollo cocido|pollo asado|pollo rostizado|pollo desmenuzado|pollo deshebrado',
     ja: 'サラダチキン|蒸し鶏|むしどり|ローストチキン|ゆで鶏', ko: '익힌 닭고기|삶은 닭고기|삶은 닭가슴살|훈제 닭가슴살|전기구이 통닭|수비드 닭가슴살', zh: '熟鸡肉|烤鸡|烧鸡|鸡丝|即食鸡胸肉|白切鸡|盐焗鸡',
-    contains: ['chicken'], standIns: ['cooked_turkey', 'canned_chicken'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'poultry-leg',
+    contains: ['chicken'], standIns: ['cooked_turkey', 'canned_chicken', 'deli_chicken'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'poultry-leg',
     days: { fridge: 3, freezer: 120 }, kcal: 190, grams: { piece: 600, cup: 140 }, // SR 05013, FoodKeeper 141
   },
   cooked_turkey: {
@@ -141,8 +153,8 @@ export default {
   beef_short_ribs: {
     en: 'beef short ribs|short ribs|beef ribs|flanken', fr: 'plat de côtes|bouts de côtes de bœuf|travers de bœuf', es: 'costillas de res|costilla de ternera|asado de tira|tira de asado',
     ja: '牛カルビ|カルビ|骨付きカルビ', ko: '소갈비|갈비|LA갈비|찜갈비|갈비살|소갈비살', zh: '牛小排|牛仔骨|牛排骨|牛肋排',
-    parent: 'beef', standIns: ['stewing_beef'], art: 'meat-on-bone',
-    kcal: 388, grams: { piece: 120 }, // SR 13147
+    contains: ['beef'], standIns: ['stewing_beef'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'meat-on-bone',
+    days: { fridge: 3, freezer: 120 }, kcal: 388, grams: { piece: 120, cup: 150 }, // SR 13147
   },
   oxtail: {
     en: 'oxtail', fr: 'queue de bœuf', es: 'rabo de toro|cola de res|rabo de ternera',
@@ -169,19 +181,19 @@ export default {
     days: { fridge: 3, freezer: 120 }, kcal: 144, grams: { piece: 140 }, // SR 17088, FoodKeeper 57
   },
   pork: {
-    en: 'pork|diced pork|pork leg|pork stew meat', fr: 'porc|viande de porc|sauté de porc|rouelle de porc|cochon', es: 'cerdo|carne de cerdo|puerco|carne de puerco|chancho|magro de cerdo|pierna de cerdo|secreto ibérico',
-    ja: '豚肉|ぶたにく|ぶた肉|豚|ポーク|豚もも|豚もも肉', ko: '돼지고기|돈육|한돈|돼지|뒷다리살|돼지 뒷다리', zh: '猪肉|瘦肉|猪瘦肉|后腿肉|黑猪肉|土猪肉|精肉',
+    en: 'pork|diced pork|pork leg|pork stew meat|pig|pig meat', fr: 'porc|viande de porc|sauté de porc|rouelle de porc|cochon', es: 'cerdo|carne de cerdo|puerco|carne de puerco|chancho|magro de cerdo|pierna de cerdo|secreto ibérico',
+    ja: '豚肉|ぶたにく|ぶた肉|豚|ポーク|豚もも|豚もも肉', ko: '돼지고기|돈육|한돈|돼지|뒷다리살|돼지 뒷다리', zh: '猪肉|瘦肉|猪瘦肉|后腿肉|黑猪肉|土猪肉|精肉|猪',
     contains: ['meat'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'cut-of-meat',
     days: { fridge: 3, freezer: 120 }, kcal: 211, grams: { piece: 150, cup: 150 }, // SR 10003, FoodKeeper 60
   },
   pork_chop: {
     en: 'pork chops|pork loin chops|pork steaks|pork loin steaks|pork cutlets', fr: 'côtes de porc|côtelettes de porc|escalopes de porc', es: 'chuletas de cerdo|chuletas de puerco|chuletas|filetes de cerdo',
-    ja: '豚ロース厚切り|とんかつ用|豚ロースとんかつ用|ポークチョップ|ポークソテー用', ko: '돈가스용 돼지고기|돈까스용|폭찹', zh: '猪排|大排|猪大排|猪扒',
+    ja: '豚ロース厚切り|とんかつ用|豚ロースとんかつ用|ポークチョップ|ポークソテー用', ko: '돼지 등심 스테이크|돈가스용 돼지고기|돈까스용|폭찹', zh: '猪排|大排|猪大排|猪扒',
     parent: 'pork', standIns: ['pork', 'pork_loin', 'pork_tenderloin'],
     kcal: 198, grams: { piece: 170 }, // SR 10020
   },
   pork_loin: {
-    en: 'pork loin|pork roast|pork loin roast|pork joint|loin of pork', fr: 'rôti de porc|longe de porc|filet de porc|carré de porc', es: 'lomo de cerdo|cinta de lomo|lomo|filetes de lomo|lomo adobado',
+    en: 'pork loin|pork roast|pork loin roast|pork joint|loin of pork', fr: 'longe de porc|rôti de porc|filet de porc|carré de porc', es: 'lomo de cerdo|cinta de lomo|lomo|filetes de lomo|lomo adobado',
     ja: '豚ロース|豚ロース肉|ロース肉', ko: '돼지 등심|돼지고기 등심|잡채용 돼지고기', zh: '猪通脊|通脊|猪外脊|大里脊',
     parent: 'pork', standIns: ['pork', 'pork_tenderloin', 'pork_chop'],
     kcal: 198, grams: { piece: 900, slice: 100 }, // SR 10020
@@ -235,7 +247,7 @@ export default {
   lamb: {
     en: 'lamb|mutton|diced lamb|lamb stew meat|lamb neck', fr: 'agneau|mouton|sauté d’agneau|collier d’agneau', es: 'cordero|borrego|carnero|carne de cordero|lechazo',
     ja: 'ラム肉|羊肉|ひつじにく|マトン|ジンギスカン', ko: '양고기', zh: '羊肉|羔羊肉|羊肉卷|羊肉片|肥羊|羊蝎子',
-    contains: ['meat'], standIns: ['beef'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'cut-of-meat',
+    contains: ['meat'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'cut-of-meat',
     days: { fridge: 3, freezer: 120 }, kcal: 267, grams: { piece: 150, cup: 150 }, // SR 17001, FoodKeeper 53
   },
   lamb_chop: {
@@ -269,13 +281,13 @@ export default {
   ground_meat: {
     en: 'ground meat|mince|minced meat|meatloaf mix|beef and pork mince|pork and beef mince|ground beef and pork|ground pork and beef', fr: 'viande hachée|haché|hachis|farce', es: 'carne picada|carne molida|carne picada mixta|picadillo|burger meat',
     ja: 'ひき肉|挽き肉|挽肉|ひきにく|合いびき肉|合い挽き肉|合挽肉|合挽|合びき|あいびき肉|ミンチ|牛豚ひき肉|牛豚合挽', ko: '다진 고기|간 고기|다짐육|민찌', zh: '肉末|肉馅|绞肉|肉糜|肉沫|肉碎',
-    contains: ['beef', 'pork'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'mince',
+    contains: ['beef', 'pork'], standIns: ['plant_mince'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'mince',
     days: { fridge: 1, freezer: 90 }, kcal: 250, grams: { cup: 225 }, // FoodKeeper 43
   },
   ground_beef: {
     en: 'ground beef|beef mince|minced beef|ground chuck|ground sirloin|ground round|hamburger meat|steak mince|grnd beef|grd beef|gr beef', fr: 'bœuf haché|viande hachée de bœuf|haché de bœuf|viande hachée pur bœuf', es: 'carne molida de res|carne picada de ternera|carne picada de vacuno|molida de res|picada de vacuno',
     ja: '牛ひき肉|牛挽き肉|牛挽肉|牛ミンチ|ぎゅうひきにく', ko: '다진 소고기|소고기 다짐육|간 소고기|다진 쇠고기|한우 다짐육', zh: '牛肉末|牛肉馅|牛绞肉|牛肉糜|牛肉碎',
-    parent: 'ground_meat', contains: ['beef'], standIns: ['ground_meat', 'ground_pork', 'ground_turkey', 'ground_lamb'],
+    parent: 'ground_meat', contains: ['beef'], standIns: ['ground_meat', 'ground_pork', 'ground_turkey', 'ground_lamb', 'plant_mince'],
     kcal: 215, // SR 23567
   },
   ground_pork: {
@@ -315,7 +327,7 @@ export default {
   liver: {
     en: 'liver|beef liver|calf’s liver|lamb’s liver|pork liver', fr: 'foie|foie de veau|foie de génisse|foie de porc', es: 'hígado|hígado de res|hígado de ternera|hígado de cerdo',
     ja: 'レバー|豚レバー|牛レバー', ko: '소간|돼지간', zh: '猪肝|牛肝|羊肝',
-    contains: ['beef', 'pork', 'lamb'], standIns: ['chicken_liver'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'cut-of-meat',
+    contains: ['beef', 'pork', 'lamb'], standIns: ['chicken_liver'], alsoMeans: ['chicken_liver', 'pate', 'foie_gras'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'cut-of-meat',
     days: { fridge: 1, freezer: 90 }, kcal: 135, grams: { slice: 80 }, // SR 13325, FoodKeeper 77
   },
   chicken_gizzard: {
@@ -349,21 +361,21 @@ export default {
     days: { fridge: 1, freezer: 90 }, kcal: 85, // SR 13341, FoodKeeper 77
   },
   offal: {
-    en: 'offal|chitterlings|lamb kidneys|beef kidney|beef heart|sweetbreads', fr: 'abats|rognons|ris de veau', es: 'casquería|riñones|vísceras|tripas|chinchulines',
-    ja: 'ホルモン|もつ|豚もつ|牛もつ|白もつ', ko: '곱창|대창|막창|내장', zh: '下水|肥肠|猪大肠|猪肚|猪腰|腰花|猪心|牛杂|羊杂',
-    contains: ['beef', 'pork', 'lamb'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'cut-of-meat',
+    en: 'offal|chitterlings|lamb kidneys|beef kidney|beef heart|sweetbreads|organ meat|pig ears', fr: 'abats|rognons|ris de veau', es: 'casquería|riñones|vísceras|tripas|chinchulines',
+    ja: 'ホルモン|もつ|豚もつ|牛もつ|白もつ|内臓', ko: '곱창|대창|막창|내장', zh: '下水|肥肠|猪大肠|猪肚|猪腰|腰花|猪心|牛杂|羊杂|内脏',
+    contains: ['beef', 'pork', 'lamb'], alsoMeans: ['liver', 'chicken_liver', 'chicken_gizzard', 'tripe', 'beef_tongue', 'pate', 'foie_gras', 'andouillette'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'cut-of-meat',
     days: { fridge: 1, freezer: 90 }, kcal: 160, // FoodKeeper 77
   },
   meatballs: {
     en: 'meatballs|beef meatballs|pork meatballs|swedish meatballs', fr: 'boulettes de viande|boulettes|boulettes de bœuf', es: 'albóndigas',
     ja: 'ミートボール|肉団子|にくだんご', ko: '미트볼|고기완자|동그랑땡', zh: '肉丸|肉丸子|丸子|牛肉丸|贡丸|狮子头',
-    contains: ['beef', 'pork', 'breadcrumbs', 'egg', 'onion', 'garlic'], allergens: ['gluten', 'milk', 'soy'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'mince',
+    contains: ['beef', 'pork', 'breadcrumbs', 'egg', 'onion', 'garlic', 'milk', 'soybeans'], allergens: ['gluten', 'milk', 'soy'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'mince',
     days: { fridge: 2, freezer: 90 }, kcal: 286, grams: { piece: 28 }, // SR 07972
   },
   burger_patty: {
     en: 'burger patties|burgers|beef burgers|hamburger patties|beef patties|hamburgers|quarter pounders|burger patty', fr: 'steaks hachés|steak haché|galettes de bœuf|burgers', es: 'hamburguesas|carne para hamburguesa|hamburguesas de ternera|burger',
     ja: 'ハンバーグ|パティ|ハンバーガーパティ', ko: '햄버거 패티|패티|함박스테이크|떡갈비', zh: '汉堡肉饼|肉饼|牛肉饼|汉堡排',
-    contains: ['beef', 'pork', 'onion'], standIns: ['ground_beef'], allergens: ['gluten', 'egg', 'milk', 'soy', 'sulphites'], section: 'meat_fish', place: 'fridge', unit: 'piece', art: 'hamburger',
+    contains: ['beef', 'pork', 'onion', 'wheat', 'egg', 'milk', 'soybeans'], standIns: ['ground_beef'], allergens: ['gluten', 'egg', 'milk', 'soy', 'sulphites'], section: 'meat_fish', place: 'fridge', unit: 'piece', art: 'mince',
     days: { fridge: 1, freezer: 90 }, kcal: 254, grams: { piece: 113 }, // SR 23572, FoodKeeper 43
   },
   meat_skewers: {
@@ -381,13 +393,13 @@ export default {
   plant_mince: {
     en: 'plant-based mince|vegan mince|veggie mince|meatless crumbles|soy crumbles|beyond beef|impossible beef|plant-based ground|plant mince', fr: 'haché végétal|sans-viande haché', es: 'picada vegetal|carne vegetal|carne vegana',
     ja: '大豆ミンチ|植物肉|代替肉', ko: '식물성 다짐육|대체육|식물성 고기', zh: '植物肉末|植物肉|素肉末',
-    contains: ['peas'], standIns: ['soy_protein'], allergens: ['soy', 'gluten'], section: 'other', place: 'fridge', unit: 'g', art: 'tofu',
+    contains: ['peas', 'wheat', 'soybeans'], standIns: ['soy_protein'], allergens: ['soy', 'gluten'], section: 'other', place: 'fridge', unit: 'g', art: 'tofu',
     days: { fridge: 7, freezer: 120 }, opened: { fridge: 3 }, kcal: 190, grams: { cup: 200 },
   },
   soy_protein: {
     en: 'textured soy protein|tvp|textured vegetable protein|soy curls|soya chunks|soya mince|soy protein', fr: 'protéines de soja texturées|protéines de soja', es: 'soja texturizada|soya texturizada|carne de soya',
     ja: '大豆ミート|ソイミート|大豆のお肉', ko: '콩고기|콩단백', zh: '大豆蛋白|素肉|大豆拉丝蛋白',
-    allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'g', art: 'tofu',
+    contains: ['soybeans'], allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'g', art: 'tofu',
     days: { pantry: 730 }, kcal: 330, grams: { cup: 95 }, // FoodKeeper 171
   },
   seitan: {
@@ -405,19 +417,19 @@ export default {
   veggie_burger: {
     en: 'veggie burgers|vegetarian burgers|vegan burgers|plant-based burgers|bean burgers|black bean burgers|beyond burger|impossible burger', fr: 'steaks végétaux|steak végétal|galettes végétales|steak de soja|burger végétal', es: 'hamburguesas vegetales|hamburguesas veganas|hamburguesa vegetal',
     ja: 'ベジバーガー|大豆ハンバーグ|豆腐ハンバーグ', ko: '식물성 패티|베지버거|비건 패티', zh: '素汉堡饼|植物肉饼',
-    contains: ['beans', 'peas', 'onion'], allergens: ['soy', 'gluten', 'egg', 'milk'], section: 'frozen', place: 'freezer', unit: 'piece', art: 'falafel',
+    contains: ['beans', 'peas', 'onion', 'soybeans'], allergens: ['soy', 'gluten', 'egg', 'milk'], section: 'frozen', place: 'freezer', unit: 'piece', art: 'falafel',
     days: { freezer: 360, fridge: 3 }, kcal: 177, grams: { piece: 80 }, // SR 16147, FoodKeeper 327
   },
   veggie_sausage: {
     en: 'veggie sausages|vegetarian sausages|vegan sausages|plant-based sausages|veggie dogs|tofu dogs', fr: 'saucisses végétales|saucisses végétariennes', es: 'salchichas vegetales|salchichas veganas',
     ja: '大豆ソーセージ|ベジソーセージ', ko: '비건 소시지|콩소시지', zh: '素香肠|素肠|素火腿',
-    contains: ['peas', 'onion'], allergens: ['soy', 'gluten', 'egg', 'sulphites'], section: 'other', place: 'fridge', unit: 'pack', art: 'tofu',
+    contains: ['peas', 'onion', 'soybeans'], allergens: ['soy', 'gluten', 'egg', 'sulphites'], section: 'other', place: 'fridge', unit: 'pack', art: 'tofu',
     days: { fridge: 14, freezer: 60 }, opened: { fridge: 3 }, kcal: 255, grams: { piece: 50 }, // SR 16107
   },
   plant_chicken: {
     en: 'plant-based chicken|vegan chicken|meatless chicken|veggie nuggets|vegan nuggets|plant chicken', fr: 'émincé végétal|nuggets végétaux|aiguillettes végétales', es: 'pollo vegetal|heura|nuggets veganos',
     ja: '大豆からあげ|ソイナゲット', ko: '비건 너겟|식물성 치킨', zh: '植物鸡肉|植物鸡块',
-    contains: ['peas'], allergens: ['soy', 'gluten'], section: 'frozen', place: 'freezer', unit: 'g', art: 'tofu',
+    contains: ['peas', 'soybeans'], allergens: ['soy', 'gluten'], section: 'frozen', place: 'freezer', unit: 'g', art: 'tofu',
     days: { freezer: 360, fridge: 3 }, kcal: 200, grams: { piece: 20 }, // FoodKeeper 327
   },
 };

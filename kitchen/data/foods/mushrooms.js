@@ -1,9 +1,9 @@
 export default {
   mushroom: {
-    en: 'mushrooms|mixed mushrooms|wild mushrooms',
+    en: 'mushrooms|mixed mushrooms|wild mushrooms|fungi',
     fr: 'champignons|champignons des bois|mélange forestier',
     es: 'setas|hongos|setas variadas|callampas',
-    ja: 'きのこ|茸|きのこミックス', ko: '버섯|모둠버섯|모듬버섯', zh: '蘑菇|菌菇|鲜菇|菇',
+    ja: 'きのこ|茸|きのこミックス', ko: '버섯|모둠버섯|모듬버섯', zh: '蘑菇|菌菇|鲜菇|菇|菌类',
     section: 'produce', place: 'fridge', unit: 'g', art: 'brown-mushroom',
     days: { fridge: 5, freezer: 330 }, kcal: 22, grams: { piece: 18, cup: 70, can: 150 }, // SR 11260, FoodKeeper 292
   },
@@ -12,7 +12,7 @@ export default {
     fr: 'champignons de Paris|champignon de Paris|champignons blancs|champignons bruns',
     es: 'champiñones|champiñón',
     ja: 'マッシュルーム', ko: '양송이버섯|양송이', zh: '口蘑|白蘑菇|双孢菇|洋菇',
-    parent: 'mushroom', standIns: ['mushroom', 'portobello', 'oyster_mushroom', 'shiitake'],
+    parent: 'mushroom', standIns: ['mushroom', 'portobello', 'oyster_mushroom', 'shiitake'], alsoMeans: ['mushroom'],
   },
   shiitake: {
     en: 'shiitake mushrooms|shiitake|shitake', fr: 'shiitakés|champignons shiitake|lentin', es: 'setas shiitake|shiitake|hongos shiitake',

@@ -5,7 +5,7 @@ export default {
     es: 'pasta|pasta seca|pasta integral|pasta corta',
     ja: 'パスタ|ショートパスタ', ko: '파스타|파스타면', zh: '意大利面|意面|意粉',
     contains: ['flour'], section: 'pantry', place: 'pantry', unit: 'g', art: 'pasta',
-    days: { pantry: 730 }, opened: { pantry: 365 }, kcal: 371, grams: { cup: 100 }, // SR 20120, FoodKeeper 335
+    days: { pantry: 730, fridge: 4 }, opened: { pantry: 365 }, kcal: 371, grams: { cup: 100 }, // SR 20120, FoodKeeper 335
   },
   spaghetti: {
     en: 'spaghetti|linguine|linguini|bucatini|angel hair|angel hair pasta|capellini|spaghettini|spaghetti pasta|spaghetti noodles',
@@ -82,13 +82,13 @@ export default {
     fr: 'feuilles de lasagne|lasagnes|pâtes à lasagne|plaques de lasagne|cannellonis',
     es: 'placas de lasaña|láminas de lasaña|lasaña|canelones',
     ja: 'ラザニアシート|ラザニア', ko: '라자냐 면|라자냐', zh: '千层面皮|千层面',
-    contains: ['pasta'], allergens: ['egg'], section: 'pantry', place: 'pantry', unit: 'g', art: 'pasta',
-    days: { pantry: 730 }, kcal: 371, grams: { piece: 20, sheet: 20 }, // SR 20120, FoodKeeper 335
+    contains: ['pasta', 'egg'], allergens: ['egg'], section: 'pantry', place: 'pantry', unit: 'g', art: 'pasta',
+    days: { pantry: 730, fridge: 5 }, kcal: 371, grams: { piece: 20, sheet: 20 }, // SR 20120, FoodKeeper 335
   },
   gnocchi: {
     en: 'gnocchi|potato gnocchi', fr: 'gnocchis|gnocchis de pomme de terre|gnocchis à poêler', es: 'ñoquis|gnocchi|ñoquis de patata',
     ja: 'ニョッキ', ko: '뇨끼|뇨키', zh: '意式土豆团子|意式面疙瘩',
-    contains: ['potato', 'flour'], allergens: ['egg', 'milk'], section: 'pantry', place: 'fridge', unit: 'g', art: 'pasta',
+    contains: ['potato', 'flour', 'egg', 'milk'], allergens: ['egg', 'milk', 'sulphites'], section: 'pantry', place: 'fridge', unit: 'g', art: 'pasta',
     days: { fridge: 30, freezer: 60 }, opened: { fridge: 3 }, kcal: 150, grams: { cup: 150 },
   },
   tortellini: {
@@ -96,14 +96,14 @@ export default {
     fr: 'tortellinis|tortelloni|pâtes farcies',
     es: 'tortellini|tortelloni|pasta rellena',
     ja: 'トルテッリーニ|トルテリーニ', ko: '토르텔리니', zh: '意式馄饨|意大利馄饨',
-    contains: ['pasta', 'egg', 'parmesan', 'ricotta'], standIns: ['ravioli'], notFor: ['pescatarian'],
+    contains: ['pasta', 'egg', 'parmesan', 'ricotta', 'pork', 'beef'], standIns: ['ravioli'], notFor: ['pescatarian'],
     section: 'pantry', place: 'fridge', unit: 'g', art: 'pasta',
     days: { fridge: 21, freezer: 60 }, opened: { fridge: 2 }, kcal: 307, grams: { cup: 108 }, // SR 22901
   },
   ravioli: {
     en: 'ravioli|cheese ravioli', fr: 'raviolis|ravioles', es: 'raviolis|ravioles|sorrentinos',
     ja: 'ラビオリ', ko: '라비올리', zh: '意式饺子|意大利饺',
-    contains: ['pasta', 'egg', 'parmesan', 'ricotta'], standIns: ['tortellini'], notFor: ['pescatarian'],
+    contains: ['pasta', 'egg', 'parmesan', 'ricotta', 'pork', 'beef'], standIns: ['tortellini'], notFor: ['pescatarian'],
     section: 'pantry', place: 'fridge', unit: 'g', art: 'pasta',
     days: { fridge: 21, freezer: 60 }, opened: { fridge: 2 }, kcal: 250, grams: { cup: 120 },
   },
@@ -113,7 +113,7 @@ export default {
     es: 'fideos de trigo|fideos chinos|noodles|fideos orientales',
     ja: '麺|めん', ko: '국수|면|칼국수면|칼국수|생면|중면', zh: '面条|挂面|面|鲜面条|手擀面|刀削面|切面',
     contains: ['flour'], standIns: ['spaghetti'], section: 'pantry', place: 'pantry', unit: 'g', art: 'noodles',
-    days: { pantry: 365 }, kcal: 356, grams: { piece: 90, cup: 80 }, // SR 20116
+    days: { pantry: 365, fridge: 5 }, kcal: 356, grams: { piece: 90, cup: 80 }, // SR 20116
   },
   egg_noodles: {
     en: 'egg noodles|chow mein noodles|lo mein noodles|wonton noodles|spaetzle',
@@ -121,7 +121,7 @@ export default {
     es: 'fideos de huevo|fideos al huevo',
     ja: '卵麺|たまごめん|玉子麺', ko: '에그누들|계란면', zh: '鸡蛋面|鸡蛋挂面|全蛋面|伊面',
     parent: 'wheat_noodles', contains: ['flour', 'egg'], standIns: ['wheat_noodles', 'ramen_noodles'], place: 'pantry',
-    days: { pantry: 730 }, opened: { pantry: 45 }, kcal: 384, grams: { piece: 65, cup: 38 }, // SR 20109, FoodKeeper 336
+    days: { pantry: 730, fridge: 5 }, opened: { pantry: 45 }, kcal: 384, grams: { piece: 65, cup: 38 }, // SR 20109, FoodKeeper 336
   },
   udon: {
     en: 'udon|udon noodles', fr: 'udon|nouilles udon', es: 'udon|fideos udon',
@@ -138,7 +138,7 @@ export default {
   ramen_noodles: {
     en: 'ramen noodles|ramen|yakisoba noodles|fresh ramen', fr: 'nouilles ramen|ramen', es: 'fideos ramen|ramen',
     ja: '中華麺|ちゅうかめん|中華めん|ラーメン|焼きそば麺|焼きそば|やきそば|蒸し麺|生ラーメン', ko: '중화면|라멘|생라면|쫄면|쫄면사리', zh: '拉面|碱水面|日式拉面|油面',
-    parent: 'wheat_noodles', standIns: ['wheat_noodles', 'egg_noodles', 'instant_noodles'], allergens: ['egg'], place: 'fridge',
+    parent: 'wheat_noodles', contains: ['flour', 'egg'], standIns: ['wheat_noodles', 'egg_noodles', 'instant_noodles'], allergens: ['egg'], place: 'fridge',
     days: { fridge: 14, freezer: 60 }, opened: { fridge: 2 }, kcal: 250, grams: { piece: 130, cup: 140 },
   },
   instant_noodles: {
@@ -148,15 +148,15 @@ export default {
     ja: 'インスタントラーメン|インスタント麺|即席麺|袋麺|カップ麺|カップラーメン|カップヌードル|チキンラーメン|サッポロ一番',
     ko: '라면|라면사리|사리면|신라면|진라면|컵라면|짜파게티|너구리|불닭볶음면|안성탕면|비빔면',
     zh: '方便面|泡面|速食面|即食面|面饼|红烧牛肉面',
-    contains: ['flour', 'onion', 'garlic'], standIns: ['ramen_noodles'], allergens: ['soy', 'egg', 'milk', 'sesame', 'celery', 'fish', 'crustaceans', 'molluscs'], notFor: ['pescatarian'],
+    contains: ['flour', 'onion', 'garlic', 'pork', 'beef', 'chicken', 'shrimp', 'oyster_sauce', 'egg', 'milk', 'soybeans', 'sesame_seeds', 'peanut', 'fish'], standIns: ['ramen_noodles'], allergens: ['soy', 'egg', 'milk', 'sesame', 'celery', 'fish', 'crustaceans', 'molluscs', 'peanuts'], notFor: ['pescatarian'],
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'steaming-bowl',
     days: { pantry: 180 }, kcal: 440, grams: { piece: 100 }, // SR 06583
   },
   soba: {
     en: 'soba|soba noodles|buckwheat noodles', fr: 'soba|nouilles soba|nouilles de sarrasin', es: 'soba|fideos soba',
     ja: 'そば|蕎麦|ゆでそば|日本そば', ko: '메밀면|메밀국수|소바|막국수', zh: '荞麦面|荞麦面条|荞麦挂面',
-    contains: ['buckwheat', 'flour'], section: 'pantry', place: 'pantry', unit: 'g', art: 'noodles',
-    days: { pantry: 365 }, kcal: 336, grams: { piece: 90 }, // SR 20114
+    contains: ['buckwheat', 'flour'], alsoMeans: ['buckwheat'], section: 'pantry', place: 'pantry', unit: 'g', art: 'noodles',
+    days: { pantry: 365, fridge: 5 }, kcal: 336, grams: { piece: 90 }, // SR 20114
   },
   naengmyeon: {
     en: 'naengmyeon|korean cold noodles', fr: 'naengmyeon', es: 'naengmyeon',
@@ -171,7 +171,7 @@ export default {
     es: 'fideos de arroz|tallarines de arroz',
     ja: 'ビーフン|フォー|米粉麺|ライスヌードル', ko: '쌀국수|쌀국수면|버미셀리', zh: '米粉|米线|河粉|粿条',
     contains: ['rice'], standIns: ['glass_noodles'], section: 'pantry', place: 'pantry', unit: 'g', art: 'noodles',
-    days: { pantry: 365 }, kcal: 364, grams: { cup: 90 }, // SR 20133
+    days: { pantry: 365, fridge: 5 }, kcal: 364, grams: { cup: 90 }, // SR 20133
   },
   glass_noodles: {
     en: 'glass noodles|cellophane noodles|bean thread noodles|sweet potato noodles|mung bean noodles|dangmyeon',
@@ -195,7 +195,7 @@ export default {
     fr: 'pâte à raviolis chinois|feuilles à gyoza|pâte à wonton',
     es: 'obleas para gyozas|masa para wonton|pasta wonton',
     ja: '餃子の皮|ぎょうざのかわ|ぎょうざの皮|ワンタンの皮|シュウマイの皮|焼売の皮', ko: '만두피|왕만두피|완탕피', zh: '饺子皮|馄饨皮|云吞皮|烧卖皮',
-    contains: ['flour'], allergens: ['egg'], section: 'pantry', place: 'fridge', unit: 'pack', art: 'dumpling',
+    contains: ['flour', 'egg'], allergens: ['egg'], section: 'pantry', place: 'fridge', unit: 'pack', art: 'dumpling',
     days: { fridge: 14, freezer: 90 }, opened: { fridge: 3 }, kcal: 291, grams: { piece: 8, sheet: 8 }, // SR 18368
   },
   spring_roll_wrappers: {

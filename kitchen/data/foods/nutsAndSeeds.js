@@ -2,7 +2,7 @@ export default {
   nuts: {
     en: 'nuts', fr: 'fruits à coque|fruits à coques', es: 'frutos secos',
     ja: 'ナッツ|木の実', ko: '견과류|견과|너트', zh: '坚果|果仁',
-    allergens: ['tree_nuts'], section: 'pantry', place: 'pantry', unit: 'g', art: 'nuts',
+    standIns: ['peanut'], alsoMeans: ['peanut', 'chestnut', 'ginkgo_nut'], allergens: ['tree_nuts'], section: 'pantry', place: 'pantry', unit: 'g', art: 'nuts',
     days: { pantry: 365, freezer: 270 }, opened: { pantry: 165 }, kcal: 607, grams: { cup: 130 }, // FoodKeeper 386
   },
   mixed_nuts: {
@@ -20,14 +20,14 @@ export default {
   },
   almond: {
     en: 'almonds|flaked almonds|slivered almonds|blanched almonds', fr: 'amandes|amandes effilées', es: 'almendras|almendra laminada|almendra marcona',
-    ja: 'アーモンド|アーモンドスライス', ko: '아몬드|아몬드슬라이스', zh: '杏仁|巴旦木|扁桃仁|杏仁片',
+    ja: 'アーモンド|アーモンドスライス', ko: '아몬드|아몬드슬라이스', zh: '巴旦木|杏仁|扁桃仁|杏仁片',
     parent: 'nuts', standIns: ['nuts', 'hazelnut', 'cashew'],
     days: { pantry: 120, fridge: 240, freezer: 300 }, opened: { pantry: 120 }, kcal: 579, grams: { piece: 1.2, cup: 143 }, // SR 12061, FoodKeeper 438
   },
   walnut: {
     en: 'walnuts|walnut halves|walnut pieces', fr: 'noix|cerneaux de noix|noix de Grenoble', es: 'nueces|nuez|nuez de Castilla',
     ja: 'くるみ|胡桃', ko: '호두', zh: '核桃|核桃仁|胡桃',
-    parent: 'nuts', standIns: ['nuts', 'pecan', 'hazelnut'], kcal: 654, grams: { piece: 4, cup: 117 }, // SR 12155
+    parent: 'nuts', standIns: ['nuts', 'pecan', 'hazelnut'], alsoMeans: ['nuts'], kcal: 654, grams: { piece: 4, cup: 117 }, // SR 12155
   },
   cashew: {
     en: 'cashews|cashew nuts', fr: 'noix de cajou|cajou', es: 'anacardos|marañón|nuez de la India|castañas de cajú|merey',
@@ -178,7 +178,7 @@ export default {
   prunes: {
     en: 'prunes|dried plums', fr: 'pruneaux', es: 'ciruelas pasas|ciruelas secas|ciruelas deshidratadas',
     ja: 'プルーン|ドライプルーン', ko: '푸룬|건자두|프룬', zh: '西梅干',
-    parent: 'dried_fruit', contains: ['plum'], standIns: ['dates', 'dried_apricot'], freeOf: ['sulphites'],
+    parent: 'dried_fruit', contains: ['plum'], standIns: ['dates', 'dried_apricot'],
     kcal: 240, grams: { piece: 10, cup: 174 }, // SR 09291
   },
   dried_apricot: {

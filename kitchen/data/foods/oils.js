@@ -40,7 +40,7 @@ export default {
   soybean_oil: {
     en: 'soybean oil|soya oil', fr: 'huile de soja', es: 'aceite de soja|aceite de soya',
     ja: '大豆油|だいずゆ', ko: '콩기름|대두유', zh: '大豆油|豆油',
-    parent: 'vegetable_oil', standIns: ['vegetable_oil'], allergens: ['soy'],
+    parent: 'vegetable_oil', contains: ['soybeans'], standIns: ['vegetable_oil'], allergens: ['soy'],
   },
   grapeseed_oil: {
     en: 'grapeseed oil|grape seed oil', fr: 'huile de pépins de raisin', es: 'aceite de pepita de uva',
@@ -80,7 +80,7 @@ export default {
   chili_oil: {
     en: 'chili oil|chilli oil|chile oil|rayu', fr: 'huile pimentée|huile de piment', es: 'aceite de chile|aceite picante',
     ja: 'ラー油|らーゆ|辣油', ko: '고추기름|라유', zh: '辣椒油|红油|油泼辣子',
-    contains: ['chili', 'sesame_oil'], standIns: ['chili_crisp'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'oil',
+    contains: ['chili', 'sesame_oil', 'soybeans'], standIns: ['chili_crisp'], allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'oil',
     days: { pantry: 365 }, opened: { pantry: 180 }, kcal: 884, grams: { cup: 218 },
   },
   sichuan_pepper_oil: {
@@ -92,7 +92,7 @@ export default {
   coconut_oil: {
     en: 'coconut oil', fr: 'huile de coco|huile de noix de coco', es: 'aceite de coco',
     ja: 'ココナッツオイル', ko: '코코넛오일', zh: '椰子油',
-    contains: ['desiccated_coconut'], standIns: ['vegetable_oil'],
+    contains: ['coconut'], standIns: ['vegetable_oil'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'coconut',
     days: { pantry: 1095 }, kcal: 892, grams: { cup: 218 }, // SR 04047, FoodKeeper 454
   },
@@ -152,7 +152,7 @@ export default {
     fr: 'vinaigre|vinaigre blanc|vinaigre d’alcool',
     es: 'vinagre|vinagre blanco',
     ja: '酢|お酢', ko: '식초|양조식초|2배식초', zh: '醋|白醋|食醋',
-    standIns: ['lemon'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
+    section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 730 }, kcal: 18, grams: { cup: 239 }, // SR 02053, FoodKeeper 361
   },
   wine_vinegar: {
@@ -186,7 +186,7 @@ export default {
   black_vinegar: {
     en: 'black vinegar|chinkiang vinegar|chinese black vinegar', fr: 'vinaigre noir', es: 'vinagre negro',
     ja: '黒酢|くろず', ko: '흑초|흑식초', zh: '香醋|陈醋|老陈醋|镇江香醋|黑醋',
-    parent: 'vinegar', contains: ['rice'], standIns: ['rice_vinegar', 'balsamic_vinegar', 'vinegar'], allergens: ['gluten'],
+    parent: 'vinegar', contains: ['rice', 'wheat'], standIns: ['rice_vinegar', 'balsamic_vinegar', 'vinegar'], allergens: ['gluten'],
     kcal: 30,
   },
   sherry_vinegar: {

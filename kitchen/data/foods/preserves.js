@@ -27,7 +27,7 @@ export default {
     en: 'tomato sauce|canned tomato sauce', fr: 'sauce tomate', es: 'tomate frito|salsa de tomate',
     ja: 'トマトソース', ko: '토마토소스', zh: '番茄调味汁',
     parent: 'passata', contains: ['tomato', 'onion', 'garlic'], standIns: ['passata', 'canned_tomato', 'pasta_sauce'], section: 'pantry', place: 'pantry', unit: 'can',
-    kcal: 24, grams: { cup: 245, can: 425 }, // SR 11549
+    days: { pantry: 450, fridge: 5, freezer: 60 }, kcal: 24, grams: { cup: 245, can: 425 }, // SR 11549
   },
   sun_dried_tomato: {
     en: 'sun-dried tomatoes|sundried tomatoes|dried tomatoes|semi-dried tomatoes',
@@ -50,7 +50,7 @@ export default {
     fr: 'olives|olives noires|olives vertes',
     es: 'aceitunas|olivas|aceitunas negras|aceitunas verdes|aceituna manzanilla',
     ja: 'オリーブ|ブラックオリーブ|オリーブの実', ko: '올리브|블랙올리브|그린올리브', zh: '橄榄|黑橄榄|青橄榄',
-    standIns: ['capers'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'olive',
+    section: 'pantry', place: 'pantry', unit: 'jar', art: 'olive',
     days: { pantry: 450 }, opened: { fridge: 14 }, kcal: 145, grams: { piece: 4, cup: 135, can: 170 }, // SR 09195, FoodKeeper 352
   },
   anchovy_olives: {
@@ -69,7 +69,7 @@ export default {
   pickles: {
     en: 'pickles|gherkins|dill pickles|cornichons|pickled cucumbers', fr: 'cornichons', es: 'pepinillos|pepinillos en vinagre|encurtidos',
     ja: 'ピクルス', ko: '피클|오이피클', zh: '酸黄瓜|腌黄瓜',
-    contains: ['cucumber', 'vinegar'], standIns: ['capers'], allergens: ['mustard', 'sulphites'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'cucumber',
+    contains: ['cucumber', 'vinegar'], allergens: ['mustard', 'sulphites'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'cucumber',
     days: { pantry: 365 }, opened: { fridge: 60 }, kcal: 12, grams: { piece: 35, cup: 143, slice: 7 }, // SR 11937, FoodKeeper 353
   },
   pickle_relish: {
@@ -305,12 +305,18 @@ export default {
     contains: ['peach', 'pear', 'pineapple', 'grape', 'cherry', 'sugar'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
     days: { pantry: 540 }, opened: { fridge: 6 }, kcal: 57, grams: { cup: 242, can: 410 }, // SR 09099, FoodKeeper 432
   },
+  sea_vegetables: {
+    en: 'sea vegetables|edible seaweed', fr: 'algues marines|algues comestibles', es: 'algas marinas|algas comestibles',
+    ja: '海藻|海草|かいそう|海藻類', ko: '해조류|해초', zh: '海藻|藻类',
+    section: 'pantry', place: 'pantry', unit: 'pack', art: 'seaweed',
+    days: { pantry: 270, fridge: 5 }, kcal: 45,
+  },
   nori: {
     en: 'nori|nori sheets|seaweed|roasted seaweed|dried seaweed|laver|sushi nori',
     fr: 'nori|feuilles de nori|algue nori|algues',
     es: 'alga nori|nori|algas',
     ja: 'のり|海苔|焼きのり|焼き海苔|焼海苔|刻みのり|きざみのり|もみのり', ko: '김|김밥김|마른김|구운김|김밥용 김|돌김|파래김', zh: '紫菜|海苔|寿司海苔',
-    standIns: ['seasoned_seaweed'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'seaweed',
+    contains: ['sea_vegetables'], standIns: ['seasoned_seaweed'], alsoMeans: ['sea_vegetables'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'seaweed',
     days: { pantry: 270 }, opened: { pantry: 30 }, kcal: 300, grams: { sheet: 3, piece: 3, cup: 15 },
   },
   seasoned_seaweed: {
@@ -322,13 +328,13 @@ export default {
   aonori: {
     en: 'aonori|green laver|sea lettuce', fr: 'aonori|laitue de mer', es: 'aonori|lechuga de mar',
     ja: '青のり|青海苔|あおのり|あおさ', ko: '파래|파래가루|매생이', zh: '青海苔|海苔粉|浒苔',
-    standIns: ['nori'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'seaweed',
+    contains: ['sea_vegetables'], standIns: ['nori'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'seaweed',
     days: { pantry: 270 }, opened: { pantry: 60 }, kcal: 250, grams: { cup: 32 },
   },
   kombu: {
     en: 'kombu|kelp|dried kelp|dashima', fr: 'kombu|algue kombu', es: 'alga kombu|kombu',
     ja: '昆布|こんぶ|だし昆布|出汁昆布|とろろ昆布', ko: '다시마|건다시마', zh: '海带|昆布|干海带|海带结|海带丝',
-    section: 'pantry', place: 'pantry', unit: 'g', art: 'seaweed',
+    contains: ['sea_vegetables'], section: 'pantry', place: 'pantry', unit: 'g', art: 'seaweed',
     days: { pantry: 365 }, kcal: 170, grams: { piece: 5, sheet: 10, cup: 50 },
   },
   shio_kombu: {
@@ -340,7 +346,7 @@ export default {
   wakame: {
     en: 'wakame|dried wakame|miyeok', fr: 'wakamé|algue wakamé', es: 'alga wakame|wakame',
     ja: 'わかめ|若布|乾燥わかめ|カットわかめ', ko: '미역|건미역|자른미역|마른미역', zh: '裙带菜|海带芽',
-    section: 'pantry', place: 'pantry', unit: 'g', art: 'seaweed', days: { pantry: 365 }, kcal: 186, grams: { cup: 40 },
+    contains: ['sea_vegetables'], section: 'pantry', place: 'pantry', unit: 'g', art: 'seaweed', days: { pantry: 365 }, kcal: 186, grams: { cup: 40 },
   },
   mekabu: {
     en: 'mekabu', fr: 'mekabu', es: 'mekabu',
@@ -351,13 +357,13 @@ export default {
   mozuku: {
     en: 'mozuku', fr: 'mozuku', es: 'mozuku',
     ja: 'もずく|もずく酢', ko: '큰실말|모즈쿠', zh: '海蕴',
-    contains: ['vinegar', 'soy_sauce'], allergens: ['fish'], section: 'pantry', place: 'fridge', unit: 'pack', art: 'seaweed',
+    contains: ['vinegar', 'soy_sauce', 'sea_vegetables'], allergens: ['fish'], section: 'pantry', place: 'fridge', unit: 'pack', art: 'seaweed',
     days: { fridge: 14, freezer: 60 }, kcal: 20, grams: { piece: 70, cup: 200 },
   },
   hijiki: {
     en: 'hijiki', fr: 'hijiki|algue hijiki', es: 'alga hijiki|hijiki',
     ja: 'ひじき|芽ひじき|乾燥ひじき|鹿尾菜', ko: '톳', zh: '羊栖菜|鹿尾菜',
-    section: 'pantry', place: 'pantry', unit: 'g', art: 'seaweed', days: { pantry: 365 }, kcal: 180, grams: { cup: 50 },
+    contains: ['sea_vegetables'], section: 'pantry', place: 'pantry', unit: 'g', art: 'seaweed', days: { pantry: 365 }, kcal: 180, grams: { cup: 50 },
   },
   konjac: {
     en: 'konjac|konnyaku', fr: 'konjac', es: 'konjac',

@@ -1,9 +1,16 @@
 export default {
+  legumes: {
+    en: 'legumes and pulses|dried pulses', fr: 'légumineuses|légumes secs', es: 'legumbres|leguminosas',
+    ja: '豆類|まめるい', ko: '콩류|두류', zh: '豆类',
+    alsoMeans: ['beans', 'chickpeas', 'lentils', 'peas', 'green_beans', 'fava_beans', 'mung_beans', 'adzuki_beans', 'urad_dal', 'soybeans', 'lupini_beans', 'lupin_flour', 'peanut'],
+    section: 'pantry', place: 'pantry', unit: 'g', art: 'beans',
+    days: { pantry: 365, fridge: 4 }, kcal: 340,
+  },
   beans: {
     en: 'beans|mixed beans|canned beans', fr: 'haricots|haricots en conserve', es: 'alubias|frijoles|judías|porotos|habichuelas|fríjol|frejoles',
-    ja: 'ミックスビーンズ|豆の水煮|ビーンズ', ko: '믹스빈|콩통조림|혼합콩', zh: '豆子|杂豆|豆罐头',
-    standIns: ['chickpeas'], section: 'pantry', place: 'pantry', unit: 'can', art: 'beans',
-    days: { pantry: 1278, freezer: 90 }, opened: { fridge: 4 }, kcal: 114, grams: { cup: 172, can: 250 }, // FoodKeeper 372
+    ja: '豆の水煮|ミックスビーンズ|ビーンズ', ko: '삶은 콩|믹스빈|콩통조림|혼합콩', zh: '豆子|杂豆|豆罐头',
+    standIns: ['chickpeas'], alsoMeans: ['green_beans', 'fava_beans', 'adzuki_beans', 'mung_beans'], section: 'pantry', place: 'pantry', unit: 'can', art: 'beans',
+    days: { pantry: 1278, fridge: 4, freezer: 90 }, opened: { fridge: 4 }, kcal: 114, grams: { cup: 172, can: 250 }, // FoodKeeper 372
   },
   black_beans: {
     en: 'black beans|black turtle beans', fr: 'haricots noirs', es: 'frijoles negros|alubias negras|caraotas|porotos negros|judías negras',
@@ -65,7 +72,7 @@ export default {
     en: 'chickpeas|chick peas|garbanzo beans|garbanzos|chana', fr: 'pois chiches', es: 'garbanzos|garbanzo cocido',
     ja: 'ひよこ豆|ひよこまめ|ガルバンゾ', ko: '병아리콩|칙피', zh: '鹰嘴豆',
     standIns: ['white_beans'], section: 'pantry', place: 'pantry', unit: 'can', art: 'chickpeas',
-    days: { pantry: 1278, freezer: 90 }, opened: { fridge: 4 }, kcal: 139, grams: { cup: 164, can: 250 }, // SR 16358, FoodKeeper 372
+    days: { pantry: 1278, fridge: 4, freezer: 90 }, opened: { fridge: 4 }, kcal: 139, grams: { cup: 164, can: 250 }, // SR 16358, FoodKeeper 372
   },
   dried_chickpeas: {
     en: 'dried chickpeas|dry chickpeas|dried garbanzo beans', fr: 'pois chiches secs', es: 'garbanzos secos',
@@ -78,26 +85,26 @@ export default {
     fr: 'lentilles|lentilles vertes|lentilles du Puy|lentilles blondes',
     es: 'lentejas|lenteja pardina|lenteja castellana',
     ja: 'レンズ豆|れんずまめ', ko: '렌틸콩|렌틸|렌즈콩', zh: '小扁豆|兵豆|绿扁豆',
-    section: 'pantry', place: 'pantry', unit: 'g', art: 'lentils',
+    standIns: ['cooked_lentils'], alsoMeans: ['toor_dal', 'chana_dal', 'urad_dal'], section: 'pantry', place: 'pantry', unit: 'g', art: 'lentils',
     days: { pantry: 365 }, kcal: 352, grams: { cup: 192 }, // SR 16069, FoodKeeper 334
   },
   red_lentils: {
     en: 'red lentils|split red lentils|masoor dal|yellow lentils', fr: 'lentilles corail|lentilles rouges', es: 'lentejas rojas|lenteja coral',
     ja: '赤レンズ豆|あかれんずまめ', ko: '레드렌틸|빨간 렌틸콩', zh: '红扁豆|红小扁豆',
-    parent: 'lentils', standIns: ['lentils'], kcal: 358, // SR 16144
+    contains: ['lentils'], section: 'pantry', place: 'pantry', unit: 'g', art: 'lentils', days: { pantry: 365 }, kcal: 358, grams: { cup: 192 }, // SR 16144
   },
   cooked_lentils: {
     en: 'cooked lentils|canned lentils|tinned lentils', fr: 'lentilles cuites|lentilles en conserve', es: 'lentejas cocidas|lentejas de bote',
     ja: 'レンズ豆水煮|れんずまめみずに', ko: '삶은 렌틸콩|렌틸콩통조림', zh: '小扁豆罐头|熟小扁豆',
-    parent: 'lentils', standIns: ['lentils'], section: 'pantry', place: 'pantry', unit: 'can',
-    days: { pantry: 1278, freezer: 90 }, opened: { fridge: 4 }, kcal: 116, grams: { cup: 198, can: 250 }, // FoodKeeper 372
+    contains: ['lentils'], section: 'pantry', place: 'pantry', unit: 'can', art: 'lentils',
+    days: { pantry: 1278, fridge: 4, freezer: 90 }, opened: { fridge: 4 }, kcal: 116, grams: { cup: 198, can: 250 }, // FoodKeeper 372
   },
   split_peas: {
     en: 'split peas|yellow split peas|green split peas|dried peas',
     fr: 'pois cassés|pois jaunes',
     es: 'guisantes partidos|arvejas partidas|guisantes secos',
     ja: 'スプリットピー|乾燥えんどう豆', ko: '말린 완두콩|스플릿피', zh: '干豌豆|去皮豌豆',
-    contains: ['peas'], standIns: ['lentils', 'toor_dal'], section: 'pantry', place: 'pantry', unit: 'g', art: 'lentils',
+    contains: ['peas'], standIns: ['lentils', 'toor_dal', 'red_lentils'], section: 'pantry', place: 'pantry', unit: 'g', art: 'lentils',
     days: { pantry: 365 }, kcal: 352, grams: { cup: 196 }, // SR 16085, FoodKeeper 337
   },
   toor_dal: {
@@ -131,8 +138,8 @@ export default {
     days: { pantry: 548 }, kcal: 329, grams: { cup: 197 }, // SR 16001, FoodKeeper 333
   },
   soybeans: {
-    en: 'soybeans|soya beans|soy beans', fr: 'graines de soja|soja jaune', es: 'soja en grano|habas de soja|frijol de soya',
-    ja: '大豆|だいず|蒸し大豆|大豆水煮', ko: '대두|콩|백태|메주콩', zh: '黄豆|大豆',
+    en: 'soybeans|soya beans|soy beans|soy products', fr: 'graines de soja|soja jaune|soja', es: 'soja en grano|habas de soja|frijol de soya|soja|soya',
+    ja: '大豆|だいず|蒸し大豆|大豆水煮|大豆製品', ko: '대두|콩|백태|메주콩', zh: '黄豆|大豆|豆制品',
     allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'g', art: 'chickpeas',
     days: { pantry: 548 }, kcal: 446, grams: { cup: 186 }, // SR 16108, FoodKeeper 333
   },
@@ -152,20 +159,20 @@ export default {
     fr: 'haricots blancs à la tomate|haricots à la sauce tomate|baked beans',
     es: 'alubias con tomate|frijoles horneados',
     ja: 'ベイクドビーンズ', ko: '베이크드빈|베이크드빈스', zh: '茄汁焗豆|焗豆',
-    contains: ['white_beans', 'tomato', 'sugar'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['white_beans', 'tomato', 'sugar', 'onion'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
     days: { pantry: 1278 }, opened: { fridge: 4 }, kcal: 94, grams: { cup: 254, can: 415 }, // SR 16006, FoodKeeper 372
   },
   pork_and_beans: {
     en: 'pork and beans|boston baked beans', fr: 'fèves au lard', es: 'frijoles con puerco|frijoles charros',
     ja: 'ポークビーンズ', ko: '포크앤빈스', zh: '猪肉焗豆',
-    parent: 'baked_beans', contains: ['white_beans', 'tomato', 'sugar', 'pork'], standIns: ['baked_beans'], allergens: ['mustard'], notFor: ['pescatarian'],
+    parent: 'baked_beans', contains: ['white_beans', 'tomato', 'sugar', 'pork', 'onion'], standIns: ['baked_beans'], allergens: ['mustard'], notFor: ['pescatarian'],
     kcal: 106, // SR 16009
   },
   refried_beans: {
     en: 'refried beans', fr: 'haricots frits|purée de haricots', es: 'frijoles refritos|frijoles molidos|frijoles volteados',
     ja: 'リフライドビーンズ', ko: '리프라이드빈', zh: '墨西哥豆泥',
     contains: ['pinto_beans', 'onion', 'lard'], standIns: ['pinto_beans', 'black_beans'], notFor: ['pescatarian'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
-    days: { pantry: 1095 }, opened: { fridge: 3 }, kcal: 90, grams: { cup: 238, can: 450 }, // SR 16103, FoodKeeper 499
+    days: { pantry: 1095, fridge: 4 }, opened: { fridge: 3 }, kcal: 90, grams: { cup: 238, can: 450 }, // SR 16103, FoodKeeper 499
   },
   vegetarian_refried_beans: {
     en: 'vegetarian refried beans|vegan refried beans',
@@ -184,13 +191,13 @@ export default {
   firm_tofu: {
     en: 'firm tofu|extra firm tofu|super firm tofu', fr: 'tofu ferme|tofu extra-ferme', es: 'tofu firme|tofu duro',
     ja: '木綿豆腐|もめん豆腐|もめんどうふ|木綿とうふ|焼き豆腐', ko: '부침두부|부침용 두부|단단한 두부|손두부', zh: '老豆腐|北豆腐|卤水豆腐',
-    parent: 'tofu', standIns: ['tofu', 'atsuage'], kcal: 78, // SR 16126
+    parent: 'tofu', standIns: ['tofu', 'atsuage', 'smoked_tofu'], kcal: 78, // SR 16126
   },
   smoked_tofu: {
     en: 'smoked tofu|baked tofu|pressed tofu|five spice tofu', fr: 'tofu fumé', es: 'tofu ahumado',
     ja: '燻製豆腐|くんせいどうふ|豆腐干|豆腐バー', ko: '훈제두부', zh: '豆腐干|香干|豆干|熏干',
-    parent: 'tofu', contains: ['soybeans', 'soy_sauce'], standIns: ['firm_tofu'],
-    days: { fridge: 21, freezer: 120 }, kcal: 160, grams: { piece: 200, cup: 150 },
+    contains: ['tofu', 'soybeans', 'soy_sauce'], standIns: ['firm_tofu'], section: 'dairy', place: 'fridge', unit: 'pack', art: 'tofu',
+    days: { fridge: 21, freezer: 120 }, opened: { fridge: 3 }, kcal: 160, grams: { piece: 200, cup: 150, slice: 40 },
   },
   silken_tofu: {
     en: 'silken tofu|soft tofu', fr: 'tofu soyeux|tofu mou', es: 'tofu sedoso|tofu suave|tofu blando',
@@ -230,7 +237,7 @@ export default {
   },
   tofu_sheets: {
     en: 'tofu sheets|tofu noodles', fr: 'feuilles de tofu', es: 'láminas de tofu',
-    ja: '押し豆腐|おしどうふ', ko: '포두부|건두부|두부면|쌈두부', zh: '千张|百叶|豆腐皮|干豆腐|豆腐丝',
+    ja: '干し豆腐|押し豆腐|おしどうふ', ko: '포두부|건두부|두부면|쌈두부', zh: '千张|百叶|豆腐皮|干豆腐|豆腐丝',
     contains: ['tofu'], allergens: ['soy'], section: 'dairy', place: 'fridge', unit: 'g', art: 'tofu',
     days: { fridge: 5, freezer: 90 }, kcal: 260, grams: { sheet: 80, piece: 80, cup: 100 },
   },
@@ -243,13 +250,13 @@ export default {
   tempeh: {
     en: 'tempeh', fr: 'tempeh', es: 'tempeh|tempe',
     ja: 'テンペ', ko: '템페', zh: '天贝|丹贝',
-    contains: ['soybeans'], standIns: ['firm_tofu'], allergens: ['soy'], section: 'dairy', place: 'fridge', unit: 'pack', art: 'tofu',
-    days: { fridge: 4, freezer: 180 }, kcal: 192, grams: { piece: 225, cup: 166 }, // SR 16114, FoodKeeper 328
+    contains: ['soybeans'], standIns: ['firm_tofu', 'smoked_tofu'], allergens: ['soy'], section: 'dairy', place: 'fridge', unit: 'pack', art: 'tofu',
+    days: { fridge: 10, freezer: 180 }, kcal: 192, grams: { piece: 225, cup: 166 }, // SR 16114, FoodKeeper 328
   },
   natto: {
     en: 'natto|fermented soybeans', fr: 'natto', es: 'natto',
     ja: '納豆|なっとう|ひきわり納豆', ko: '낫토|낫또|나또', zh: '纳豆',
-    contains: ['soybeans', 'soy_sauce'], allergens: ['soy', 'gluten', 'mustard', 'fish'], section: 'dairy', place: 'fridge', unit: 'pack', art: 'beans',
+    contains: ['soybeans', 'soy_sauce', 'fish'], allergens: ['soy', 'gluten', 'mustard', 'fish'], section: 'dairy', place: 'fridge', unit: 'pack', art: 'beans',
     days: { fridge: 8, freezer: 60 }, kcal: 211, grams: { piece: 45, cup: 175 }, // SR 16113
   },
 };

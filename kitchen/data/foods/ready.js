@@ -14,7 +14,7 @@ export default {
   dumplings: {
     en: 'dumplings|gyoza|potstickers|pot stickers|mandu|dim sum|pork dumplings', fr: 'raviolis chinois|gyozas|dumplings|raviolis japonais', es: 'gyozas|empanadillas chinas|dumplings|empanadillas japonesas',
     ja: '餃子|ぎょうざ|ギョーザ|水餃子|生餃子', ko: '만두|교자|왕교자|물만두|군만두|고기만두|김치만두|왕만두', zh: '饺子|水饺|锅贴|煎饺|蒸饺|猪肉水饺',
-    contains: ['flour', 'pork', 'chicken', 'cabbage', 'garlic_chives', 'onion', 'garlic', 'ginger', 'soy_sauce'], allergens: ['gluten', 'soy', 'sesame', 'egg', 'crustaceans', 'molluscs'], section: 'frozen', place: 'freezer', unit: 'pack', art: 'dumpling',
+    contains: ['flour', 'pork', 'chicken', 'cabbage', 'garlic_chives', 'onion', 'garlic', 'ginger', 'soy_sauce', 'shrimp', 'oyster_sauce', 'egg', 'sesame_seeds'], allergens: ['gluten', 'soy', 'sesame', 'egg', 'crustaceans', 'molluscs'], section: 'frozen', place: 'freezer', unit: 'pack', art: 'dumpling',
     days: { freezer: 270, fridge: 2 }, kcal: 136, grams: { piece: 25 }, // SR 32013
   },
   vegetable_dumplings: {
@@ -79,7 +79,7 @@ export default {
   french_fries: {
     en: 'French fries|fries|oven chips|frozen chips|potato wedges|sweet potato fries|steak fries', fr: 'frites|pommes frites|frites au four|potatoes', es: 'patatas fritas congeladas|papas a la francesa|patatas prefritas|papas fritas congeladas|patatas gajo',
     ja: 'フライドポテト|フレンチフライ|シューストリング', ko: '감자튀김|프렌치프라이|웨지감자', zh: '薯条|炸薯条|薯角',
-    contains: ['potato'], standIns: ['potato'], allergens: ['gluten'], section: 'frozen', place: 'freezer', unit: 'g', art: 'french-fries',
+    contains: ['potato', 'wheat'], allergens: ['gluten'], section: 'frozen', place: 'freezer', unit: 'g', art: 'french-fries',
     days: { freezer: 360, fridge: 2 }, kcal: 147, grams: { cup: 120 }, // SR 11402, FoodKeeper 313
   },
   hash_browns: {
@@ -343,7 +343,7 @@ export default {
   falafel: {
     en: 'falafel', fr: 'falafels', es: 'falafel',
     ja: 'ファラフェル', ko: '팔라펠', zh: '炸鹰嘴豆丸子|法拉费',
-    contains: ['chickpeas', 'fava_beans', 'onion', 'garlic', 'parsley', 'cilantro', 'cumin'], allergens: ['gluten', 'sesame'], section: 'other', place: 'fridge', unit: 'g', art: 'falafel',
+    contains: ['chickpeas', 'fava_beans', 'onion', 'garlic', 'parsley', 'cilantro', 'cumin', 'wheat', 'sesame_seeds'], allergens: ['gluten', 'sesame'], section: 'other', place: 'fridge', unit: 'g', art: 'falafel',
     days: { fridge: 5, freezer: 180 }, opened: { fridge: 3 }, kcal: 333, grams: { piece: 20 }, // SR 16138
   },
   tzatziki: {
@@ -374,6 +374,6 @@ export default {
     en: 'cheese dip', fr: 'trempette au fromage', es: 'dip de queso|queso para nachos',
     ja: 'チーズディップ', ko: '치즈딥|나초치즈', zh: '芝士蘸酱',
     contains: ['cheese', 'chili', 'onion'], allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 365 }, opened: { fridge: 14 }, kcal: 145, grams: { cup: 250 },
+    days: { pantry: 365, fridge: 10 }, opened: { fridge: 14 }, kcal: 145, grams: { cup: 250 },
   },
 };

@@ -4,7 +4,7 @@ export default {
     fr: 'sauce soja|sauce soya|sauce de soja|sauce soja salée',
     es: 'salsa de soja|salsa de soya|sillao|salsa soya',
     ja: 'しょうゆ|醤油|しょう油|お醤油|正油|濃口醤油|濃口しょうゆ', ko: '간장|진간장|양조간장|맛간장|왜간장', zh: '酱油|豉油|味极鲜|蒸鱼豉油',
-    allergens: ['soy', 'gluten'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
+    contains: ['wheat', 'soybeans'], allergens: ['soy', 'gluten'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 1095 }, opened: { fridge: 180 }, kcal: 53, grams: { cup: 255 }, // SR 16123
   },
   light_soy_sauce: {
@@ -22,12 +22,12 @@ export default {
     fr: 'tamari|sauce soja sans gluten',
     es: 'tamari|salsa de soja sin gluten',
     ja: 'たまり醤油|たまりしょうゆ|グルテンフリー醤油', ko: '타마리 간장|글루텐프리 간장', zh: '无麸质酱油|溜酱油',
-    parent: 'soy_sauce', standIns: ['soy_sauce'], freeOf: ['gluten'], kcal: 60, // SR 16124
+    parent: 'soy_sauce', contains: ['soybeans'], standIns: ['soy_sauce'], freeOf: ['gluten'], kcal: 60, // SR 16124
   },
   coconut_aminos: {
     en: 'coconut aminos', fr: 'aminos de coco', es: 'aminos de coco',
     ja: 'ココナッツアミノ', ko: '코코넛 아미노', zh: '椰子酱油',
-    contains: ['desiccated_coconut'], standIns: ['soy_sauce'],
+    contains: ['coconut'], standIns: ['soy_sauce'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 540 }, opened: { fridge: 180 }, kcal: 100, grams: { cup: 255 },
   },
@@ -47,34 +47,34 @@ export default {
   oyster_sauce: {
     en: 'oyster sauce', fr: 'sauce d’huître|sauce aux huîtres|sauce huître', es: 'salsa de ostras|salsa de ostión',
     ja: 'オイスターソース|かき油', ko: '굴소스', zh: '蚝油|耗油',
-    contains: ['oyster', 'sugar'], standIns: ['hoisin_sauce'], allergens: ['molluscs', 'gluten', 'soy'],
+    contains: ['oyster', 'sugar', 'wheat', 'soybeans'], standIns: ['hoisin_sauce'], allergens: ['molluscs', 'gluten', 'soy'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 630 }, opened: { fridge: 135 }, kcal: 51, grams: { cup: 288 }, // SR 06176, FoodKeeper 434
   },
   hoisin_sauce: {
     en: 'hoisin sauce|hoisin|char siu sauce', fr: 'sauce hoisin', es: 'salsa hoisin',
     ja: '海鮮醤|ホイシンソース', ko: '해선장|호이신 소스', zh: '海鲜酱|叉烧酱|柱侯酱',
-    contains: ['sugar', 'garlic', 'chili', 'vinegar'], standIns: ['sweet_bean_sauce'], allergens: ['soy', 'gluten', 'sesame'],
+    contains: ['sugar', 'garlic', 'chili', 'vinegar', 'wheat', 'soybeans', 'sesame_seeds'], standIns: ['sweet_bean_sauce'], allergens: ['soy', 'gluten', 'sesame'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 630 }, opened: { fridge: 135 }, kcal: 220, grams: { cup: 256 }, // SR 06175, FoodKeeper 435
   },
   mentsuyu: {
     en: 'mentsuyu|tsuyu|noodle soup base|shiro dashi', fr: 'mentsuyu|tsuyu', es: 'mentsuyu|tsuyu',
     ja: 'めんつゆ|麺つゆ|つゆの素|白だし|しろだし|そばつゆ|だし醤油', ko: '쯔유|멘쯔유|가쓰오 장국|국시장국', zh: '日式面汁|日式蘸面汁|鲣鱼酱油',
-    contains: ['soy_sauce', 'dashi', 'mirin', 'sugar'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
+    contains: ['soy_sauce', 'mirin', 'sugar', 'bonito_flakes', 'kombu'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 365 }, opened: { fridge: 21 }, kcal: 98, grams: { cup: 275 },
   },
   ponzu: {
     en: 'ponzu|ponzu sauce', fr: 'ponzu|sauce ponzu', es: 'ponzu|salsa ponzu',
     ja: 'ポン酢|ぽんず|ポン酢しょうゆ|味ぽん', ko: '폰즈|폰즈소스', zh: '柚子醋|橙醋|柑橘醋',
-    contains: ['soy_sauce', 'vinegar', 'lemon', 'dashi'],
+    contains: ['soy_sauce', 'vinegar', 'lemon', 'bonito_flakes', 'kombu', 'yuzu', 'mirin'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 365 }, opened: { fridge: 60 }, kcal: 60, grams: { cup: 260 },
   },
   teriyaki_sauce: {
     en: 'teriyaki sauce|teriyaki|teriyaki marinade|eel sauce', fr: 'sauce teriyaki|sauce yakitori', es: 'salsa teriyaki',
     ja: '照り焼きのたれ|てりやきソース|照り焼きソース|焼き鳥のたれ|うなぎのたれ', ko: '데리야끼 소스|데리야키 소스', zh: '照烧酱|照烧汁',
-    contains: ['soy_sauce', 'sugar', 'mirin', 'garlic', 'ginger'],
+    contains: ['soy_sauce', 'sugar', 'mirin', 'garlic', 'ginger', 'sesame_seeds'], allergens: ['sesame'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 1095 }, opened: { fridge: 30 }, kcal: 89, grams: { cup: 288 }, // SR 06112, FoodKeeper 360
   },
@@ -90,7 +90,7 @@ export default {
   stir_fry_sauce: {
     en: 'stir-fry sauce|wok sauce|pad thai sauce', fr: 'sauce wok|sauce pour sauté', es: 'salsa para wok|salsa para saltear',
     ja: '炒め物のたれ|麻婆豆腐の素|クックドゥ', ko: '볶음소스|팟타이 소스|마파두부 소스', zh: '炒菜酱|红烧汁|麻婆豆腐调料',
-    contains: ['soy_sauce', 'oyster_sauce', 'garlic', 'ginger', 'sesame_oil'], allergens: ['fish'], notFor: ['pescatarian'],
+    contains: ['soy_sauce', 'oyster_sauce', 'garlic', 'ginger', 'sesame_oil', 'chicken'], allergens: ['fish'], notFor: ['pescatarian'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 540 }, opened: { fridge: 30 }, kcal: 120, grams: { cup: 270 },
   },
@@ -99,7 +99,7 @@ export default {
     fr: 'sauce tonkatsu|sauce okonomiyaki',
     es: 'salsa tonkatsu|salsa okonomiyaki|salsa yakisoba',
     ja: 'とんかつソース|中濃ソース|ちゅうのうソース|お好みソース|お好み焼きソース|焼きそばソース|ソース', ko: '돈가스소스|돈까스소스|오코노미야키 소스', zh: '猪排酱|日式猪排酱|大阪烧酱',
-    contains: ['tomato', 'apple', 'onion', 'vinegar', 'sugar'], standIns: ['worcestershire_sauce', 'brown_sauce'], allergens: ['soy', 'gluten', 'celery'],
+    contains: ['tomato', 'apple', 'onion', 'vinegar', 'sugar', 'wheat', 'soybeans'], standIns: ['worcestershire_sauce', 'brown_sauce'], allergens: ['soy', 'gluten', 'celery'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 540 }, opened: { fridge: 60 }, kcal: 130, grams: { cup: 285 },
   },
@@ -129,7 +129,7 @@ export default {
     fr: 'sauce piquante|tabasco|sauce pimentée',
     es: 'salsa picante|tabasco|salsa Valentina|salsa tabasco|salsa brava',
     ja: 'ホットソース|タバスコ|チリソース', ko: '핫소스|타바스코|칠리소스', zh: '辣酱|辣椒仔|辣椒汁',
-    contains: ['chili', 'vinegar'], standIns: ['sambal'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'hot-pepper',
+    contains: ['chili', 'vinegar', 'garlic'], standIns: ['sambal'], section: 'pantry', place: 'pantry', unit: 'bottle', art: 'hot-pepper',
     days: { pantry: 180 }, kcal: 11, grams: { cup: 226 }, // SR 06168, FoodKeeper 559
   },
   sriracha: {
@@ -142,14 +142,14 @@ export default {
   ketchup: {
     en: 'ketchup|tomato ketchup|catsup', fr: 'ketchup', es: 'kétchup|cátsup|salsa cátsup',
     ja: 'ケチャップ|トマトケチャップ', ko: '케첩|케찹|토마토케첩|케챂', zh: '番茄酱|番茄沙司',
-    contains: ['tomato', 'vinegar', 'sugar', 'onion'], allergens: ['celery'],
+    contains: ['tomato', 'vinegar', 'sugar', 'onion', 'garlic'], allergens: ['celery'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'red-sauce',
     days: { pantry: 365 }, opened: { fridge: 180 }, kcal: 101, grams: { cup: 272 }, // SR 11935, FoodKeeper 348
   },
   barbecue_sauce: {
     en: 'barbecue sauce|bbq sauce|barbeque sauce', fr: 'sauce barbecue|sauce bbq', es: 'salsa barbacoa|salsa bbq',
     ja: 'バーベキューソース|BBQソース', ko: '바비큐 소스|바베큐 소스', zh: '烧烤酱',
-    contains: ['tomato', 'vinegar', 'sugar', 'onion', 'garlic'], standIns: ['ketchup'], allergens: ['mustard', 'celery'],
+    contains: ['tomato', 'vinegar', 'sugar', 'onion', 'garlic', 'wheat', 'soybeans'], allergens: ['mustard', 'celery', 'gluten', 'soy'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'red-sauce',
     days: { pantry: 365 }, opened: { fridge: 120 }, kcal: 172, grams: { cup: 280 }, // SR 06150, FoodKeeper 340
   },
@@ -165,14 +165,14 @@ export default {
     fr: 'sauce Worcestershire|sauce anglaise|sauce worcester',
     es: 'salsa inglesa|salsa Worcestershire|salsa Perrins',
     ja: 'ウスターソース', ko: '우스터소스', zh: '伍斯特酱|辣酱油|喼汁',
-    contains: ['anchovy', 'malt_vinegar', 'tamarind', 'onion', 'garlic', 'sugar'], standIns: ['tonkatsu_sauce', 'soy_sauce'], allergens: ['fish', 'gluten'],
+    contains: ['anchovy', 'malt_vinegar', 'tamarind', 'onion', 'garlic', 'sugar', 'soybeans'], standIns: ['tonkatsu_sauce', 'soy_sauce'], allergens: ['fish', 'gluten', 'soy'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 365 }, kcal: 78, grams: { cup: 275 }, // SR 06971, FoodKeeper 362
   },
   seasoning_sauce: {
     en: 'liquid seasoning|maggi|maggi seasoning|seasoning sauce', fr: 'arôme Maggi|arôme saveur', es: 'jugo Maggi|jugo sazonador',
     ja: 'シーズニングソース', ko: '연두|요리에센스', zh: '鲜味汁|美极鲜',
-    standIns: ['soy_sauce'], allergens: ['gluten', 'soy'],
+    contains: ['wheat', 'soybeans'], standIns: ['soy_sauce'], allergens: ['gluten', 'soy'],
     section: 'pantry', place: 'pantry', unit: 'bottle', art: 'sauce-bottle',
     days: { pantry: 540 }, opened: { fridge: 180 }, kcal: 70, grams: { cup: 280 },
   },
@@ -188,7 +188,7 @@ export default {
     fr: 'vinaigrette|vinaigrette balsamique',
     es: 'vinagreta|aderezo italiano',
     ja: 'フレンチドレッシング|イタリアンドレッシング|ビネグレット', ko: '비네그레트|발사믹 드레싱|이탈리안 드레싱', zh: '油醋汁',
-    parent: 'salad_dressing', contains: ['wine_vinegar', 'mustard'], standIns: ['salad_dressing'], freeOf: ['egg', 'milk', 'soy', 'vegan'],
+    parent: 'salad_dressing', contains: ['wine_vinegar', 'mustard'], standIns: ['salad_dressing'], freeOf: ['egg', 'milk', 'vegan'],
     place: 'pantry',
     days: { pantry: 180 }, opened: { fridge: 28 }, kcal: 240, // SR 04114, FoodKeeper 625
   },
@@ -223,14 +223,14 @@ export default {
   miso: {
     en: 'miso|miso paste|white miso|red miso|white miso paste', fr: 'miso|pâte miso|pâte de miso', es: 'miso|pasta de miso',
     ja: '味噌|みそ|お味噌|白味噌|白みそ|赤味噌|赤みそ|合わせ味噌|合わせみそ|麦味噌', ko: '미소|미소된장|일본된장', zh: '味噌|味增|白味噌',
-    contains: ['rice'], standIns: ['doenjang'], allergens: ['soy', 'gluten'],
+    contains: ['rice', 'soybeans', 'barley'], standIns: ['doenjang'], allergens: ['soy', 'gluten'],
     section: 'pantry', place: 'fridge', unit: 'g', art: 'jar',
     days: { fridge: 365 }, opened: { fridge: 180 }, kcal: 198, grams: { cup: 275 }, // SR 16112
   },
   doenjang: {
     en: 'doenjang|korean soybean paste|soybean paste', fr: 'doenjang|pâte de soja coréenne', es: 'doenjang|pasta de soja coreana',
     ja: 'テンジャン|韓国味噌', ko: '된장|재래식 된장|집된장|청국장', zh: '大酱|韩式大酱|黄豆酱|黄酱|干黄酱',
-    standIns: ['miso'], allergens: ['soy', 'gluten'], section: 'pantry', place: 'fridge', unit: 'g', art: 'jar',
+    contains: ['wheat', 'soybeans'], standIns: ['miso'], allergens: ['soy', 'gluten'], section: 'pantry', place: 'fridge', unit: 'g', art: 'jar',
     days: { fridge: 540 }, opened: { fridge: 365 }, kcal: 180, grams: { cup: 275 },
   },
   gochujang: {
@@ -238,7 +238,7 @@ export default {
     fr: 'gochujang|pâte de piment coréenne',
     es: 'gochujang|pasta de chile coreana',
     ja: 'コチュジャン', ko: '고추장|찰고추장|태양초 고추장', zh: '韩式辣酱|韩国辣酱|韩式辣椒酱',
-    contains: ['chili', 'rice', 'corn_syrup'], allergens: ['soy', 'gluten'],
+    contains: ['chili', 'rice', 'corn_syrup', 'wheat', 'soybeans'], allergens: ['soy', 'gluten'],
     section: 'pantry', place: 'fridge', unit: 'g', art: 'red-sauce',
     days: { fridge: 540 }, opened: { fridge: 365 }, kcal: 220, grams: { cup: 300 },
   },
@@ -261,7 +261,7 @@ export default {
     fr: 'doubanjiang|pâte de fèves pimentée',
     es: 'doubanjiang|pasta de habas picante',
     ja: '豆板醤|トウバンジャン', ko: '두반장', zh: '豆瓣酱|郫县豆瓣酱|郫县豆瓣|红油豆瓣酱',
-    contains: ['fava_beans', 'chili'], standIns: ['gochujang'], allergens: ['soy', 'gluten'],
+    contains: ['fava_beans', 'chili', 'wheat', 'soybeans'], standIns: ['gochujang'], allergens: ['soy', 'gluten'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'red-sauce',
     days: { pantry: 540 }, opened: { fridge: 365 }, kcal: 120, grams: { cup: 280 },
   },
@@ -276,7 +276,7 @@ export default {
   chunjang: {
     en: 'chunjang|korean black bean paste|jjajang paste', fr: 'chunjang', es: 'chunjang',
     ja: 'チュンジャン|春醤', ko: '춘장|볶음춘장|짜장소스|짜장가루', zh: '春酱|韩式炸酱',
-    standIns: ['sweet_bean_sauce'], allergens: ['soy', 'gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'jar',
+    contains: ['wheat', 'soybeans'], standIns: ['sweet_bean_sauce'], allergens: ['soy', 'gluten'], section: 'pantry', place: 'pantry', unit: 'g', art: 'jar',
     days: { pantry: 365 }, opened: { fridge: 180 }, kcal: 200, grams: { cup: 280 },
   },
   sweet_bean_sauce: {
@@ -284,7 +284,7 @@ export default {
     fr: 'sauce de haricots sucrée|tianmianjiang',
     es: 'salsa dulce de soja fermentada|tianmianjiang',
     ja: '甜麺醤|テンメンジャン', ko: '첨면장|텐멘장', zh: '甜面酱|面酱',
-    contains: ['flour', 'sugar'], standIns: ['hoisin_sauce', 'chunjang'], allergens: ['soy', 'sesame'],
+    contains: ['flour', 'sugar', 'soybeans', 'sesame_seeds'], standIns: ['hoisin_sauce', 'chunjang'], allergens: ['soy', 'sesame'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
     days: { pantry: 365 }, opened: { fridge: 180 }, kcal: 230, grams: { cup: 290 },
   },
@@ -348,7 +348,7 @@ export default {
     fr: 'roux de curry|curry japonais',
     es: 'curry japonés|pastillas de curry',
     ja: 'カレールウ|カレールー|カレーの素|バーモントカレー|ジャワカレー|こくまろ|ゴールデンカレー', ko: '고형카레|카레|카레 루|골든카레|오뚜기 카레', zh: '咖喱块|日式咖喱|百梦多咖喱',
-    contains: ['flour', 'curry_powder', 'onion', 'garlic', 'beef', 'pork'], allergens: ['milk', 'soy', 'peanuts', 'celery', 'mustard', 'sesame'], notFor: ['pescatarian'],
+    contains: ['flour', 'curry_powder', 'onion', 'garlic', 'beef', 'pork', 'milk', 'soybeans', 'sesame_seeds', 'peanut'], allergens: ['milk', 'soy', 'peanuts', 'celery', 'mustard', 'sesame'], notFor: ['pescatarian'],
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'curry-rice',
     days: { pantry: 540 }, opened: { fridge: 90 }, kcal: 475, grams: { piece: 20, cup: 200 },
   },
@@ -371,12 +371,12 @@ export default {
   red_curry_paste: {
     en: 'red curry paste|thai red curry paste|red thai curry paste', fr: 'pâte de curry rouge', es: 'pasta de curry rojo',
     ja: 'レッドカレーペースト', ko: '레드커리 페이스트', zh: '红咖喱酱|红咖喱',
-    parent: 'thai_curry_paste', standIns: ['thai_curry_paste', 'green_curry_paste'],
+    parent: 'thai_curry_paste', contains: ['chili', 'lemongrass', 'galangal', 'garlic', 'shallot', 'shrimp_paste', 'fish'], standIns: ['thai_curry_paste', 'green_curry_paste'], art: 'red-sauce',
   },
   green_curry_paste: {
     en: 'green curry paste|thai green curry paste|green thai curry paste', fr: 'pâte de curry vert', es: 'pasta de curry verde',
     ja: 'グリーンカレーペースト', ko: '그린커리 페이스트', zh: '绿咖喱酱|青咖喱酱|绿咖喱',
-    parent: 'thai_curry_paste', standIns: ['thai_curry_paste', 'red_curry_paste'],
+    parent: 'thai_curry_paste', contains: ['chili', 'lemongrass', 'galangal', 'garlic', 'shallot', 'shrimp_paste', 'fish'], standIns: ['thai_curry_paste', 'red_curry_paste'], art: 'jar',
   },
   tom_yum_paste: {
     en: 'tom yum paste|laksa paste', fr: 'pâte tom yum', es: 'pasta tom yum',
@@ -401,7 +401,7 @@ export default {
     ja: 'カレーソース', ko: '커리 소스|카레소스', zh: '咖喱汁',
     contains: ['curry_powder', 'tomato', 'onion', 'garlic', 'cream'], allergens: ['tree_nuts'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'curry-rice',
-    days: { pantry: 365 }, opened: { fridge: 3 }, kcal: 110, grams: { cup: 250 },
+    days: { pantry: 365, fridge: 5 }, opened: { fridge: 3 }, kcal: 110, grams: { cup: 250 },
   },
   tamarind: {
     en: 'tamarind|tamarind paste|tamarind concentrate|tamarind pulp',
@@ -422,7 +422,7 @@ export default {
     fr: 'sambal|sambal oelek|purée de piment|pâte de piment',
     es: 'sambal|pasta de chile',
     ja: 'サンバル|チリペースト', ko: '삼발|삼발소스', zh: '辣椒酱|参巴酱|蒜蓉辣椒酱|剁椒|剁辣椒',
-    contains: ['chili', 'vinegar', 'garlic'], standIns: ['sriracha', 'hot_sauce'],
+    contains: ['chili', 'vinegar', 'garlic', 'shrimp_paste'], standIns: ['sriracha', 'hot_sauce'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'hot-pepper',
     days: { pantry: 365 }, opened: { fridge: 180 }, kcal: 50, grams: { cup: 255 },
   },
@@ -446,7 +446,7 @@ export default {
     fr: 'piments chipotle|chipotle|chipotle en adobo',
     es: 'chipotles en adobo|chipotle|chiles chipotles|chipotles adobados',
     ja: 'チポトレ', ko: '치폴레|치포틀레', zh: '奇波雷辣椒|烟熏辣椒酱',
-    contains: ['chili', 'tomato', 'vinegar', 'onion', 'garlic'], standIns: ['smoked_paprika'],
+    contains: ['chili', 'tomato', 'vinegar', 'onion', 'garlic', 'wheat'], standIns: ['smoked_paprika'], allergens: ['gluten'],
     section: 'pantry', place: 'pantry', unit: 'can', art: 'hot-pepper',
     days: { pantry: 730 }, opened: { fridge: 14 }, kcal: 70, grams: { piece: 12, cup: 250, can: 200 },
   },
@@ -464,14 +464,14 @@ export default {
     ja: 'サルサ|サルサソース', ko: '살사|살사소스', zh: '莎莎酱|萨尔萨酱',
     contains: ['tomato', 'onion', 'chili', 'garlic', 'cilantro'], standIns: ['salsa_verde'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'red-sauce',
-    days: { pantry: 365 }, opened: { fridge: 30 }, kcal: 29, grams: { cup: 260 }, // SR 06164, FoodKeeper 357
+    days: { pantry: 365, fridge: 10 }, opened: { fridge: 30 }, kcal: 29, grams: { cup: 260 }, // SR 06164, FoodKeeper 357
   },
   salsa_verde: {
     en: 'salsa verde|green salsa|tomatillo salsa|green enchilada sauce', fr: 'salsa verde', es: 'salsa verde',
     ja: 'サルサベルデ', ko: '살사 베르데', zh: '绿莎莎酱',
     contains: ['tomatillo', 'onion', 'chili', 'garlic', 'cilantro'], standIns: ['salsa'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 365 }, opened: { fridge: 30 }, kcal: 38, grams: { cup: 250 }, // SR 27047
+    days: { pantry: 365, fridge: 10 }, opened: { fridge: 30 }, kcal: 38, grams: { cup: 250 }, // SR 27047
   },
   enchilada_sauce: {
     en: 'enchilada sauce|red enchilada sauce', fr: 'sauce enchilada', es: 'salsa para enchiladas|salsa de enchilada',
@@ -485,14 +485,14 @@ export default {
     ja: 'チミチュリ', ko: '치미추리', zh: '阿根廷青酱',
     contains: ['parsley', 'garlic', 'wine_vinegar', 'oregano', 'chili'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'herb',
-    days: { pantry: 365 }, opened: { fridge: 14 }, kcal: 350, grams: { cup: 230 },
+    days: { pantry: 365, fridge: 10 }, opened: { fridge: 14 }, kcal: 350, grams: { cup: 230 },
   },
   romesco: {
     en: 'romesco|romesco sauce', fr: 'sauce romesco', es: 'romesco|salsa romesco',
     ja: 'ロメスコソース', ko: '로메스코 소스', zh: '罗梅斯科酱',
     contains: ['bell_pepper', 'tomato', 'almond', 'hazelnut', 'garlic', 'bread'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'red-sauce',
-    days: { pantry: 365 }, opened: { fridge: 7 }, kcal: 330, grams: { cup: 240 },
+    days: { pantry: 365, fridge: 10 }, opened: { fridge: 7 }, kcal: 330, grams: { cup: 240 },
   },
   pasta_sauce: {
     en: 'pasta sauce|marinara|marinara sauce|spaghetti sauce|pizza sauce|tomato basil sauce|tomato and basil sauce|arrabbiata sauce|tomato pasta sauce|vodka sauce',
@@ -501,7 +501,7 @@ export default {
     ja: 'パスタソース|ピザソース|マリナーラ', ko: '파스타소스|스파게티소스|피자소스|토마토 파스타소스', zh: '意面酱|意大利面酱|披萨酱|番茄意面酱',
     contains: ['tomato', 'onion', 'garlic'], standIns: ['passata', 'canned_tomato'], allergens: ['celery'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'red-sauce',
-    days: { pantry: 540, freezer: 120 }, opened: { fridge: 4 }, kcal: 50, grams: { cup: 257 }, // SR 06931, FoodKeeper 359
+    days: { pantry: 540, fridge: 5, freezer: 120 }, opened: { fridge: 4 }, kcal: 50, grams: { cup: 257 }, // SR 06931, FoodKeeper 359
   },
   bolognese_sauce: {
     en: 'bolognese sauce|meat sauce|ragù|bolognese',
@@ -510,20 +510,20 @@ export default {
     ja: 'ミートソース|ボロネーゼ', ko: '미트소스|볼로네제 소스|라구소스', zh: '肉酱|意式肉酱',
     contains: ['tomato', 'beef', 'pork', 'onion', 'garlic', 'celery', 'carrot'], allergens: ['gluten', 'milk'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'red-sauce',
-    days: { pantry: 540, freezer: 90 }, opened: { fridge: 3 }, kcal: 100, grams: { cup: 250 },
+    days: { pantry: 540, fridge: 3, freezer: 90 }, opened: { fridge: 3 }, kcal: 100, grams: { cup: 250 },
   },
   alfredo_sauce: {
     en: 'Alfredo sauce|carbonara sauce|cream sauce', fr: 'sauce Alfredo|sauce carbonara', es: 'salsa Alfredo|salsa carbonara',
     ja: 'カルボナーラソース|クリームソース', ko: '크림소스|알프레도 소스|까르보나라 소스|로제소스', zh: '奶油意面酱|奶油白酱',
     contains: ['cream', 'parmesan', 'garlic', 'egg'], standIns: ['bechamel'], allergens: ['gluten'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 270 }, opened: { fridge: 4 }, kcal: 160, grams: { cup: 250 },
+    days: { pantry: 270, fridge: 5 }, opened: { fridge: 4 }, kcal: 160, grams: { cup: 250 },
   },
   cheese_sauce: {
     en: 'cheese sauce|nacho cheese|queso dip', fr: 'sauce au fromage|sauce fromagère', es: 'salsa de queso',
     ja: 'チーズソース', ko: '치즈소스', zh: '芝士酱',
     contains: ['cheese', 'milk'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 270 }, opened: { fridge: 7 }, kcal: 174, grams: { cup: 252 }, // SR 06930
+    days: { pantry: 270, fridge: 5 }, opened: { fridge: 7 }, kcal: 174, grams: { cup: 252 }, // SR 06930
   },
   bechamel: {
     en: 'béchamel|white sauce|bechamel sauce',
@@ -531,7 +531,7 @@ export default {
     es: 'bechamel|salsa bechamel|besamel|salsa blanca',
     ja: 'ホワイトソース|ベシャメルソース', ko: '베샤멜 소스|화이트소스', zh: '白酱|白汁',
     contains: ['milk', 'butter', 'flour'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 270 }, opened: { fridge: 3 }, kcal: 147, grams: { cup: 250 }, // SR 06166, FoodKeeper 342
+    days: { pantry: 270, fridge: 3 }, opened: { fridge: 3 }, kcal: 147, grams: { cup: 250 }, // SR 06166, FoodKeeper 342
   },
   hollandaise: {
     en: 'hollandaise|hollandaise sauce|béarnaise|bearnaise sauce',
@@ -539,41 +539,41 @@ export default {
     es: 'salsa holandesa|salsa bearnesa',
     ja: 'オランデーズソース', ko: '홀랜다이즈 소스', zh: '荷兰酱',
     contains: ['egg', 'butter', 'lemon'], allergens: ['mustard'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 270 }, opened: { fridge: 3 }, kcal: 480, grams: { cup: 240 },
+    days: { pantry: 270, fridge: 3 }, opened: { fridge: 3 }, kcal: 480, grams: { cup: 240 },
   },
   gravy: {
     en: 'gravy|gravy granules|gravy mix|bisto|brown gravy', fr: 'sauce brune|jus de rôti|sauce à poutine', es: 'gravy|salsa de asado',
     ja: 'グレイビーソース|グレービー', ko: '그레이비|그레이비 소스', zh: '肉汁|肉汁酱',
     contains: ['flour', 'onion', 'beef', 'chicken'], allergens: ['soy', 'celery', 'milk'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 730 }, opened: { fridge: 1 }, kcal: 53, grams: { cup: 233 }, // SR 06116, FoodKeeper 344
+    days: { pantry: 730, fridge: 2 }, opened: { fridge: 1 }, kcal: 53, grams: { cup: 233 }, // SR 06116, FoodKeeper 344
   },
   pesto: {
     en: 'pesto|basil pesto|green pesto|pesto sauce|pesto genovese',
     fr: 'pesto|pistou|pesto au basilic|pesto vert',
     es: 'pesto|salsa pesto|pesto genovés',
     ja: 'バジルペースト|ジェノベーゼ|バジルソース|ジェノベーゼソース', ko: '바질페스토|페스토', zh: '青酱|罗勒青酱|罗勒酱',
-    contains: ['basil', 'pine_nuts', 'cashew', 'parmesan', 'garlic'], standIns: ['red_pesto'], allergens: ['tree_nuts', 'milk', 'egg'],
-    section: 'pantry', place: 'fridge', unit: 'jar', art: 'herb',
-    days: { fridge: 180, freezer: 30 }, opened: { fridge: 3 }, kcal: 418, grams: { cup: 252 }, // SR 06626, FoodKeeper 354
+    contains: ['basil', 'pine_nuts', 'cashew', 'parmesan', 'garlic', 'egg'], standIns: ['red_pesto'], allergens: ['tree_nuts', 'milk', 'egg'],
+    section: 'pantry', place: 'pantry', unit: 'jar', art: 'herb',
+    days: { pantry: 180, fridge: 14, freezer: 30 }, opened: { fridge: 3 }, kcal: 418, grams: { cup: 252 }, // SR 06626, FoodKeeper 354
   },
   red_pesto: {
     en: 'red pesto|sun-dried tomato pesto|pesto rosso', fr: 'pesto rosso|pesto rouge', es: 'pesto rojo',
     ja: 'トマトペスト', ko: '토마토 페스토', zh: '番茄青酱',
     contains: ['sun_dried_tomato', 'basil', 'cashew', 'pine_nuts', 'parmesan', 'garlic'], standIns: ['pesto'], allergens: ['egg'],
-    section: 'pantry', place: 'fridge', unit: 'jar', art: 'red-sauce',
-    days: { fridge: 180, freezer: 30 }, opened: { fridge: 3 }, kcal: 350, grams: { cup: 252 }, // FoodKeeper 354
+    section: 'pantry', place: 'pantry', unit: 'jar', art: 'red-sauce',
+    days: { pantry: 180, fridge: 14, freezer: 30 }, opened: { fridge: 3 }, kcal: 350, grams: { cup: 252 }, // FoodKeeper 354
   },
   tapenade: {
     en: 'tapenade|olive paste', fr: 'tapenade', es: 'tapenade|olivada|paté de aceitunas',
     ja: 'タプナード', ko: '타프나드', zh: '橄榄酱',
     contains: ['olive', 'capers', 'anchovy', 'garlic'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'olive',
-    days: { pantry: 270 }, opened: { fridge: 14 }, kcal: 280, grams: { cup: 240 },
+    days: { pantry: 270, fridge: 10 }, opened: { fridge: 14 }, kcal: 280, grams: { cup: 240 },
   },
   mayonnaise: {
     en: 'mayonnaise|mayo|mayonaise|kewpie|miracle whip|salad cream|hellmann’s', fr: 'mayonnaise|mayo', es: 'mayonesa|mahonesa',
     ja: 'マヨネーズ|マヨ|キユーピーマヨネーズ', ko: '마요네즈|마요', zh: '蛋黄酱|美乃滋|沙拉酱',
-    contains: ['egg', 'vinegar'], standIns: ['vegan_mayonnaise', 'aioli'], allergens: ['egg', 'mustard', 'soy'],
+    contains: ['egg', 'vinegar', 'soybeans'], standIns: ['vegan_mayonnaise', 'aioli'], allergens: ['egg', 'mustard', 'soy'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
     days: { pantry: 135 }, opened: { fridge: 60 }, kcal: 680, grams: { cup: 220 }, // SR 04025, FoodKeeper 350
   },
@@ -601,7 +601,7 @@ export default {
   cocktail_sauce: {
     en: 'cocktail sauce|seafood sauce', fr: 'sauce à fruits de mer', es: 'salsa coctelera',
     ja: 'カクテルソース', ko: '칵테일소스', zh: '鸡尾酒酱',
-    contains: ['ketchup', 'horseradish', 'worcestershire_sauce'],
+    contains: ['ketchup', 'horseradish', 'worcestershire_sauce'], allergens: ['egg', 'mustard'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'red-sauce',
     days: { pantry: 365 }, opened: { fridge: 180 }, kcal: 124, grams: { cup: 240 }, // SR 27051, FoodKeeper 348
   },
@@ -610,7 +610,7 @@ export default {
     fr: 'moutarde|moutarde jaune|moutarde douce',
     es: 'mostaza|mostaza amarilla',
     ja: 'マスタード|からし|辛子|練りからし|和からし', ko: '머스터드|머스타드|겨자|연겨자', zh: '黄芥末|黄芥末酱|芥末酱',
-    contains: ['mustard_seeds', 'vinegar'], allergens: ['mustard'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
+    contains: ['mustard_seeds', 'vinegar'], alsoMeans: ['mustard_seeds'], allergens: ['mustard', 'sulphites'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
     days: { pantry: 547 }, opened: { fridge: 365 }, kcal: 60, grams: { cup: 250 }, // SR 02046, FoodKeeper 351
   },
   dijon_mustard: {
@@ -634,20 +634,20 @@ export default {
   wasabi: {
     en: 'wasabi|wasabi paste', fr: 'wasabi', es: 'wasabi',
     ja: 'わさび|山葵|練りわさび|本わさび', ko: '와사비|고추냉이|연와사비|생와사비', zh: '青芥末|芥末|山葵|青芥辣',
-    contains: ['horseradish'], standIns: ['horseradish'], allergens: ['mustard'],
+    contains: ['horseradish', 'mustard_seeds', 'milk', 'soybeans'], standIns: ['horseradish'], allergens: ['mustard', 'soy'], freeOf: ['egg'],
     section: 'pantry', place: 'pantry', unit: 'piece', art: 'jar',
     days: { pantry: 365 }, opened: { fridge: 90 }, kcal: 265, grams: { cup: 250 },
   },
   yuzu_kosho: {
     en: 'yuzu kosho', fr: 'yuzu kosho', es: 'yuzu kosho',
     ja: '柚子胡椒|ゆずこしょう|柚子こしょう|ゆず胡椒', ko: '유즈코쇼|유자후추', zh: '柚子胡椒',
-    contains: ['chili'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
+    contains: ['chili', 'yuzu'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
     days: { pantry: 365 }, opened: { fridge: 180 }, kcal: 40, grams: { cup: 260 },
   },
   horseradish: {
     en: 'horseradish|prepared horseradish|horseradish sauce', fr: 'raifort', es: 'rábano picante|rábano rusticano',
     ja: 'ホースラディッシュ|西洋わさび|山わさび', ko: '홀스래디시|호스래디시', zh: '辣根|辣根酱',
-    standIns: ['wasabi'], allergens: ['sulphites'], section: 'pantry', place: 'fridge', unit: 'jar', art: 'jar',
+    standIns: ['wasabi'], allergens: ['sulphites', 'egg', 'milk', 'mustard'], section: 'pantry', place: 'fridge', unit: 'jar', art: 'jar',
     days: { fridge: 360 }, opened: { fridge: 105 }, kcal: 48, grams: { cup: 240 }, // SR 02055, FoodKeeper 346
   },
   chutney: {
@@ -674,7 +674,7 @@ export default {
     fr: 'bouillon|bouillon cube|cube de bouillon|kub or',
     es: 'caldo|pastilla de caldo|cubito de caldo|consomé|avecrem',
     ja: 'コンソメ|ブイヨン|スープの素|固形コンソメ|顆粒コンソメ|スープストック', ko: '육수|스톡|콘소메|코인육수', zh: '高汤|浓汤宝|清汤|汤块',
-    contains: ['onion'], allergens: ['celery', 'gluten', 'soy'], notFor: ['pescatarian'], diluted: true,
+    contains: ['onion', 'chicken', 'beef', 'garlic', 'wheat', 'milk', 'soybeans'], allergens: ['celery', 'gluten', 'soy', 'milk'], notFor: ['pescatarian'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
     days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 6, grams: { piece: 500, cup: 240 },
   },
@@ -683,27 +683,27 @@ export default {
     fr: 'bouillon de volaille|bouillon de poulet|fond de volaille|bouillon de poule',
     es: 'caldo de pollo|consomé de pollo|caldo de gallina|caldo de ave',
     ja: '鶏がらスープ|鶏がらスープの素|とりがらスープ|チキンブイヨン|チキンコンソメ|中華だし|中華スープの素|ウェイパー|創味シャンタン', ko: '치킨스톡|닭육수|치킨 육수|치킨파우더', zh: '鸡汤|鸡精|鸡粉|鸡汁|鸡高汤',
-    parent: 'stock', contains: ['chicken', 'onion'], standIns: ['stock', 'vegetable_stock'], kcal: 6, // SR 06194, FoodKeeper 486
+    parent: 'stock', contains: ['chicken', 'onion', 'garlic', 'wheat', 'milk', 'soybeans'], standIns: ['stock', 'vegetable_stock'], kcal: 6, // SR 06194, FoodKeeper 486
   },
   beef_stock: {
     en: 'beef stock|beef broth|beef bouillon|beef stock cubes|bone broth|veal stock|beef consommé|beef base',
     fr: 'bouillon de bœuf|fond de veau|fond brun',
     es: 'caldo de carne|caldo de res|caldo de ternera',
     ja: 'ビーフブイヨン|ビーフコンソメ|牛だし|ダシダ|フォンドボー', ko: '소고기 육수|사골육수|다시다|쇠고기 다시다|비프스톡|사골곰탕|소고기 다시다', zh: '牛肉高汤|牛骨汤|牛肉汤',
-    parent: 'stock', contains: ['beef', 'onion'], standIns: ['stock', 'chicken_stock', 'vegetable_stock'],
+    parent: 'stock', contains: ['beef', 'onion', 'garlic'], standIns: ['stock', 'chicken_stock', 'vegetable_stock'],
     kcal: 7, // SR 06008, FoodKeeper 485
   },
   pork_stock: {
     en: 'pork stock|pork broth|ham stock', fr: 'bouillon de porc', es: 'caldo de cerdo|caldo de jamón|caldo de cocido',
     ja: '豚骨スープ|とんこつスープ', ko: '돈골육수|돼지 육수', zh: '猪骨汤|骨汤|猪骨高汤',
-    parent: 'stock', contains: ['pork', 'onion'], standIns: ['stock', 'chicken_stock'],
+    parent: 'stock', contains: ['pork', 'onion', 'garlic'], standIns: ['stock', 'chicken_stock'],
   },
   vegetable_stock: {
     en: 'vegetable stock|vegetable broth|vegetable bouillon|veggie stock|veg stock|veggie broth|vegetable stock cubes',
     fr: 'bouillon de légumes',
     es: 'caldo de verduras|caldo vegetal|caldo de vegetales',
     ja: '野菜ブイヨン|野菜だし|野菜コンソメ|やさいだし', ko: '채수|채소 육수|야채 육수|야채스톡', zh: '蔬菜高汤|素高汤|蔬菜汤底',
-    parent: 'stock', contains: ['onion', 'carrot', 'celery'], standIns: ['stock', 'chicken_stock'], freeOf: ['pescatarian', 'vegetarian', 'vegan'],
+    parent: 'stock', contains: ['onion', 'carrot', 'celery', 'garlic', 'wheat', 'soybeans'], standIns: ['stock', 'chicken_stock'], freeOf: ['pescatarian', 'vegetarian', 'vegan', 'milk'],
     kcal: 5, // SR 06700, FoodKeeper 487
   },
   fish_stock: {
@@ -711,14 +711,14 @@ export default {
     fr: 'fumet de poisson|bouillon de poisson|court-bouillon|fumet',
     es: 'caldo de pescado|fumet|caldo de marisco|caldo de camarón',
     ja: '魚のブイヨン|フュメ・ド・ポワソン|魚介スープ', ko: '생선 육수|해물 육수|피시스톡', zh: '鱼高汤|鱼汤|海鲜高汤',
-    contains: ['fish', 'onion'], standIns: ['vegetable_stock', 'dashi'], allergens: ['fish', 'crustaceans', 'molluscs', 'celery', 'gluten'], diluted: true,
+    contains: ['fish', 'onion', 'shrimp', 'mussels', 'wheat'], standIns: ['vegetable_stock', 'dashi'], allergens: ['fish', 'crustaceans', 'molluscs', 'celery', 'gluten'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
     days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 16, grams: { piece: 500, cup: 240 }, // SR 06174
   },
   dashi: {
     en: 'dashi|dashi stock|dashi powder|hondashi|anchovy stock|anchovy broth', fr: 'dashi|bouillon dashi', es: 'dashi|caldo dashi',
     ja: 'だし|出汁|だし汁|だしの素|ほんだし|和風だし|顆粒だし|だしパック|かつおだし|あごだし', ko: '다시 육수|멸치육수|다시팩|혼다시|멸치 다시마 육수|다시물|멸치다시팩', zh: '日式高汤|出汁|木鱼精|鲣鱼高汤',
-    contains: ['bonito_flakes', 'kombu'], standIns: ['kombu_dashi', 'fish_stock', 'vegetable_stock'], allergens: ['fish'], diluted: true,
+    contains: ['bonito_flakes', 'kombu', 'wheat', 'milk'], standIns: ['kombu_dashi', 'fish_stock', 'vegetable_stock'], allergens: ['fish', 'gluten', 'milk'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
     days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 2, grams: { piece: 500, cup: 240 },
   },

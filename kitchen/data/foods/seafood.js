@@ -1,7 +1,7 @@
 export default {
   fish: {
     en: 'fish|fish fillets|whole fish', fr: 'poisson|filets de poisson', es: 'pescado|filetes de pescado',
-    ja: '魚|さかな|鮮魚|魚の切り身', ko: '생선|생선살', zh: '鱼|鱼肉|鱼片|鲜鱼|鱼块',
+    ja: '魚|さかな|鮮魚|魚の切り身|魚類', ko: '생선|생선살', zh: '鱼|鱼肉|鱼片|鲜鱼|鱼块|鱼类',
     allergens: ['fish'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'fish',
     days: { fridge: 1, freezer: 90 }, kcal: 120, grams: { piece: 150 }, // FoodKeeper 146
   },
@@ -190,7 +190,7 @@ export default {
   eel: {
     en: 'eel|unagi', fr: 'anguille|congre', es: 'anguila|congrio',
     ja: 'うなぎ|鰻|うなぎの蒲焼|あなご|穴子', ko: '장어|민물장어|붕장어', zh: '鳗鱼|黄鳝|鳝鱼|烤鳗',
-    contains: ['fish'], allergens: ['soy', 'gluten'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'fish',
+    contains: ['fish', 'wheat', 'soybeans'], allergens: ['soy', 'gluten'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'fish',
     days: { fridge: 2, freezer: 90 }, kcal: 184, grams: { piece: 150 }, // SR 15025
   },
   smoked_salmon: {
@@ -232,7 +232,7 @@ export default {
   canned_tuna: {
     en: 'canned tuna|tuna|tinned tuna|tuna chunks|chunk light tuna|albacore|tuna fish|tuna in oil|tuna in water|tuna in brine|tuna in olive oil|tuna in sunflower oil', fr: 'thon en conserve|thon|thon en boîte|thon au naturel|miettes de thon|thon à l’huile|thon à l’huile d’olive|thon albacore', es: 'atún en lata|atún|atún claro|atún en aceite|atún en aceite de oliva|atún en agua|atún al natural|bonito del norte|ventresca',
     ja: 'ツナ缶|ツナ|シーチキン|ライトツナ|ツナフレーク', ko: '참치캔|참치|참치 통조림|살코기 참치|캔참치|동원참치', zh: '金枪鱼罐头|吞拿鱼|吞拿鱼罐头|油浸金枪鱼|水浸金枪鱼',
-    contains: ['fresh_tuna'], standIns: ['canned_salmon', 'canned_mackerel'], allergens: ['fish'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['fresh_tuna', 'soybeans'], standIns: ['canned_salmon', 'canned_mackerel'], alsoMeans: ['fresh_tuna'], allergens: ['fish', 'soy'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
     days: { pantry: 1095 }, opened: { fridge: 3 }, kcal: 128, grams: { piece: 120, can: 120, cup: 154 }, // SR 15126, FoodKeeper 618
   },
   canned_sardines: {
@@ -275,7 +275,7 @@ export default {
     en: 'anchovies|anchovy|anchovy fillets|anchovy paste', fr: 'anchois|filets d’anchois|crème d’anchois', es: 'anchoas|filetes de anchoa|anchoas en aceite de oliva',
     ja: 'アンチョビ|アンチョビペースト', ko: '앤초비|안초비|엔초비', zh: '鳀鱼罐头|凤尾鱼|油浸鳀鱼',
     contains: ['fish'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
-    days: { pantry: 365, fridge: 540 }, opened: { fridge: 3 }, kcal: 210, grams: { piece: 4, can: 45, cup: 200 }, // SR 15002
+    days: { pantry: 365, fridge: 60 }, opened: { fridge: 3 }, kcal: 210, grams: { piece: 4, can: 45, cup: 200 }, // SR 15002
   },
   dried_anchovy: {
     en: 'dried anchovies|niboshi|ikan bilis|dried anchovy', fr: 'anchois séchés', es: 'anchoas secas|charales',
@@ -286,7 +286,7 @@ export default {
   salt_cod: {
     en: 'salt cod|saltfish|salted cod|bacalao', fr: 'morue|morue salée|morue dessalée', es: 'bacalao salado|bacalao desalado|bacalao en salazón|migas de bacalao',
     ja: '塩だら|干しだら|棒だら', ko: '염장 대구', zh: '咸鳕鱼|马介休|咸鱼',
-    contains: ['cod'], standIns: ['cod'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'white-fillet',
+    contains: ['cod'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'white-fillet',
     days: { fridge: 180, freezer: 365 }, kcal: 290, grams: { piece: 100 }, // SR 15018
   },
   dried_pollock: {
@@ -304,19 +304,19 @@ export default {
   mentaiko: {
     en: 'mentaiko|tarako|pollock roe|cod roe', fr: 'mentaiko|œufs de cabillaud|œufs de colin', es: 'mentaiko|huevas de bacalao|huevas de abadejo',
     ja: '明太子|めんたいこ|辛子明太子|たらこ|鱈子', ko: '명란젓|명란|백명란', zh: '明太子|鳕鱼子',
-    contains: ['pollock', 'chili'], allergens: ['soy', 'gluten'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sushi',
+    contains: ['pollock', 'chili', 'wheat', 'soybeans'], allergens: ['soy', 'gluten'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sushi',
     days: { fridge: 7, freezer: 60 }, kcal: 126, grams: { piece: 35, cup: 230 },
   },
   fish_roe: {
     en: 'fish roe|roe|tobiko|masago|lumpfish roe', fr: 'œufs de poisson|œufs de lump|tobiko', es: 'huevas|huevas de pescado|sucedáneo de caviar',
     ja: '魚卵|とびこ|とびっこ|数の子|かずのこ', ko: '날치알|생선알', zh: '鱼子|鱼籽|飞鱼籽',
-    contains: ['fish'], allergens: ['soy', 'gluten'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sushi',
+    contains: ['fish', 'wheat', 'soybeans'], allergens: ['soy', 'gluten'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sushi',
     days: { fridge: 7, freezer: 90 }, opened: { fridge: 2 }, kcal: 143, grams: { cup: 224 }, // SR 15072, FoodKeeper 147
   },
   salmon_roe: {
     en: 'salmon roe|ikura|trout roe', fr: 'œufs de saumon|œufs de truite', es: 'huevas de salmón',
     ja: 'いくら|筋子|すじこ', ko: '연어알', zh: '三文鱼籽|鲑鱼子',
-    parent: 'fish_roe', contains: ['salmon'], standIns: ['fish_roe'], kcal: 250,
+    parent: 'fish_roe', contains: ['salmon', 'wheat', 'soybeans'], standIns: ['fish_roe'], kcal: 250,
   },
   caviar: {
     en: 'caviar', fr: 'caviar', es: 'caviar',
@@ -380,7 +380,7 @@ export default {
   fish_cake: {
     en: 'fish cakes|fishcakes|eomuk|satsuma-age', fr: 'galettes de poisson|pâte de poisson', es: 'pastel de pescado|pasta de pescado',
     ja: 'さつま揚げ|さつまあげ|薩摩揚げ|練り物|おでん種', ko: '어묵|오뎅|사각어묵|부산어묵', zh: '鱼饼|鱼糕|甜不辣|鱼豆腐',
-    contains: ['white_fish', 'egg'], allergens: ['gluten', 'soy', 'crustaceans'], section: 'meat_fish', place: 'fridge', unit: 'pack', art: 'fish-cake-with-swirl',
+    contains: ['white_fish', 'egg', 'wheat', 'soybeans'], allergens: ['gluten', 'soy', 'crustaceans'], section: 'meat_fish', place: 'fridge', unit: 'pack', art: 'fish-cake-with-swirl',
     days: { fridge: 7, freezer: 60 }, opened: { fridge: 3 }, kcal: 135, grams: { piece: 50, sheet: 50 },
   },
   chikuwa: {
@@ -432,7 +432,7 @@ export default {
   octopus: {
     en: 'octopus|baby octopus', fr: 'poulpe|pieuvre', es: 'pulpo|pulpo cocido',
     ja: 'たこ|蛸|ゆでだこ|真だこ|蒸しだこ', ko: '문어|낙지|주꾸미|쭈꾸미', zh: '章鱼|八爪鱼',
-    standIns: ['squid'], allergens: ['molluscs'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'octopus',
+    allergens: ['molluscs'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'octopus',
     days: { fridge: 1, freezer: 90 }, kcal: 82, grams: { piece: 700, cup: 150 }, // SR 15166
   },
   mussels: {
@@ -444,7 +444,7 @@ export default {
   clams: {
     en: 'clams|cockles|littleneck clams|razor clams', fr: 'palourdes|coques|praires|couteaux', es: 'almejas|berberechos|chirlas|navajas|coquinas',
     ja: 'あさり|浅蜊|しじみ|はまぐり|蛤', ko: '바지락|조개|모시조개|조갯살|꼬막|동죽|재첩|백합조개', zh: '蛤蜊|花蛤|花甲|蚬子|蛏子|文蛤',
-    standIns: ['mussels'], allergens: ['molluscs'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'oyster',
+    standIns: ['mussels'], alsoMeans: ['mussels', 'scallops', 'oyster', 'abalone', 'whelk'], allergens: ['molluscs'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'oyster',
     days: { fridge: 1, freezer: 60 }, kcal: 86, grams: { piece: 9, cup: 225 }, // SR 15157, FoodKeeper 157
   },
   canned_clams: {
@@ -461,7 +461,7 @@ export default {
   },
   scallops: {
     en: 'scallops|sea scallops|bay scallops', fr: 'noix de Saint-Jacques|Saint-Jacques|pétoncles|coquilles Saint-Jacques', es: 'vieiras|zamburiñas|callo de hacha',
-    ja: 'ほたて|帆立|ほたて貝柱|ベビーほたて|貝柱', ko: '가리비|관자|키조개', zh: '扇贝|带子|扇贝肉|鲜贝',
+    ja: 'ほたて|帆立|ほたて貝柱|ベビーほたて|貝柱|ほたて貝|帆立貝', ko: '가리비|관자|키조개', zh: '扇贝|带子|扇贝肉|鲜贝',
     standIns: ['shrimp'], allergens: ['molluscs'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'oyster',
     days: { fridge: 1, freezer: 180 }, kcal: 69, grams: { piece: 25, cup: 200 }, // SR 15172, FoodKeeper 150
   },
@@ -501,10 +501,17 @@ export default {
     allergens: ['molluscs'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sushi',
     days: { fridge: 2 }, kcal: 120, grams: { piece: 10 },
   },
+  shellfish: {
+    en: 'shellfish|crustaceans|molluscs|mollusks', fr: 'coquillages et crustacés|coquillages|crustacés|mollusques', es: 'crustáceos y moluscos|crustáceos|moluscos',
+    ja: '貝・甲殻類|貝|貝類|甲殻類', ko: '조개·갑각류|조개류|패류|갑각류', zh: '虾蟹贝类|贝类|甲壳类|虾蟹',
+    alsoMeans: ['shrimp', 'langoustine', 'crayfish', 'lobster', 'crab', 'squid', 'cuttlefish', 'octopus', 'mussels', 'clams', 'scallops', 'oyster', 'abalone', 'whelk', 'sea_urchin', 'fish_cake'],
+    allergens: ['crustaceans', 'molluscs'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'oyster',
+    days: { fridge: 1, freezer: 60 }, kcal: 80,
+  },
   mixed_seafood: {
-    en: 'mixed seafood|seafood|seafood mix|shellfish|seafood medley', fr: 'fruits de mer|cocktail de fruits de mer', es: 'mariscos|mezcla de mariscos|preparado de paella',
-    ja: 'シーフードミックス|シーフード|魚介|魚介類', ko: '모둠 해물|해물|해산물|해물믹스', zh: '海鲜|什锦海鲜|海鲜拼盘',
-    contains: ['shrimp', 'squid', 'mussels', 'clams', 'scallops'], standIns: ['shrimp'], allergens: ['fish'], section: 'frozen', place: 'freezer', unit: 'g', art: 'shrimp',
+    en: 'mixed seafood|seafood|seafood mix|seafood medley', fr: 'fruits de mer|cocktail de fruits de mer|produits de la mer', es: 'mariscos|mezcla de mariscos|preparado de paella|productos del mar|pescado y marisco',
+    ja: 'シーフードミックス|シーフード|魚介|魚介類', ko: '모둠 해물|해물|해산물|해물믹스|어패류|수산물', zh: '海鲜|什锦海鲜|海鲜拼盘|海产品|水产',
+    contains: ['shrimp', 'squid', 'mussels', 'clams', 'scallops'], standIns: ['shrimp'], alsoMeans: ['fish', 'shellfish', 'shrimp', 'langoustine', 'crayfish', 'lobster', 'crab', 'squid', 'cuttlefish', 'octopus', 'mussels', 'clams', 'scallops', 'oyster', 'abalone', 'whelk', 'sea_urchin'], allergens: ['fish'], section: 'frozen', place: 'freezer', unit: 'g', art: 'shrimp',
     days: { freezer: 180, fridge: 1 }, kcal: 85, grams: { cup: 150 },
   },
   sashimi: {

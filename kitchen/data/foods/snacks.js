@@ -398,7 +398,7 @@ export default {
   haw_flakes: {
     en: 'haw flakes|hawthorn candy', fr: 'bonbons à l’aubépine', es: 'dulces de espino',
     ja: 'さんざし菓子', ko: '산사편', zh: '山楂片|山楂糕|果丹皮|山楂条',
-    contains: ['sugar'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'candy',
+    contains: ['sugar', 'hawthorn'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'candy',
     days: { pantry: 365 }, kcal: 370,
   },
   candied_fruit: {

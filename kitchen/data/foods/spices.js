@@ -37,7 +37,7 @@ export default {
     en: 'ground coriander|coriander seeds|coriander powder',
     fr: 'coriandre moulue|graines de coriandre|coriandre en poudre',
     es: 'cilantro molido|semillas de cilantro|coriandro',
-    ja: 'コリアンダーパウダー|コリアンダーシード', ko: '코리앤더 가루|고수씨|코리앤더 파우더', zh: '芫荽籽|香菜籽|芫荽粉',
+    ja: 'コリアンダーパウダー|コリアンダーシード', ko: '코리앤더 가루|고수씨|코리앤더 파우더', zh: '芫荽粉|芫荽籽|香菜籽',
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'spice',
     days: { pantry: 912 }, kcal: 298, grams: { cup: 80 }, // SR 02013, FoodKeeper 238
   },
@@ -113,7 +113,7 @@ export default {
     fr: 'curry|curry en poudre|poudre de curry|cari|colombo',
     es: 'curry|curry en polvo',
     ja: 'カレー粉|カレーこ|カレーパウダー', ko: '카레가루|커리 파우더|카레분', zh: '咖喱粉|咖喱',
-    contains: ['turmeric', 'cumin', 'ground_coriander', 'fenugreek', 'chili', 'ginger', 'garlic'], standIns: ['garam_masala'], allergens: ['mustard', 'celery'],
+    contains: ['turmeric', 'cumin', 'ground_coriander', 'fenugreek', 'chili', 'ginger', 'garlic', 'wheat'], standIns: ['garam_masala'], allergens: ['mustard', 'celery', 'gluten'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'spice',
     days: { pantry: 547 }, kcal: 325, grams: { cup: 100 }, // SR 02015, FoodKeeper 233
   },
@@ -307,7 +307,7 @@ export default {
   zaatar: {
     en: 'za’atar|zaatar|zatar', fr: 'zaatar', es: 'zaatar|zatar',
     ja: 'ザアタル|ザータル', ko: '자타르', zh: '扎塔香料|中东混合香料',
-    contains: ['thyme', 'sumac', 'sesame_seeds'], allergens: ['gluten'],
+    contains: ['thyme', 'sumac', 'sesame_seeds', 'wheat'], allergens: ['gluten'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'spice',
     days: { pantry: 547 }, kcal: 330, grams: { cup: 110 }, // FoodKeeper 233
   },
@@ -378,7 +378,7 @@ export default {
   furikake: {
     en: 'furikake|rice seasoning', fr: 'furikake', es: 'furikake',
     ja: 'ふりかけ|のりたま|お茶漬けの素', ko: '후리카케|후리가케|밥이랑', zh: '拌饭料|香松',
-    contains: ['sesame_seeds', 'nori', 'bonito_flakes', 'egg', 'soy_sauce'], allergens: ['milk'], notFor: ['pescatarian'],
+    contains: ['sesame_seeds', 'nori', 'bonito_flakes', 'egg', 'soy_sauce', 'chicken'], allergens: ['milk'], notFor: ['pescatarian'],
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'spice',
     days: { pantry: 365 }, kcal: 420, grams: { cup: 110 },
   },

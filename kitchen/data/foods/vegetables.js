@@ -1,10 +1,10 @@
 export default {
   onion: {
-    en: 'onions|yellow onion|brown onion|sweet onion|vidalia onion|spanish onion|cooking onion|pearl onion|cipollini',
+    en: 'onions|yellow onion|brown onion|sweet onion|vidalia onion|spanish onion|cooking onion|pearl onion|cipollini|alliums',
     fr: 'oignons|oignon jaune|oignon doux|oignons grelots|ognon',
     es: 'cebollas|cebolla amarilla|cebolla dulce|cebolla cabezona|cebollitas francesas',
     ja: '玉ねぎ|たまねぎ|玉葱|新玉ねぎ|新たまねぎ|オニオン|ペコロス', ko: '양파|햇양파|깐양파', zh: '洋葱|圆葱|黄洋葱|元葱|洋葱头|葱头',
-    standIns: ['shallot', 'leek'], section: 'produce', place: 'pantry', unit: 'piece', art: 'onion',
+    standIns: ['shallot', 'leek'], alsoMeans: ['shallot', 'spring_onion', 'leek'], section: 'produce', place: 'pantry', unit: 'piece', art: 'onion',
     days: { pantry: 30, fridge: 60, freezer: 330 }, kcal: 40, grams: { piece: 110, cup: 160, slice: 14 }, // SR 11282, FoodKeeper 294
   },
   red_onion: {
@@ -45,7 +45,7 @@ export default {
     es: 'ajo|diente de ajo|cabeza de ajo|ajo morado',
     ja: 'にんにく|大蒜|ガーリック|おろしにんにく|にんにくチューブ', ko: '마늘|다진마늘|깐마늘|통마늘|간마늘|편마늘', zh: '大蒜|蒜|蒜头|蒜瓣|蒜末|蒜蓉|蒜泥|蒜片|独头蒜',
     standIns: ['garlic_powder'], section: 'produce', place: 'pantry', unit: 'piece', art: 'garlic',
-    days: { pantry: 30, fridge: 9, freezer: 30 }, kcal: 149, grams: { piece: 40, clove: 3, cup: 136 }, // SR 11215, FoodKeeper 285
+    days: { pantry: 30, fridge: 21, freezer: 180 }, kcal: 149, grams: { piece: 40, clove: 3, cup: 136 }, // SR 11215, FoodKeeper 285
   },
   garlic_scapes: {
     en: 'garlic scapes|garlic stems|garlic shoots', fr: 'fleurs d’ail|tiges d’ail', es: 'tallos de ajo|escapos de ajo',
@@ -83,7 +83,7 @@ export default {
     es: 'patatas|papas|papa blanca|papa amarilla',
     ja: 'じゃがいも|じゃが芋|馬鈴薯|ばれいしょ|メークイン|男爵いも|男爵|きたあかり|ポテト', ko: '감자|수미감자', zh: '土豆|马铃薯|洋芋|薯仔',
     section: 'produce', place: 'pantry', unit: 'g', art: 'potato',
-    days: { pantry: 45, fridge: 11 }, kcal: 77, grams: { piece: 170, cup: 150 }, // SR 11352, FoodKeeper 297
+    days: { pantry: 45, fridge: 21 }, kcal: 77, grams: { piece: 170, cup: 150 }, // SR 11352, FoodKeeper 297
   },
   new_potato: {
     en: 'new potatoes|baby potatoes|salad potatoes|fingerling potatoes|fingerlings|jersey royals|charlotte potatoes|creamer potatoes',
@@ -131,7 +131,7 @@ export default {
   radish: {
     en: 'radishes|red radish', fr: 'radis|radis roses', es: 'rabanitos|rábanos',
     ja: 'ラディッシュ|二十日大根|はつかだいこん', ko: '래디시|래디쉬|적환무', zh: '樱桃萝卜|水萝卜|小萝卜',
-    standIns: ['daikon'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'radish',
+    standIns: ['daikon'], alsoMeans: ['daikon'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'radish',
     days: { fridge: 12 }, kcal: 16, grams: { piece: 10, cup: 116, bunch: 200 }, // SR 11429, FoodKeeper 299
   },
   daikon: {
@@ -271,7 +271,7 @@ export default {
     fr: 'courgettes|zucchini|pâtisson',
     es: 'calabacines|calabacín|calabacita|zapallito|zapallo italiano|zucchini',
     ja: 'ズッキーニ', ko: '애호박|주키니|쥬키니|호박|주키니호박|돼지호박', zh: '西葫芦|角瓜|小瓜|茭瓜',
-    section: 'produce', place: 'fridge', unit: 'piece', art: 'zucchini',
+    contains: ['squash'], section: 'produce', place: 'fridge', unit: 'piece', art: 'zucchini',
     days: { fridge: 7, freezer: 300 }, kcal: 17, grams: { piece: 200, cup: 124 }, // SR 11477, FoodKeeper 547
   },
   eggplant: {
@@ -298,12 +298,12 @@ export default {
     fr: 'potimarron|kabocha',
     es: 'calabaza kabocha|kabocha|zapallo cabutia',
     ja: 'かぼちゃ|南瓜|栗かぼちゃ', ko: '단호박|밤호박|미니단호박', zh: '贝贝南瓜|板栗南瓜|日本南瓜',
-    parent: 'squash', standIns: ['squash', 'butternut_squash', 'pumpkin', 'sweet_potato'],
+    parent: 'squash', standIns: ['squash', 'butternut_squash', 'pumpkin', 'sweet_potato'], alsoMeans: ['squash'],
   },
   pumpkin: {
     en: 'pumpkin|sugar pumpkin|pie pumpkin', fr: 'potiron|citrouille', es: 'calabaza de Castilla|calabaza redonda',
     ja: 'パンプキン|ペポかぼちゃ', ko: '늙은호박|맷돌호박', zh: '老南瓜|大南瓜',
-    parent: 'squash', standIns: ['squash', 'butternut_squash', 'kabocha'],
+    parent: 'squash', standIns: ['squash', 'butternut_squash', 'kabocha'], alsoMeans: ['squash'],
     days: { pantry: 75, fridge: 120, freezer: 330 }, kcal: 26, grams: { piece: 2000, cup: 116 }, // SR 11422, FoodKeeper 298
   },
   acorn_squash: {
@@ -354,7 +354,7 @@ export default {
     days: { fridge: 7 }, kcal: 16, grams: { piece: 80, cup: 86 }, // SR 11963
   },
   bell_pepper: {
-    en: 'bell peppers|sweet pepper|capsicum|mixed peppers|mini peppers|pointed pepper|romano pepper',
+    en: 'bell peppers|sweet pepper|capsicum|mixed peppers|mini peppers|pointed pepper|romano pepper|peppers',
     fr: 'poivrons|piment doux',
     es: 'pimientos|pimiento morrón|morrón|pimiento tricolor|chile morrón|pimiento dulce|ají morrón',
     ja: 'パプリカ|カラーピーマン', ko: '파프리카|미니파프리카', zh: '彩椒|甜椒|灯笼椒|柿子椒',
@@ -373,7 +373,7 @@ export default {
     fr: 'poivrons verts',
     es: 'pimientos verdes|pimiento italiano|morrón verde|pimiento de freír',
     ja: 'ピーマン|緑ピーマン', ko: '피망|청피망', zh: '青椒|菜椒|圆椒',
-    parent: 'bell_pepper', standIns: ['bell_pepper', 'red_bell_pepper', 'yellow_bell_pepper', 'poblano'],
+    parent: 'bell_pepper', standIns: ['bell_pepper', 'red_bell_pepper', 'yellow_bell_pepper', 'poblano'], alsoMeans: ['bell_pepper'],
     kcal: 20, // SR 11333
   },
   yellow_bell_pepper: {
@@ -384,10 +384,10 @@ export default {
     parent: 'bell_pepper', standIns: ['bell_pepper', 'red_bell_pepper', 'green_bell_pepper'], kcal: 27, // SR 11951
   },
   chili: {
-    en: 'chili peppers|chili|chilli|chile|chilies|chillies|chile pepper|chilli pepper|hot pepper',
-    fr: 'piments|piment fort|piment frais',
-    es: 'chiles|guindilla|ají|chile fresco|ají picante',
-    ja: '生唐辛子|なまとうがらし|チリ|唐辛子|とうがらし|トウガラシ', ko: '고추|생고추|매운고추', zh: '辣椒|鲜辣椒',
+    en: 'chili peppers|chili|chilli|chile|chilies|chillies|chile pepper|chilli pepper|hot pepper|spicy food',
+    fr: 'piments|piment fort|piment frais|plats épicés|cuisine épicée|nourriture épicée',
+    es: 'chiles|guindilla|ají|chile fresco|ají picante|comida picante',
+    ja: '生唐辛子|なまとうがらし|チリ|唐辛子|とうがらし|トウガラシ|辛いもの|辛い物|からいもの|辛い料理', ko: '고추|생고추|매운고추|매운 음식|매운 것|매운거', zh: '辣椒|鲜辣椒|辛辣食物|辣的',
     standIns: ['chili_flakes', 'dried_chili', 'cayenne'], section: 'produce', place: 'fridge', unit: 'piece', art: 'hot-pepper',
     days: { fridge: 7, freezer: 270 }, kcal: 40, grams: { piece: 15, cup: 150 }, // SR 11819, FoodKeeper 548
   },
@@ -443,13 +443,13 @@ export default {
   shishito_pepper: {
     en: 'shishito peppers|shishito', fr: 'piments shishito', es: 'pimientos shishito',
     ja: 'ししとう|獅子唐|ししとうがらし|万願寺とうがらし|甘長とうがらし', ko: '꽈리고추|오이고추|아삭이고추', zh: '狮子椒|日本小青椒',
-    contains: ['bell_pepper'], standIns: ['padron_pepper', 'green_bell_pepper'], section: 'produce', place: 'fridge', unit: 'g', art: 'hot-pepper',
+    contains: ['bell_pepper', 'chili'], standIns: ['padron_pepper', 'green_bell_pepper'], section: 'produce', place: 'fridge', unit: 'g', art: 'hot-pepper',
     days: { fridge: 7, freezer: 270 }, kcal: 24, grams: { piece: 6, cup: 80 }, // FoodKeeper 548
   },
   padron_pepper: {
     en: 'Padrón peppers', fr: 'piments de Padrón|poivrons de Padrón', es: 'pimientos de Padrón|pimiento Padrón|pimientos de Gernika',
     ja: 'パドロンペッパー', ko: '파드론고추', zh: '帕德龙辣椒',
-    contains: ['bell_pepper'], standIns: ['shishito_pepper'], section: 'produce', place: 'fridge', unit: 'g', art: 'hot-pepper',
+    contains: ['bell_pepper', 'chili'], standIns: ['shishito_pepper'], section: 'produce', place: 'fridge', unit: 'g', art: 'hot-pepper',
     days: { fridge: 7, freezer: 270 }, kcal: 24, grams: { piece: 8, cup: 80 }, // FoodKeeper 548
   },
   broccoli: {
@@ -486,7 +486,7 @@ export default {
     fr: 'asperges|asperges vertes|asperges blanches',
     es: 'espárragos|espárragos verdes|espárragos trigueros|trigueros',
     ja: 'アスパラガス|アスパラ|グリーンアスパラ', ko: '아스파라거스', zh: '芦笋',
-    standIns: ['green_beans'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'asparagus',
+    section: 'produce', place: 'fridge', unit: 'bunch', art: 'asparagus',
     days: { fridge: 4, freezer: 150 }, kcal: 20, grams: { piece: 16, cup: 134, bunch: 400 }, // SR 11011, FoodKeeper 271
   },
   green_beans: {
@@ -494,7 +494,7 @@ export default {
     fr: 'haricots verts|haricots beurre|haricots plats|haricots jaunes|fèves vertes',
     es: 'judías verdes|ejotes|vainitas|chauchas|porotos verdes|habichuelas verdes|judía plana|judía redonda',
     ja: 'いんげん|さやいんげん|隠元|モロッコいんげん', ko: '그린빈|껍질콩|줄기콩|그린빈스', zh: '四季豆|豆角|芸豆|扁豆角',
-    standIns: ['snow_peas', 'asparagus'], section: 'produce', place: 'fridge', unit: 'g', art: 'pea-pod',
+    section: 'produce', place: 'fridge', unit: 'g', art: 'pea-pod',
     days: { fridge: 4, freezer: 240 }, kcal: 31, grams: { piece: 6, cup: 100, can: 240 }, // SR 11052, FoodKeeper 273
   },
   long_beans: {
@@ -507,13 +507,13 @@ export default {
     fr: 'pois gourmands|pois mange-tout|mange-tout',
     es: 'tirabeques|arvejas chinas|chícharo chino|holantao',
     ja: '絹さや|きぬさや|さやえんどう|スナップえんどう', ko: '스노우피|깍지완두|스냅피', zh: '荷兰豆|甜豆|蜜豆',
-    contains: ['peas'], standIns: ['green_beans'], section: 'produce', place: 'fridge', unit: 'g', art: 'pea-pod',
+    contains: ['peas'], section: 'produce', place: 'fridge', unit: 'g', art: 'pea-pod',
     days: { fridge: 4, freezer: 240 }, kcal: 42, grams: { piece: 3, cup: 63 }, // SR 11300, FoodKeeper 273
   },
   peas: {
     en: 'peas|green peas|garden peas|petits pois|sweet peas', fr: 'petits pois|pois verts|pois', es: 'guisantes|arvejas|chícharos|petipuá',
     ja: 'グリーンピース|グリンピース|えんどう豆|えんどうまめ', ko: '완두콩|완두', zh: '豌豆|青豆|青豌豆|豌豆粒',
-    standIns: ['edamame', 'fava_beans'], section: 'frozen', place: 'freezer', unit: 'g', art: 'pea-pod',
+    standIns: ['edamame'], section: 'frozen', place: 'freezer', unit: 'g', art: 'pea-pod',
     days: { fridge: 4, freezer: 240 }, kcal: 81, grams: { cup: 145, can: 250 }, // SR 11304, FoodKeeper 273
   },
   edamame: {
@@ -525,7 +525,7 @@ export default {
   fava_beans: {
     en: 'fava beans|broad beans|favas', fr: 'fèves|gourganes|févettes', es: 'habas|habitas',
     ja: 'そら豆|そらまめ|空豆|蚕豆', ko: '잠두|누에콩|잠두콩', zh: '蚕豆|胡豆',
-    standIns: ['edamame', 'peas'], section: 'produce', place: 'fridge', unit: 'g', art: 'pea-pod',
+    section: 'produce', place: 'fridge', unit: 'g', art: 'pea-pod',
     days: { fridge: 4, freezer: 240 }, kcal: 72, grams: { cup: 126, can: 250 }, // SR 11088, FoodKeeper 273
   },
   corn: {
@@ -551,7 +551,7 @@ export default {
   artichoke: {
     en: 'artichokes|globe artichoke', fr: 'artichauts|artichaut poivrade', es: 'alcachofas|alcaucil',
     ja: 'アーティチョーク', ko: '아티초크', zh: '洋蓟|朝鲜蓟',
-    section: 'produce', place: 'fridge', unit: 'piece', art: 'broccoli',
+    section: 'produce', place: 'fridge', unit: 'piece', art: 'leafy-green',
     days: { pantry: 2, fridge: 11 }, kcal: 47, grams: { piece: 128, cup: 168 }, // SR 11007, FoodKeeper 270
   },
   cardoon: {
@@ -571,8 +571,8 @@ export default {
   soybean_sprouts: {
     en: 'soybean sprouts|soy sprouts|kongnamul', fr: 'pousses de soja jaune', es: 'brotes de soja amarilla',
     ja: '豆もやし|大豆もやし|まめもやし', ko: '콩나물', zh: '黄豆芽|大豆芽',
-    parent: 'bean_sprouts', contains: ['soybeans'], standIns: ['bean_sprouts'], allergens: ['soy'],
-    kcal: 122, grams: { cup: 70 }, // SR 11452
+    contains: ['soybeans'], standIns: ['bean_sprouts'], allergens: ['soy'], section: 'produce', place: 'fridge', unit: 'pack', art: 'seedling',
+    days: { fridge: 3 }, kcal: 122, grams: { cup: 70 }, // SR 11452
   },
   bamboo_shoots: {
     en: 'bamboo shoots', fr: 'pousses de bambou', es: 'brotes de bambú',
@@ -584,7 +584,7 @@ export default {
     en: 'water chestnuts', fr: 'châtaignes d’eau', es: 'castañas de agua',
     ja: 'くわい|慈姑|黒くわい', ko: '물밤|남방개', zh: '荸荠|马蹄',
     standIns: ['jicama'], section: 'pantry', place: 'pantry', unit: 'can', art: 'chestnut',
-    days: { pantry: 1278 }, opened: { fridge: 4 }, kcal: 97, grams: { piece: 9, cup: 124, can: 140 }, // SR 11588, FoodKeeper 372
+    days: { pantry: 1278, fridge: 10 }, opened: { fridge: 4 }, kcal: 97, grams: { piece: 9, cup: 124, can: 140 }, // SR 11588, FoodKeeper 372
   },
   water_bamboo: {
     en: 'water bamboo|wild rice stem', fr: 'tiges de zizanie', es: 'tallo de arroz silvestre',
