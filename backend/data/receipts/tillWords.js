@@ -40,7 +40,7 @@ export const HEADING = words(
 
 /** Words of a quantity or weight line, with the ways in which "lb" is misread. */
 export const MEASURE_WORDS =
-  /(?<![a-z])(?:[l1i]bs?|kgs?|g|oz|l|ea|each|at|for|x|qty|wt|net|pcs?|eur|euros?|e|uds?|un|pz|peso|poids)(?![a-z])|[個个点份瓶袋盒包斤単单価价円元개원]|(?<=\d ?)[こ二]/g;
+  /(?<![a-z])(?:[l1i]bs?|kgs?|g|oz|l|ea|each|at|for|x|qty|wt|net|pcs?|eur|euros?|e|uds?|un|pz|peso|poids)(?![a-z])|[個个点份瓶袋盒包斤単单価价円元개원]|(?<=\d ?)[こ二]め?/g;
 
 /** A date on such a line is not the day of purchase. */
 export const OTHER_DATE = words(

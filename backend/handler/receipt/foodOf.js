@@ -1,4 +1,5 @@
 import { foldText, ingredientCodes, matchIngredient, namesOf } from '../../../kitchen/index.js';
+import { readName } from '../../../kitchen/names/matchIngredient.js';
 
 const SHORTEST_WORD = 3;
 const SHORTEST_STEM = 4;
@@ -60,9 +61,19 @@ const tidy = (name) =>
     )
     .replace(/(?<=[a-z]{2})(?=\d)|(?<=\d)(?=[a-z]{3})|(?<=[a-z])[./](?=[a-z]{2})/g, ' ');
 
+/** Tills surround a food with brands and codes, so the words that mean nothing are left out. */
+const matchKnownWords = (text, language) => {
+  const { code, phrases, language: read } = readName(text, language);
+  if (code || phrases.some(({ role }) => role === 'nonfood' || role === 'product')) return code;
+  const things = phrases.filter((phrase) => phrase.code && phrase.key.length > 1);
+  if (things.length < 2) return things[0]?.code ?? null;
+  return matchIngredient(things.map(({ key }) => key).join(' '), read);
+};
+
 /** The code of the food on a receipt line, or null. Bolder repairs are tried only if need be. */
 export const foodOf = (name, language) => {
-  if (/[ぁ-ヿ一-鿿가-힣]/.test(name)) return matchIngredient(name, language);
+  if (/[ぁ-ヿ一-鿿가-힣]/.test(name))
+    return matchIngredient(name, language) ?? matchKnownWords(name, language);
   const known = foodWordsOf(language);
   const mend = (text, ...repairs) =>
     text.replace(/\p{L}+/gu, (word) => {
@@ -73,6 +84,7 @@ export const foodOf = (name, language) => {
   return (
     matchIngredient(spaced, language) ??
     matchIngredient(name, language) ??
-    matchIngredient(mend(spaced, complete, respell, peel), language)
+    matchKnownWords(spaced, language) ??
+    matchKnownWords(mend(spaced, complete, respell, peel), language)
   );
 };

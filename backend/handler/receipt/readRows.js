@@ -13,6 +13,8 @@ const FOOTER_CALL_MS = 4500;
 const SURE = 0.9;
 const KOREAN_SAMPLES = 5;
 const NUMBERS = /^[\d\p{P}\p{S}\s]*\d[\d\p{P}\p{S}\sA-Z]{0,2}$/u;
+// Paddle is the better reader of prices and dates.
+const HAS_FIGURE = /^[¥￥][\d,.]+$|20\d\d[/年]/;
 
 let loading;
 const loadPaddle = () => (loading ??= import('./paddle.js').then((paddle) => paddle.loadPaddle()));
@@ -45,7 +47,7 @@ const scriptToReread = async (picture, rows, hint) => {
 };
 
 const rereadRow = async (picture, row, script) => {
-  for (const box of row.filter((each) => !isSureOf(each))) {
+  for (const box of row.filter((each) => !isSureOf(each) && !HAS_FIGURE.test(each.text))) {
     const { text } = await rereadBox(picture, box, script);
     const isBetter = /[ぁ-ヿ가-힣]/.test(text) && lettersIn(text) > 1;
     const isKept = box.confidence > SURE && lettersIn(box.text) >= lettersIn(text);

@@ -1,8 +1,8 @@
-const NEIGHBOURS = 7;
-const LONG_ENOUGH = 3;
+const NEIGHBOURS = 5;
+const LONG_ENOUGH = 2.8;
 const SAME_ROW = 0.55;
 
-export const median = (values) => [...values].sort((a, b) => a - b)[values.length >> 1];
+const median = (values) => [...values].sort((a, b) => a - b)[values.length >> 1];
 const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
 /** Centre, size and slope of a box, whose `points` run clockwise from the top left. */
@@ -18,7 +18,7 @@ export const shapeOf = ({ points: [a, b, c, d] }) => ({
 const slopeNear = (box, guides) =>
   median(
     [...guides]
-      .sort((a, b) => Math.abs(a.y - box.y) - Math.abs(b.y - box.y))
+      .sort((a, b) => distance(a, box) - distance(b, box))
       .slice(0, NEIGHBOURS)
       .map(({ slope }) => slope),
   ) ?? 0;
