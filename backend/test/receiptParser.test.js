@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { receiptReply } from '../../kitchen/api.js';
 import { LANGUAGES, foodName } from '../../kitchen/index.js';
 import { parseReceipt } from '../handler/receipt/parseReceipt.js';

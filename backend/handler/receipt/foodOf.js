@@ -40,6 +40,18 @@ const complete = (stem, known) =>
   stem.length >= SHORTEST_STEM &&
   [...known].filter((word) => word.startsWith(stem)).sort((a, b) => a.length - b.length)[0];
 
+const skeletonOf = (word) => word.replace(/(?!^)[aeiou]/g, '').replace(/(.)\1/g, '$1');
+
+/** The one known word that a till shortened by dropping its vowels. */
+const restoreVowels = (short, known) => {
+  const skeleton = skeletonOf(short);
+  if (skeleton.length < SHORTEST_STEM) return null;
+  const words = [...known].filter(
+    (word) => word[0] === short[0] && word.length > short.length && skeletonOf(word) === skeleton,
+  );
+  return words.length === 1 ? words[0] : null;
+};
+
 /** Frees a known word from something unknown that is stuck before or after it. */
 const peel = (run, known) => {
   for (let size = run.length - 2; size >= SHORTEST_PART; size -= 1) {
@@ -59,7 +71,10 @@ const tidy = (name) =>
       /(?<=[a-z])[0158](?=[a-z]{2})|(?<=[a-z]{2})0(?![\d.,%])|(?<!\d)0(?=[a-z]{3})/g,
       (digit) => DIGIT_LETTERS[digit],
     )
-    .replace(/(?<=[a-z]{2})(?=\d)|(?<=\d)(?=[a-z]{3})|(?<=[a-z])[./](?=[a-z]{2})/g, ' ');
+    .replace(
+      /(?<=[a-z]{2})(?=\d)|(?<=\d)(?=[a-z]{3})|(?<=[a-z])\.(?=[a-z]{2})|(?<=[a-z]{2})[/-](?=[a-z]{2})/g,
+      ' ',
+    );
 
 /** Tills surround a food with brands and codes, so the words that mean nothing are left out. */
 const matchKnownWords = (text, language) => {
@@ -85,6 +100,6 @@ export const foodOf = (name, language) => {
     matchIngredient(spaced, language) ??
     matchIngredient(name, language) ??
     matchKnownWords(spaced, language) ??
-    matchKnownWords(mend(spaced, complete, respell, peel), language)
+    matchKnownWords(mend(spaced, complete, respell, restoreVowels, peel), language)
   );
 };
