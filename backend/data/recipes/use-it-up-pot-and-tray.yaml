@@ -123,7 +123,7 @@ caldo-de-pollo:
   servings: 2
   minutes: 50
   colour: golden
-  ingredients: [chicken 400 g, carrot 2 piece, zucchini 1 piece, onion 1 piece, corn 150 g optional, lime 1 piece optional, water 1100 ml, salt, black_pepper]
+  ingredients: [chicken 320 g, carrot 2 piece, zucchini 1 piece, onion 1 piece, corn 150 g optional, lime 1 piece optional, water 1100 ml, salt, black_pepper]
   en: |
     Caldo de pollo (chicken and vegetable soup)
     Simmer the chicken pieces and quartered onion in the salted water for 20 minutes, skimming.

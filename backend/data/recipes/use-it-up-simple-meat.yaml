@@ -46,7 +46,7 @@ lemon-chicken-with-zucchini:
   minutes: 20
   colour: golden
   loved: true
-  ingredients: [chicken 380 g, zucchini 2 piece, lemon 1 piece, olive_oil 2 tbsp, salt, black_pepper]
+  ingredients: [chicken 320 g, zucchini 2 piece, lemon 1 piece, olive_oil 2 tbsp, salt, black_pepper]
   en: |
     Lemon chicken with zucchini
     Brown thick slices of zucchini in half the oil over high heat for 5 minutes. Salt and lift out.
@@ -85,7 +85,7 @@ lime-chicken-with-smashed-avocado:
   servings: 2
   minutes: 25
   colour: green
-  ingredients: [chicken 350 g, avocado 1 piece, lime 1 piece, olive_oil 1 tbsp, salt, black_pepper]
+  ingredients: [chicken 320 g, avocado 1 piece, lime 1 piece, olive_oil 1 tbsp, salt, black_pepper]
   en: |
     Lime chicken with smashed avocado
     Flatten the boneless chicken and marinate for 10 minutes in the oil, lime zest, half the juice, salt and pepper.
@@ -124,7 +124,7 @@ chicken-fajita-skillet:
   servings: 2
   minutes: 20
   colour: red
-  ingredients: [chicken 380 g, bell_pepper 2 piece, onion 1 piece, cooking_oil 2 tbsp, salt, black_pepper]
+  ingredients: [chicken 320 g, bell_pepper 2 piece, onion 1 piece, cooking_oil 2 tbsp, salt, black_pepper]
   en: |
     Chicken fajita skillet
     Cut the chicken, peppers and onion into strips and season generously.
@@ -202,7 +202,7 @@ yogurt-chicken-with-cucumber:
   servings: 2
   minutes: 35
   colour: cream
-  ingredients: [chicken 380 g, yogurt 250 g, cucumber 1 piece, olive_oil 1 tbsp, salt, black_pepper]
+  ingredients: [chicken 320 g, yogurt 250 g, cucumber 1 piece, olive_oil 1 tbsp, salt, black_pepper]
   en: |
     Yogurt-marinated chicken with cucumber
     Coat the cubed chicken in a third of the yogurt, the oil, salt and pepper and chill for 15 minutes.
@@ -280,7 +280,7 @@ garlic-chicken-with-mushrooms:
   servings: 2
   minutes: 25
   colour: brown
-  ingredients: [chicken 380 g, mushroom 300 g, garlic 5 clove, olive_oil 2 tbsp, salt, black_pepper]
+  ingredients: [chicken 320 g, mushroom 300 g, garlic 5 clove, olive_oil 2 tbsp, salt, black_pepper]
   en: |
     Garlic chicken with mushrooms
     Brown the seasoned chicken pieces in the oil over medium-high heat for 6 minutes.
