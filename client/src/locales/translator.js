@@ -1,8 +1,12 @@
 import { I18n } from 'i18n-js';
 import en from './en';
+import es from './es';
+import fr from './fr';
+import ja from './ja';
+import ko from './ko';
+import zhHans from './zh-Hans';
 
-const i18n = new I18n({ en });
-i18n.enableFallback = true;
+const i18n = new I18n({ en, fr, es, ja, ko, 'zh-Hans': zhHans });
 
 const PLURALS = {
   en: (count) => count === 1,
