@@ -9,9 +9,24 @@ const traitsOf = ({ allergens = [], notFor = [], dislikes = [] }) => [
   ...dislikes.map((code) => `dislike:${code}`),
 ];
 
-export const traitsOfFood = perFood((code) =>
-  traitsOf({ ...describeIngredient(code), dislikes: originsOf(code) }),
-);
+// Avoiding celery covers the stock that is marked for it, though celery is not among its origins.
+const FOOD_OF_ALLERGEN = {
+  celery: 'celery',
+  egg: 'egg',
+  fish: 'fish',
+  gluten: 'wheat_gluten',
+  milk: 'dairy',
+  mustard: 'mustard',
+  peanuts: 'peanut',
+  sesame: 'sesame_seeds',
+  soy: 'soybeans',
+};
+
+export const traitsOfFood = perFood((code) => {
+  const { allergens = [], notFor } = describeIngredient(code) ?? {};
+  const marked = allergens.flatMap((allergen) => FOOD_OF_ALLERGEN[allergen] ?? []);
+  return traitsOf({ allergens, notFor, dislikes: [...new Set([...originsOf(code), ...marked])] });
+});
 
 /** A recipe's allergens and broken diets, from all its ingredients, optional ones included. */
 export const marksOfIngredients = (codes) => {

@@ -27,3 +27,4 @@ export * from './shopping.js';
 export * from './entitlement.js';
 export * from './plan.js';
 export * from './trends.js';
+export * from './names/readDislikes.js';

@@ -7,6 +7,7 @@ import {
   differencesFrom,
   exclusionsOf,
   pickMeals,
+  readDislikes,
   surveyStock,
 } from '../index.js';
 import { TODAY, itemOf, recipeOf } from './support/kitchens.js';
@@ -94,6 +95,28 @@ test('exclusions reach hidden, optional and derived ingredients, and the server�
       recipeOf('eggplant', 'mushroom'),
     ),
     null,
+  );
+});
+
+test('typed dislikes become every food that they name, and reach what is only marked for it', () => {
+  assert.deepEqual(readDislikes('Mushrooms and olives, onion garlic; peanut butter', 'en'), [
+    'mushroom',
+    'olive',
+    'onion',
+    'garlic',
+    'peanut_butter',
+  ]);
+  assert.deepEqual(readDislikes('soy / Épicé、なすとトマト, Zorblax', 'fr'), [
+    'soybeans',
+    'chili',
+    'eggplant',
+    'tomato',
+    'Zorblax',
+  ]);
+  assert.equal(exclusionsOf({ dislikes: ['celery'] }).excludesFood('vegetable_stock'), true);
+  assert.equal(
+    exclusionsOf({ dislikes: readDislikes('gluten', 'en') }).excludesFood('barley'),
+    true,
   );
 });
 

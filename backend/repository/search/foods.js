@@ -20,9 +20,10 @@ export const indexFoods = (recipes) => {
   return {
     codes: [...byCode.keys()],
     dishesWith: (code) => byCode.get(code) ?? [],
-    /** The ingredients that are this food or a kind of it. */
+    /** The ingredients that are this food or a kind of it; for a word such as "citrus", what it means. */
     kindsOf: (code) =>
-      [code, ...describeIngredient(code).alsoMeans].flatMap((meant) => kindsOf.get(meant) ?? []),
+      kindsOf.get(code) ??
+      describeIngredient(code).alsoMeans.flatMap((meant) => kindsOf.get(meant) ?? []),
     /** The ingredients that this food can take the place of. */
     servedBy: (code) =>
       needsServedBy(code)

@@ -1,4 +1,4 @@
-import { matchIngredient } from '@meal-planner/kitchen';
+import { readDislikes } from '@meal-planner/kitchen';
 import { defineSetting } from './settings';
 
 export const {
@@ -16,15 +16,7 @@ export const {
 export const addDislikes = (added) =>
   updatePreferences(({ dislikes }) => ({ dislikes: [...new Set([...dislikes, ...added])] }));
 
-/** Each typed food is kept as its code, or in the cook's own words when we don't know it. */
-export const addTypedDislikes = (text, language) =>
-  addDislikes(
-    text
-      .split(/[,;，、\n]/)
-      .map((words) => words.trim())
-      .filter(Boolean)
-      .map((words) => matchIngredient(words, language) ?? words),
-  );
+export const addTypedDislikes = (text, language) => addDislikes(readDislikes(text, language));
 
 export const dropDislike = (dropped) =>
   updatePreferences(({ dislikes }) => ({
