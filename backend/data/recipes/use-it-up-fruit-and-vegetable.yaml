@@ -166,7 +166,7 @@ duck-breast-with-cherries:
   ingredients: [duck_breast 350 g, cherry 200 g, potato 2 piece, salt, black_pepper]
   en: |
     Duck breast with cherries
-    Score and season the duck. Cook skin down from a cold pan over medium heat for 12 minutes, then turn and cook for about 6, to 74°C. Let it rest.
+    Score and season the duck. Cook skin down from a cold pan over medium heat for 12 minutes, then turn and cook for about 6 minutes, to 74°C. Let it rest.
     Meanwhile boil the diced potatoes for 8 minutes. Drain, brown in the duck fat for 6 minutes and lift out.
     Pour off the fat, simmer the stoned cherries with a splash of water for 4 minutes and spoon over the sliced duck.
   fr: |
@@ -245,32 +245,32 @@ roast-sausages-with-grapes:
   en: |
     Roast sausages with grapes
     Toss the sausages and onion wedges with the oil and roast at 200°C for 15 minutes.
-    Turn them, add the grapes and roast for 15 minutes, until the grapes burst and the sausages reach 71°C.
+    Turn them, add the grapes and roast for 15 minutes, until the grapes burst and the sausages reach 74°C.
     Add pepper and serve with the bread for the juices.
   fr: |
     Saucisses rôties aux raisins
     Huilez saucisses et quartiers d’oignon et enfournez 15 minutes à 200°C.
-    Retournez, ajoutez le raisin et poursuivez 15 minutes, jusqu’à 71°C à cœur.
+    Retournez, ajoutez le raisin et poursuivez 15 minutes, jusqu’à 74°C à cœur.
     Poivrez et servez avec le pain.
   es: |
     Salchichas asadas con uvas
     Unta de aceite las salchichas y la cebolla en gajos y asa 15 minutos a 200°C.
-    Dales la vuelta, añade las uvas y asa 15 minutos, hasta 71°C en el centro.
+    Dales la vuelta, añade las uvas y asa 15 minutos, hasta 74°C en el centro.
     Pon pimienta y sirve con el pan.
   ja: |
     ソーセージとぶどうのロースト
     ソーセージとくし形の玉ねぎに油をからめ、200°Cで15分焼く。
-    返してぶどうを加え、ソーセージの中心が71°Cになるまで15分焼く。
+    返してぶどうを加え、ソーセージの中心が74°Cになるまで15分焼く。
     こしょうをふり、パンを添える。
   ko: |
     포도 소시지 오븐구이
     소시지와 조각낸 양파를 기름에 버무려 200°C에서 15분 굽는다.
-    뒤집고 포도를 넣어 소시지 속이 71°C가 되도록 15분 굽는다.
+    뒤집고 포도를 넣어 소시지 속이 74°C가 되도록 15분 굽는다.
     후추를 뿌리고 빵을 곁들인다.
   zh: |
     葡萄烤香肠
     香肠和洋葱块拌油，200°C烤15分钟。
-    翻面，加葡萄再烤15分钟，至香肠中心71°C。
+    翻面，加葡萄再烤15分钟，至香肠中心74°C。
     撒胡椒，配面包蘸汁。
 chicken-and-grape-salad:
   category: salad
@@ -616,7 +616,7 @@ pork-and-celery-stir-fry:
   ko: |
     돼지고기 셀러리 볶음
     채 썬 고기를 간장 절반에 버무리고 셀러리도 채 썬다.
-    기름에 센불로 3분, 붉은 기가 없게 볶는다.
+    기름에 센 불로 3분, 붉은 기가 없게 볶는다.
     셀러리와 남은 간장을 넣어 2분 볶고 뜨거운 밥과 낸다.
   zh: |
     芹菜炒肉丝
@@ -655,7 +655,7 @@ moyashi-tamago:
   ko: |
     숙주 달걀볶음
     기름 절반에 푼 달걀을 중강불로 1분 볶아 덜어 둔다.
-    남은 기름에 숙주를 센불로 3분 볶는다.
+    남은 기름에 숙주를 센 불로 3분 볶는다.
     달걀, 간장, 후추를 넣어 완전히 익히고 뜨거운 밥과 낸다.
   zh: |
     豆芽炒鸡蛋
@@ -673,31 +673,31 @@ egg-roll-in-a-bowl:
   ingredients: [coleslaw_mix 350 g, ground_meat 300 g, soy_sauce 2 tbsp, garlic 2 clove optional, cooking_oil 1 tsp]
   en: |
     Egg roll in a bowl
-    Brown the meat in the oil over high heat for 6 minutes, breaking it up, until no pink is left (71°C).
+    Brown the meat in the oil over high heat for 6 minutes, breaking it up, until no pink is left (74°C).
     Add the chopped garlic and the coleslaw mix and stir-fry for 4 minutes, until just wilted.
     Toss with the soy sauce.
   fr: |
     Poêlée de chou façon pâté impérial
-    Dorez la viande dans l’huile 6 minutes à feu vif en l’émiettant (71°C).
+    Dorez la viande dans l’huile 6 minutes à feu vif en l’émiettant (74°C).
     Ajoutez l’ail haché et le mélange de chou ; sautez 4 minutes.
     Mêlez avec la sauce soja.
   es: |
     Rollito de primavera en bol
-    Dora la carne en el aceite 6 minutos a fuego fuerte, deshaciéndola (71°C).
+    Dora la carne en el aceite 6 minutos a fuego fuerte, deshaciéndola (74°C).
     Añade el ajo picado y la mezcla de col y saltea 4 minutos.
     Mezcla con la salsa de soja.
   ja: |
     ひき肉とせん切りキャベツの春巻き風炒め
-    ひき肉を油で強火で6分、ほぐしながら炒める（71°C）。
+    ひき肉を油で強火で6分、ほぐしながら炒める（74°C）。
     刻んだにんにくとキャベツミックスを加え、4分炒める。
     しょうゆをからめる。
   ko: |
     다진 고기 양배추채 볶음
-    고기를 기름에 센불로 6분 풀어 가며 볶는다(71°C).
+    고기를 기름에 센 불로 6분 풀어 가며 볶는다(74°C).
     다진 마늘과 양배추 믹스를 넣고 4분 볶는다.
     간장을 둘러 섞는다.
   zh: |
     春卷馅风味肉末炒菜丝
-    肉末用油大火炒散6分钟至熟（71°C）。
+    肉末用油大火炒散6分钟至熟（74°C）。
     加蒜末和卷心菜丝炒4分钟至变软。
     淋酱油炒匀。

@@ -100,15 +100,15 @@ autumn-fruit-bowl:
     Bol de yogur con frutas de otoño
     Corta las peras sin corazón en dados y parte las uvas.
     Lamina las ciruelas sin hueso y el caqui pelado.
-    Mezcla media fruta con el yogur y pon el resto encima.
+    Mezcla la mitad de la fruta con el yogur y pon el resto encima.
   ja: |
     秋の果物のヨーグルトボウル
-    梨は芯を除いて角切り、ぶどうは半分に切る。
+    洋梨は芯を除いて角切り、ぶどうは半分に切る。
     プラムは種を除き、柿は皮をむいて切る。
     果物の半量をヨーグルトに混ぜ、残りをのせる。
   ko: |
     가을 과일 요거트 볼
-    배는 씨를 빼고 깍둑 썰고 포도는 반 가른다.
+    서양배는 씨를 빼고 깍둑 썰고 포도는 반 가른다.
     자두는 씨를 빼고 감은 껍질을 벗겨 썬다.
     과일 절반을 요거트에 섞고 나머지를 올린다.
   zh: |
@@ -288,7 +288,7 @@ chopped-garden-salad-with-avocado:
     Mash a quarter of the avocado with the lemon juice, oil, salt, pepper and a spoonful of water.
     Dice the remaining avocado and toss everything in the dressing.
   fr: |
-    Salade hachée du jardin à l’avocat
+    Salade du jardin à l’avocat
     Coupez menu salade, concombre, tomates et poivron.
     Écrasez un quart des avocats avec jus de citron, huile, sel, poivre et une cuillerée d’eau.
     Ajoutez le reste d’avocat en dés et mêlez le tout.
@@ -320,37 +320,37 @@ fattoush:
   servings: 2
   minutes: 20
   colour: green
-  ingredients: [tomato 3 piece, cucumber 1 piece, salad_greens 100 g, bread 3 slice, radish 5 piece optional, lemon 0.5 piece optional, olive_oil 3 tbsp, salt, black_pepper]
+  ingredients: [tomato 3 piece, cucumber 1 piece, salad_greens 100 g, bread 3 slice, radish 5 piece optional, lemon 0.5 piece, sumac 2 tsp optional, olive_oil 3 tbsp, salt, black_pepper]
   en: |
     Fattoush (crisp bread salad)
     Tear the bread small and fry in half the oil over medium heat for 5 minutes, until crisp.
     Chop the tomatoes, cucumber and greens and slice the radishes.
-    Dress with the lemon juice, remaining oil, salt and pepper, and toss in the bread at the last moment.
+    Dress with the lemon juice, sumac, remaining oil, salt and pepper, and toss in the bread at the last moment.
   fr: |
     Fattouche
     Dorez le pain en petits morceaux dans la moitié de l’huile 5 minutes à feu moyen.
     Coupez tomates, concombre et salade ; émincez les radis.
-    Assaisonnez de citron, du reste d’huile, de sel et de poivre. Ajoutez le pain au dernier moment.
+    Assaisonnez de citron, de sumac, du reste d’huile, de sel et de poivre. Ajoutez le pain au dernier moment.
   es: |
     Fattoush (ensalada con pan crujiente)
     Fríe el pan en trocitos en la mitad del aceite 5 minutos a fuego medio.
     Trocea tomates, pepino y hojas y lamina los rabanitos.
-    Aliña con limón, el resto del aceite, sal y pimienta y añade el pan al final.
+    Aliña con limón, zumaque, el resto del aceite, sal y pimienta y añade el pan al final.
   ja: |
     ファットゥーシュ（揚げパンのサラダ）
     小さくちぎったパンを油の半量で中火で5分、カリッと焼く。
     トマト、きゅうり、葉野菜を切り、ラディッシュを薄切りにする。
-    レモン汁、残りの油、塩こしょうであえ、直前にパンを混ぜる。
+    レモン汁、スマック、残りの油、塩こしょうであえ、直前にパンを混ぜる。
   ko: |
     파투시 (바삭한 빵 샐러드)
     잘게 찢은 빵을 기름 절반에 중불로 5분 바삭하게 굽는다.
     토마토, 오이, 잎채소를 썰고 래디시를 얇게 썬다.
-    레몬즙, 남은 기름, 소금, 후추에 버무리고 마지막에 빵을 넣는다.
+    레몬즙, 수막, 남은 기름, 소금, 후추에 버무리고 마지막에 빵을 넣는다.
   zh: |
     黎凡特脆面包沙拉
     面包撕小块，用一半油中火煎5分钟至脆。
     番茄、黄瓜和菜叶切块，小萝卜切片。
-    加柠檬汁、余油、盐和胡椒拌匀，吃前拌入面包。
+    加柠檬汁、漆树粉、余油、盐和胡椒拌匀，吃前拌入面包。
 kale-apple-and-grape-salad:
   category: salad
   cuisine: american
@@ -421,7 +421,7 @@ shrimp-and-mango-salad:
     えび、ライム果汁、塩とあえる。
   ko: |
     새우 망고 오이 샐러드
-    깐 새우에 소금을 뿌려 기름에 센불로 한 면당 2분씩 속까지 굽는다.
+    깐 새우에 소금을 뿌려 기름에 센 불로 한 면당 2분씩 속까지 굽는다.
     망고, 오이, 아보카도는 깍둑 썰고 고수는 다진다.
     새우, 라임즙, 소금과 버무린다.
   zh: |

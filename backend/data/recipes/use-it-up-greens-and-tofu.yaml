@@ -30,7 +30,7 @@ beef-with-gai-lan:
   ko: |
     소고기 카이란 볶음
     카이란을 어슷 썰어 2분 데친다.
-    얇게 썬 소고기를 기름에 센불로 3분, 붉은 기가 없게 볶는다.
+    얇게 썬 소고기를 기름에 센 불로 3분, 붉은 기가 없게 볶는다.
     카이란과 굴소스를 넣어 1분 볶고 뜨거운 밥과 낸다.
   zh: |
     芥蓝炒牛肉
@@ -186,7 +186,7 @@ celtuce-with-sliced-pork:
   ko: |
     줄기상추 돼지고기 볶음
     줄기상추는 껍질을 두껍게 벗겨 고기, 마늘과 함께 얇게 썬다.
-    소금 간한 고기와 마늘을 기름에 센불로 3분 볶아 완전히 익힌다.
+    소금 간한 고기와 마늘을 기름에 센 불로 3분 볶아 완전히 익힌다.
     줄기상추와 소금을 넣어 2분 볶고 뜨거운 밥과 낸다.
   zh: |
     莴笋炒肉片
@@ -225,7 +225,7 @@ garlic-scapes-with-pork:
   ko: |
     마늘종 돼지고기 볶음
     고기는 채 썰고 마늘종은 짧게 자른다.
-    고기를 기름에 센불로 3분 볶아 완전히 익힌다.
+    고기를 기름에 센 불로 3분 볶아 완전히 익힌다.
     마늘종, 간장, 물 약간을 넣어 4분 볶고 뜨거운 밥과 낸다.
   zh: |
     蒜薹炒肉
@@ -284,32 +284,32 @@ kkaennip-jeon:
     Kkaennip-jeon (stuffed perilla leaves)
     Knead the meat with salt and pepper. Dust the leaves with the flour, spread a thin layer of meat on half of each and fold.
     Coat in the beaten eggs.
-    Fry in the oil over medium-low heat for 4 minutes a side, to 71°C.
+    Fry in the oil over medium-low heat for 4 minutes a side, to 74°C.
   fr: |
     Kkaennip-jeon (feuilles de périlla farcies)
     Assaisonnez la viande. Farinez les feuilles, garnissez-en la moitié d’une fine couche de viande et repliez.
     Passez-les dans les œufs battus.
-    Dorez dans l’huile à feu assez doux 4 minutes par face, jusqu’à 71°C.
+    Dorez dans l’huile à feu assez doux 4 minutes par face, jusqu’à 74°C.
   es: |
     Kkaennip-jeon (hojas de perilla rellenas)
     Salpimienta la carne. Enharina las hojas, pon una capa fina de carne en media hoja y dobla.
     Pásalas por el huevo batido.
-    Fríe en el aceite a fuego medio-bajo 4 minutos por lado, hasta 71°C.
+    Fríe en el aceite a fuego medio-bajo 4 minutos por lado, hasta 74°C.
   ja: |
     えごまの葉の肉詰めジョン
     ひき肉に塩こしょうして練る。葉に小麦粉をまぶし、肉を薄くのせて二つに折る。
     溶き卵にくぐらせる。
-    油で弱めの中火で片面4分ずつ、71°Cまで焼く。
+    油で弱めの中火で片面4分ずつ、74°Cまで焼く。
   ko: |
     깻잎전
     고기에 소금, 후추를 넣어 치댄다. 깻잎에 밀가루를 묻히고 고기를 얇게 펴 반 접는다.
     달걀물을 입힌다.
-    기름에 중약불로 한 면당 4분씩, 71°C까지 부친다.
+    기름에 중약불로 한 면당 4분씩, 74°C까지 부친다.
   zh: |
     韩式苏子叶肉饼
     肉末加盐和胡椒拌上劲。叶子拍面粉，铺薄薄一层肉后对折。
     裹上蛋液。
-    用油中小火每面煎4分钟，至中心71°C。
+    用油中小火每面煎4分钟，至中心74°C。
 nameko-oroshi-soba:
   category: noodles
   cuisine: japanese
@@ -537,7 +537,7 @@ tofu-sheets-with-green-peppers:
   ko: |
     건두부 피망 볶음
     건두부를 마름모로 썰어 2분 데친다.
-    썬 피망을 기름에 센불로 2분 볶는다.
+    썬 피망을 기름에 센 불로 2분 볶는다.
     건두부, 간장, 물 약간을 넣어 3분 졸이고 뜨거운 밥과 낸다.
   zh: |
     青椒干豆腐

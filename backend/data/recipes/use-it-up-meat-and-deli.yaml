@@ -263,7 +263,7 @@ liver-and-onions:
     その間に薄切りの玉ねぎを油で中火で15分炒め、端に寄せる。
     薄く切って塩こしょうしたレバーを片面3分ずつ、71°Cまで焼く。水少々をからめ、いもの上に盛る。
   ko: |
-    간 양파볶음과 으깬 감자
+    양파와 으깬 감자를 곁들인 간구이
     썬 감자를 15분 삶아 삶은 물 약간과 으깨 간한다.
     그동안 채 썬 양파를 기름에 중불로 15분 볶아 한쪽으로 민다.
     얇게 썰어 밑간한 간을 한 면당 3분씩, 71°C까지 굽고 물을 조금 섞어 감자 위에 담는다.
@@ -280,20 +280,20 @@ kamo-nanban-soba:
   servings: 2
   minutes: 20
   colour: brown
-  ingredients: [duck 200 g, soba 180 g, leek 1 piece, mentsuyu 100 ml, water 550 ml]
+  ingredients: [duck 200 g, soba 180 g, spring_onion 6 piece, mentsuyu 100 ml, water 550 ml]
   en: |
-    Kamo nanban (duck and leek soba)
-    Brown the boneless duck skin down over medium heat for 6 minutes, with the leek in short lengths alongside. Slice the duck thinly.
+    Kamo nanban (duck and spring onion soba)
+    Brown the boneless duck skin down over medium heat for 6 minutes, with the spring onions in short lengths alongside. Slice the duck thinly.
     Simmer both in the water and mentsuyu for 3 minutes, until the duck reaches 74°C.
     Boil the soba separately for 5 minutes, drain and ladle the soup over.
   fr: |
-    Kamo nanban (soba au canard et au poireau)
-    Dorez le canard désossé côté peau 6 minutes à feu moyen avec le poireau en tronçons, puis émincez-le.
+    Kamo nanban (soba au canard et à la ciboule)
+    Dorez le canard désossé côté peau 6 minutes à feu moyen avec les ciboules en tronçons, puis émincez-le.
     Mijotez le tout 3 minutes dans l’eau et le mentsuyu, jusqu’à 74°C.
     Cuisez les soba à part 5 minutes, égouttez et couvrez de soupe.
   es: |
-    Kamo nanban (soba con pato y puerro)
-    Dora el pato sin hueso por la piel 6 minutos a fuego medio con el puerro troceado. Lamina el pato.
+    Kamo nanban (soba con pato y cebolleta)
+    Dora el pato sin hueso por la piel 6 minutos a fuego medio con la cebolleta troceada. Lamina el pato.
     Cuece ambos 3 minutos en el agua con el mentsuyu, hasta 74°C.
     Hierve la soba aparte 5 minutos, escurre y cubre con la sopa.
   ja: |
@@ -311,45 +311,45 @@ kamo-nanban-soba:
     去骨鸭肉皮朝下，与大葱段中火煎6分钟，鸭肉切薄片。
     放入水和日式面露煮3分钟，至鸭肉74°C。
     荞麦面另煮5分钟捞出，浇汤。
-brioche-pain-perdu-with-berries:
+bostock:
   category: toast
   cuisine: french
   slots: [breakfast]
-  moods: [quick, comforting]
+  moods: [comforting, adventurous]
   servings: 2
-  minutes: 15
+  minutes: 25
   colour: golden
-  ingredients: [brioche 140 g, egg 2 piece, milk 120 ml, berries 150 g optional, cooking_oil 2 tsp]
+  ingredients: [brioche 120 g, almond 50 g, egg 1 piece, butter 30 g, sugar 2.5 tbsp, berries 100 g optional]
   en: |
-    Brioche pain perdu with berries
-    Beat the eggs with the milk and soak thick slices of brioche for 20 seconds a side.
-    Fry in the oil over medium-low heat for 3 minutes a side, until golden and set inside.
-    Warm the berries in the pan for 1 minute and spoon on top.
+    Bostock (baked almond brioche)
+    Grind the almonds finely with the sugar, then beat in the soft butter and the egg.
+    Spread thickly over slices of the brioche, stale if you have it, and press in the berries.
+    Bake at 180°C for 16 minutes, until the topping is puffed, golden and set.
   fr: |
-    Brioche perdue aux fruits rouges
-    Battez œufs et lait, puis trempez-y d’épaisses tranches de brioche 20 secondes par face.
-    Dorez dans l’huile à feu assez doux 3 minutes par face, jusqu’à ce que le cœur soit pris.
-    Tiédissez les fruits 1 minute dans la poêle et versez dessus.
+    Bostock (brioche aux amandes)
+    Mixez finement les amandes avec le sucre, puis incorporez le beurre mou et l’œuf.
+    Tartinez-en des tranches de brioche, rassise de préférence, et enfoncez-y les fruits rouges.
+    Enfournez 16 minutes à 180°C, jusqu’à ce que la crème soit dorée et prise.
   es: |
-    Torrijas de brioche con frutos rojos
-    Bate los huevos con la leche y empapa rebanadas gruesas de brioche 20 segundos por lado.
-    Dóralas en el aceite a fuego medio-bajo 3 minutos por lado, hasta que cuajen.
-    Templa la fruta 1 minuto en la sartén y ponla encima.
+    Bostock (brioche horneado con almendra)
+    Muele las almendras con el azúcar y bate con la mantequilla blanda y el huevo.
+    Unta bien las rebanadas de brioche, mejor si está duro, y hunde los frutos rojos.
+    Hornea 16 minutos a 180°C, hasta que la crema se dore y cuaje.
   ja: |
-    ブリオッシュのパンペルデュ
-    卵と牛乳を混ぜ、厚切りのブリオッシュを片面20秒ずつ浸す。
-    油で弱めの中火で片面3分ずつ、中まで焼く。
-    ベリーを1分温めてのせる。
+    ボストック
+    アーモンドを砂糖と細かくひき、やわらかくしたバターと卵を混ぜる。
+    切ったブリオッシュに厚く塗り、ベリーを押し込む。
+    180°Cで16分、クリームが色づいて固まるまで焼く。
   ko: |
-    베리 브리오슈 프렌치토스트
-    달걀과 우유를 풀어 두툼한 브리오슈를 한 면당 20초씩 적신다.
-    기름에 중약불로 한 면당 3분씩 속까지 굽는다.
-    베리를 1분 데워 올린다.
+    보스톡 (아몬드 브리오슈 구이)
+    아몬드를 설탕과 곱게 갈고 말랑한 버터와 달걀을 섞는다.
+    썬 브리오슈에 두껍게 바르고 베리를 눌러 박는다.
+    180°C에서 16분, 크림이 노릇하게 익을 때까지 굽는다.
   zh: |
-    莓果布里欧修煎吐司
-    鸡蛋加牛奶打匀，厚片布里欧修每面浸20秒。
-    用油中小火每面煎3分钟，至金黄且内部凝固。
-    莓果入锅温1分钟，铺在上面。
+    法式杏仁烤布里欧修
+    杏仁加糖打成细粉，拌入软化的黄油和鸡蛋。
+    厚厚地抹在布里欧修片上，按入莓果。
+    以180°C烤16分钟，至表面金黄凝固。
 pate-tartines-with-salad:
   category: toast
   cuisine: french

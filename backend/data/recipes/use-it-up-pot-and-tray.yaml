@@ -49,12 +49,12 @@ green-vegetable-soup:
   en: |
     Broccoli, zucchini and spinach soup
     Soften the chopped onion and zucchini in the oil over medium heat for 6 minutes.
-    Add the chopped broccoli, stalk too, with the water and salt. Simmer for 8 minutes, then add the spinach for 1.
+    Add the chopped broccoli, stalk too, with the water and salt. Simmer for 8 minutes, then add the spinach for 1 minute.
     Blend, add pepper and swirl in the yogurt.
   fr: |
     Velouté vert brocoli, courgette et épinards
     Faites fondre oignon et courgette en dés dans l’huile 6 minutes à feu moyen.
-    Ajoutez le brocoli coupé, tige comprise, l’eau et du sel. Mijotez 8 minutes, puis 1 avec les épinards.
+    Ajoutez le brocoli coupé, tige comprise, l’eau et du sel. Mijotez 8 minutes, puis 1 minute avec les épinards.
     Mixez, poivrez et marbrez de yaourt.
   es: |
     Crema verde de brócoli, calabacín y espinacas
@@ -127,7 +127,7 @@ caldo-de-pollo:
   en: |
     Caldo de pollo (chicken and vegetable soup)
     Simmer the chicken pieces and quartered onion in the salted water for 20 minutes, skimming.
-    Add the carrots in chunks and the corn for 10 minutes, then the zucchini for 8, until tender and the chicken is past 74°C.
+    Add the carrots in chunks and the corn for 10 minutes, then the zucchini for 8 minutes, until tender and the chicken is past 74°C.
     Season and squeeze in the lime at the table.
   fr: |
     Caldo de pollo (bouillon de poulet mexicain)
@@ -137,7 +137,7 @@ caldo-de-pollo:
   es: |
     Caldo de pollo con verduras
     Cuece el pollo troceado y la cebolla en cuartos 20 minutos en el agua con sal, espumando.
-    Añade la zanahoria en trozos y el maíz 10 minutos, y luego el calabacín 8 (pollo a 74°C).
+    Añade la zanahoria en trozos y el maíz 10 minutos, y luego el calabacín 8 minutos (pollo a 74°C).
     Salpimienta y exprime la lima en la mesa.
   ja: |
     メキシコ風鶏と野菜のスープ
@@ -202,21 +202,21 @@ mizutaki:
   servings: 2
   minutes: 40
   colour: white
-  ingredients: [chicken 350 g, napa_cabbage 350 g, mushroom 150 g, ponzu 4 tbsp, tofu 200 g optional, leek 1 piece optional, water 900 ml, salt]
+  ingredients: [chicken 350 g, napa_cabbage 350 g, mushroom 150 g, ponzu 4 tbsp, tofu 200 g optional, spring_onion 4 piece optional, water 900 ml, salt]
   en: |
     Mizutaki (chicken and vegetable hotpot)
     Simmer the chicken pieces in the lightly salted water for 20 minutes, skimming, to 74°C.
-    Add the chopped cabbage, mushrooms, sliced leek and cubed tofu and simmer for 8 minutes, until tender.
+    Add the chopped cabbage, mushrooms, sliced spring onions and cubed tofu and simmer for 8 minutes, until tender.
     Eat from the pot with the ponzu, then drink the broth.
   fr: |
     Mizutaki (marmite de poulet aux légumes)
     Mijotez les morceaux de poulet 20 minutes dans l’eau peu salée, en écumant, jusqu’à 74°C.
-    Ajoutez chou, champignons, poireau et tofu coupés ; mijotez 8 minutes.
+    Ajoutez chou, champignons, ciboules et tofu coupés ; mijotez 8 minutes.
     Dégustez avec le ponzu, puis buvez le bouillon.
   es: |
     Mizutaki (cazuela de pollo y verduras)
     Cuece el pollo troceado 20 minutos en el agua con poca sal, espumando, hasta 74°C.
-    Añade col, setas, puerro y tofu troceados y cuece 8 minutos.
+    Añade col, setas, cebolleta y tofu troceados y cuece 8 minutos.
     Come mojando en el ponzu y bebe luego el caldo.
   ja: |
     鶏の水炊き
@@ -284,7 +284,7 @@ yasai-itame:
   en: |
     Yasai itame (pork and vegetable stir-fry)
     Fry the thinly sliced, seasoned pork in the oil over high heat for 3 minutes, until no pink is left.
-    Add the thinly sliced carrot and pepper for 2 minutes, then the torn cabbage and bean sprouts for 3.
+    Add the thinly sliced carrot and pepper for 2 minutes, then the torn cabbage and bean sprouts for 3 minutes.
     Pour the soy sauce round the edge of the pan and toss.
   fr: |
     Yasai itame (sauté de porc aux légumes)
@@ -294,7 +294,7 @@ yasai-itame:
   es: |
     Yasai itame (salteado de cerdo y verduras)
     Saltea el cerdo en láminas salpimentado en el aceite 3 minutos a fuego fuerte, hasta que no quede rosado.
-    Añade zanahoria y pimiento finos 2 minutos, y luego la col y los brotes 3.
+    Añade zanahoria y pimiento finos 2 minutos, y luego la col y los brotes 3 minutos.
     Vierte la soja por el borde y mezcla.
   ja: |
     肉野菜炒め
@@ -303,7 +303,7 @@ yasai-itame:
     鍋肌からしょうゆを回し入れる。
   ko: |
     일본식 돼지고기 채소볶음
-    얇게 썰어 간한 고기를 기름에 센불로 3분 볶아 완전히 익힌다.
+    얇게 썰어 간한 고기를 기름에 센 불로 3분 볶아 완전히 익힌다.
     얇게 썬 당근과 피망을 넣고 2분, 양배추와 숙주를 넣고 3분 볶는다.
     팬 가장자리에 간장을 둘러 섞는다.
   zh: |
@@ -342,7 +342,7 @@ mixed-vegetable-stir-fry:
     細切りのパプリカとしょうゆを加えて2分炒め、熱々のご飯にのせる。
   ko: |
     모둠 채소볶음
-    썬 버섯을 기름에 센불로 3분 볶는다.
+    썬 버섯을 기름에 센 불로 3분 볶는다.
     작게 썬 브로콜리, 얇게 썬 당근, 물 약간을 넣고 3분 덮어 둔다.
     채 썬 파프리카와 간장을 넣어 2분 볶고 뜨거운 밥에 얹는다.
   zh: |
@@ -350,45 +350,45 @@ mixed-vegetable-stir-fry:
     蘑菇片用油大火炒3分钟。
     加小朵西兰花、胡萝卜片和少许水，加盖焖3分钟。
     加甜椒条和酱油炒2分钟，盖在热米饭上。
-briam:
-  category: roast
+gemista:
+  category: bake
   cuisine: greek
   slots: [lunch, dinner]
   moods: [comforting, light]
   servings: 2
-  minutes: 75
+  minutes: 95
   colour: red
-  ingredients: [zucchini 2 piece, potato 2 piece, tomato 3 piece, onion 1 piece, eggplant 1 piece optional, bell_pepper 1 piece optional, olive_oil 4 tbsp, salt, black_pepper]
+  ingredients: [tomato 4 piece, bell_pepper 2 piece, rice 100 g, onion 1 piece, zucchini 1 piece optional, mint 3 sprig optional, water 250 ml, olive_oil 3 tbsp, salt, black_pepper]
   en: |
-    Briam (Greek roast vegetables)
-    Slice the zucchini, potatoes, onion, eggplant and pepper into a wide dish.
-    Grate over the tomatoes, add the oil, salt, pepper and a splash of water and mix.
-    Cover and bake at 200°C for 30 minutes, then uncover for 30 more, until soft with browned edges.
+    Gemista (Greek rice-stuffed tomatoes and peppers)
+    Cut lids from the tomatoes and peppers. Seed the peppers, and scoop out and chop the tomato pulp.
+    Soften the grated onion and zucchini in half the oil over medium heat for 6 minutes. Add the pulp, rice, chopped mint and half the water, season and simmer for 5 minutes.
+    Fill the shells loosely, put on the lids and stand in a dish with the remaining oil and water. Bake at 190°C for 45 minutes covered and 20 minutes uncovered, until the rice is soft.
   fr: |
-    Briam (légumes rôtis à la grecque)
-    Tranchez courgettes, pommes de terre, oignon, aubergine et poivron dans un grand plat.
-    Râpez-y les tomates et mêlez avec huile, sel, poivre et un peu d’eau.
-    Enfournez à 200°C, 30 minutes à couvert puis 30 à découvert.
+    Gemista (tomates et poivrons farcis au riz)
+    Coupez un chapeau aux tomates et aux poivrons. Épépinez les poivrons, évidez les tomates et hachez leur pulpe.
+    Faites fondre oignon et courgette râpés 6 minutes dans la moitié de l’huile. Ajoutez pulpe, riz, menthe ciselée et la moitié de l’eau, assaisonnez et mijotez 5 minutes.
+    Farcissez sans tasser, remettez les chapeaux et rangez dans un plat avec le reste d’huile et d’eau. Cuisez à 190°C, 45 minutes à couvert puis 20 minutes à découvert, jusqu’à ce que le riz soit tendre.
   es: |
-    Briam (verduras al horno a la griega)
-    Corta en rodajas calabacines, patatas, cebolla, berenjena y pimiento en una fuente.
-    Ralla encima los tomates y mezcla con aceite, sal, pimienta y un poco de agua.
-    Hornea a 200°C, 30 minutos tapado y 30 destapado.
+    Gemista (tomates y pimientos rellenos de arroz)
+    Corta una tapa a tomates y pimientos. Despepita los pimientos, vacía los tomates y pica su pulpa.
+    Pocha la cebolla y el calabacín rallados 6 minutos en la mitad del aceite. Añade pulpa, arroz, menta picada y la mitad del agua, salpimienta y cuece 5 minutos.
+    Rellena sin apretar, pon las tapas y colócalos en una fuente con el resto del aceite y del agua. Hornea a 190°C, 45 minutos cubierto y 20 minutos descubierto, hasta que el arroz esté tierno.
   ja: |
-    ブリアム（ギリシャの野菜のオーブン焼き）
-    ズッキーニ、じゃがいも、玉ねぎ、なす、パプリカを輪切りにして耐熱皿に入れる。
-    トマトをすりおろし、油、塩こしょう、水少々と混ぜる。
-    覆って200°Cで30分、覆いを外して30分焼く。
+    ゲミスタ（トマトとパプリカの米詰め焼き）
+    トマトとパプリカの上部をふた用に切る。パプリカは種を除き、トマトは果肉をくり抜いて刻む。
+    おろした玉ねぎとズッキーニを油の半量で中火で6分炒める。果肉、米、刻んだミント、水の半量、塩こしょうを加えて5分煮る。
+    ゆるく詰めてふたをのせ、残りの油と水を入れた耐熱皿に並べる。190°Cで覆って45分、覆いを外して20分、米がやわらかくなるまで焼く。
   ko: |
-    브리암 (그리스식 채소구이)
-    애호박, 감자, 양파, 가지, 파프리카를 썰어 넓은 그릇에 담는다.
-    토마토를 갈아 넣고 기름, 소금, 후추, 물 약간과 섞는다.
-    덮어서 200°C에서 30분, 열고 30분 굽는다.
+    게미스타 (쌀을 채운 토마토 파프리카 구이)
+    토마토와 파프리카의 윗부분을 뚜껑용으로 자른다. 파프리카는 씨를 빼고 토마토는 속을 파내 다진다.
+    간 양파와 애호박을 기름 절반에 중불로 6분 볶는다. 토마토 속, 쌀, 다진 민트, 물 절반, 소금, 후추를 넣고 5분 끓인다.
+    속을 헐겁게 채워 뚜껑을 얹고 남은 기름, 물과 오븐 그릇에 담는다. 190°C에서 덮어 45분, 열고 20분, 쌀이 익게 굽는다.
   zh: |
-    希腊烤杂蔬
-    西葫芦、土豆、洋葱、茄子和甜椒切片，放入大烤盘。
-    擦入番茄泥，加油、盐、胡椒和少许水拌匀。
-    加盖200°C烤30分钟，揭盖再烤30分钟。
+    希腊米饭酿番茄彩椒
+    番茄和彩椒切下顶盖。彩椒去籽，番茄挖出果肉切碎。
+    洋葱和西葫芦擦碎，用一半油中火炒6分钟。加番茄肉、大米、薄荷碎、一半水、盐和胡椒，煮5分钟。
+    松松地填入馅料，放回顶盖，与余下的油和水放入烤盘。以190°C加盖烤45分钟，揭盖再烤20分钟至米软。
 salmon-and-spring-vegetable-traybake:
   category: roast
   cuisine: international
@@ -414,7 +414,7 @@ salmon-and-spring-vegetable-traybake:
     Añade el salmón salpimentado y asa 12 minutos (63°C).
     Exprime el limón y riega con los jugos.
   ja: |
-    鮭とアスパラ、トマトの天板焼き
+    鮭とアスパラ、トマトのオーブン焼き
     根元を落としたアスパラ、切ったトマトとズッキーニに油と塩をからめ、210°Cで6分焼く。
     塩こしょうした鮭を加え、12分焼く（63°C）。
     レモンを搾り、焼き汁をかける。
@@ -424,7 +424,7 @@ salmon-and-spring-vegetable-traybake:
     간한 연어를 올려 12분 굽는다(63°C).
     레몬을 짜고 구운 즙을 끼얹는다.
   zh: |
-    三文鱼芦笋番茄烤盘
+    芦笋番茄烤三文鱼
     芦笋去老根，与番茄瓣、西葫芦片拌油和盐，210°C烤6分钟。
     放上调味的三文鱼烤12分钟（63°C）。
     挤柠檬汁，浇上烤汁。
@@ -441,32 +441,32 @@ winter-vegetable-and-sausage-traybake:
     Sausage, sprout and root traybake
     Toss the carrots and parsnip in batons with the oil, salt and pepper and roast with the sausages at 200°C for 15 minutes.
     Add the halved Brussels sprouts and the apple in wedges and turn in the fat.
-    Roast for 22 minutes, until browned and the sausages reach 71°C.
+    Roast for 22 minutes, until browned and the sausages reach 74°C.
   fr: |
     Saucisses rôties aux légumes d’hiver
     Huilez et assaisonnez carottes et panais en bâtons ; enfournez avec les saucisses 15 minutes à 200°C.
     Ajoutez les choux de Bruxelles coupés en deux et la pomme en quartiers ; mêlez.
-    Poursuivez 22 minutes, jusqu’à 71°C à cœur.
+    Poursuivez 22 minutes, jusqu’à 74°C à cœur.
   es: |
     Salchichas al horno con verduras de invierno
     Aliña zanahoria y chirivía en bastones con aceite, sal y pimienta y asa con las salchichas 15 minutos a 200°C.
     Añade las coles de Bruselas en mitades y la manzana en gajos y remueve.
-    Asa 22 minutos, hasta que las salchichas lleguen a 71°C.
+    Asa 22 minutos, hasta que las salchichas lleguen a 74°C.
   ja: |
     ソーセージと冬野菜のロースト
     棒状に切ったにんじんとパースニップに油と塩こしょうをからめ、ソーセージと200°Cで15分焼く。
     半分に切った芽キャベツとくし形のりんごを加えて混ぜる。
-    ソーセージが71°Cになるまで22分焼く。
+    ソーセージが74°Cになるまで22分焼く。
   ko: |
     소시지 겨울 채소 오븐구이
     길게 썬 당근과 파스닙을 기름, 소금, 후추에 버무려 소시지와 200°C에서 15분 굽는다.
     반 가른 방울양배추와 조각낸 사과를 넣고 뒤적인다.
-    소시지가 71°C가 되도록 22분 굽는다.
+    소시지가 74°C가 되도록 22분 굽는다.
   zh: |
     冬蔬烤香肠
     胡萝卜和欧防风切条，拌油、盐和胡椒，与香肠200°C烤15分钟。
     加对半切的抱子甘蓝和苹果瓣，翻匀。
-    再烤22分钟，至香肠中心71°C。
+    再烤22分钟，至香肠中心74°C。
 garden-frittata:
   category: eggs
   cuisine: italian

@@ -62,14 +62,14 @@ scallops-with-creamed-leeks:
     Seca y sala las vieiras y márcalas en el resto del aceite a fuego fuerte 2 minutos por lado, hasta que estén opacas.
     Sirve sobre el puerro.
   ja: |
-    ほたてのソテー ねぎのクリーム煮添え
+    ほたてのソテー リーキのクリーム煮添え
     薄切りのリーキを油の半量で、ふたをして弱火で15分蒸し炒めにする。生クリームと塩こしょうを加えて2分煮る。
     ほたての水気をふいて塩をし、残りの油で強火で片面2分ずつ、中まで白くなるように焼く。
     リーキの上に盛る。
   ko: |
     관자구이와 리크 크림
     얇게 썬 리크를 기름 절반에 덮어 약불로 15분 익히고 크림, 소금, 후추를 넣어 2분 끓인다.
-    관자는 물기를 닦고 간해 남은 기름에 센불로 한 면당 2분씩, 속이 불투명해지게 굽는다.
+    관자는 물기를 닦고 간해 남은 기름에 센 불로 한 면당 2분씩, 속이 불투명해지게 굽는다.
     리크 위에 올린다.
   zh: |
     香煎扇贝配奶油韭葱
@@ -80,7 +80,7 @@ gul-gukbap:
   category: soup
   cuisine: korean
   slots: [lunch, dinner]
-  moods: [quick, comforting, adventurous, light]
+  moods: [quick, comforting, adventurous]
   servings: 2
   minutes: 20
   colour: white
@@ -213,7 +213,7 @@ sanma-shioyaki:
     Grillez à feu vif 6 minutes par face, jusqu’à ce que la peau cloque (63°C).
     Râpez le daikon, arrosez-le de sauce soja et servez avec le poisson et le riz bien chaud.
   es: |
-    Sanma a la sal
+    Sanma shioyaki (paparda a la parrilla)
     Sala la paparda, espera 10 minutos y sécala.
     Ásala al grill fuerte 6 minutos por lado, hasta que la piel se tueste (63°C).
     Ralla el daikon, riégalo con la soja y sirve con el pescado y el arroz bien caliente.
@@ -225,7 +225,7 @@ sanma-shioyaki:
   ko: |
     꽁치 소금구이
     꽁치에 소금을 뿌려 10분 두었다가 물기를 닦는다.
-    그릴 센불에 한 면당 6분씩 노릇하게 굽는다(63°C).
+    그릴 센 불에 한 면당 6분씩 노릇하게 굽는다(63°C).
     간 무에 간장을 뿌려 뜨거운 밥과 곁들인다.
   zh: |
     盐烤秋刀鱼
@@ -244,7 +244,7 @@ aji-ponzu-nanban:
   en: |
     Horse mackerel nanban with ponzu
     Slice the onion very thinly and steep it in the ponzu.
-    Salt the fish fillets, dry them and fry skin down in the oil over medium heat for 4 minutes. Turn and cook for 2, until they flake (63°C).
+    Salt the fish fillets, dry them and fry skin down in the oil over medium heat for 4 minutes. Turn and cook for 2 minutes, until they flake (63°C).
     Cover with the onion and ponzu for 10 minutes. Serve with the steaming hot rice.
   fr: |
     Chinchard mariné au ponzu
@@ -400,32 +400,32 @@ harako-meshi:
   en: |
     Harako-meshi (salmon and roe rice)
     Rinse and soak the rice for 20 minutes. Meanwhile simmer the salmon in pieces in the measured water and soy sauce for 5 minutes, until it flakes (63°C), and lift out.
-    Drain the rice and cook it in that liquid, covered, over low heat for 13 minutes. Lay the salmon on top and rest, covered, for 10 minutes.
+    Drain the rice, bring it to a boil in that liquid and cook, covered, over low heat for 13 minutes. Lay the salmon on top and rest, covered, for 10 minutes.
     Spoon the cured roe over each bowl.
   fr: |
     Harako-meshi (riz au saumon et à ses œufs)
     Rincez et trempez le riz 20 minutes. Entre-temps, pochez le saumon en morceaux 5 minutes dans l’eau mesurée et la sauce soja (63°C) ; réservez.
-    Cuisez le riz égoutté dans ce jus 13 minutes à couvert et à feu doux. Ajoutez le saumon et laissez reposer 10 minutes.
+    Portez ce jus à ébullition avec le riz égoutté et cuisez 13 minutes à couvert et à feu doux. Ajoutez le saumon et laissez reposer 10 minutes.
     Garnissez d’œufs de saumon.
   es: |
     Harako-meshi (arroz con salmón y huevas)
     Lava y remoja el arroz 20 minutos. Mientras, cuece el salmón troceado 5 minutos en el agua medida y la soja (63°C) y sácalo.
-    Cuece el arroz escurrido en ese caldo, tapado, 13 minutos a fuego suave. Añade el salmón y reposa 10 minutos.
+    Lleva ese caldo a ebullición con el arroz escurrido y cuece, tapado, 13 minutos a fuego suave. Añade el salmón y reposa 10 minutos.
     Corona con las huevas curadas.
   ja: |
     はらこ飯
     米をといで20分浸す。その間に切った鮭を分量の水としょうゆで5分煮て（63°C）、取り出す。
-    水を切った米を煮汁で、ふたをして弱火で13分炊き、鮭をのせて10分蒸らす。
+    水を切った米を煮汁に入れて沸かし、ふたをして弱火で13分炊き、鮭をのせて10分蒸らす。
     器に盛り、いくらをのせる。
   ko: |
     하라코메시 (연어 연어알 솥밥)
     쌀을 씻어 20분 불린다. 그동안 썬 연어를 분량의 물과 간장에 5분 익혀(63°C) 건진다.
-    그 국물에 건진 쌀을 넣고 덮어 약불로 13분 익힌 뒤 연어를 올려 10분 뜸 들인다.
+    그 국물에 건진 쌀을 넣고 끓으면 덮어 약불로 13분 익힌 뒤 연어를 올려 10분 뜸 들인다.
     절인 연어알을 얹는다.
   zh: |
     三文鱼鱼籽焖饭
     米洗净泡20分钟。同时将三文鱼块用量好的水和酱油煮5分钟（63°C），捞出。
-    米沥干放入鱼汤，加盖小火煮13分钟，放鱼焖10分钟。
+    米沥干放入鱼汤烧开，加盖小火煮13分钟，放鱼焖10分钟。
     盛碗，铺上腌鱼籽。
 mentaiko-tamagoyaki:
   category: eggs
@@ -537,7 +537,7 @@ grilled-sardines-with-pipirrana:
   ko: |
     정어리구이와 피피라나
     토마토와 피망을 잘게 썰어 기름, 소금에 버무린다.
-    손질한 정어리에 소금을 뿌려 센불에 한 면당 3분씩 굽는다(63°C).
+    손질한 정어리에 소금을 뿌려 센 불에 한 면당 3분씩 굽는다(63°C).
     빵에 올리고 샐러드를 곁들인다.
   zh: |
     烤沙丁鱼配番茄甜椒沙拉
@@ -655,7 +655,7 @@ mussels-in-tomato-sauce:
     홍합 토마토 스튜
     홍합을 씻어 수염을 떼고 깨졌거나 닫히지 않는 것은 버린다.
     다진 양파를 기름에 중불로 6분 볶고 간 토마토와 후추를 넣어 8분 끓인다.
-    홍합을 넣고 덮어 센불로 5분 익힌다. 안 열린 것은 버리고 빵과 낸다.
+    홍합을 넣고 덮어 센 불로 5분 익힌다. 안 열린 것은 버리고 빵과 낸다.
   zh: |
     番茄烩青口
     青口刷净去须，破壳或不闭合的丢弃。

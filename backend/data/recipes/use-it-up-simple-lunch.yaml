@@ -28,7 +28,7 @@ turkey-melt:
     外側に油を塗る。
     中火で押さえながら片面3分ずつ焼く。
   ko: |
-    터키 치즈 멜트
+    칠면조 햄 치즈 멜트
     빵에 치즈, 칠면조 햄, 치즈 순으로 넣고 후추를 뿌린다.
     겉면에 기름을 바른다.
     중불로 눌러 가며 한 면당 3분씩 굽는다.
@@ -45,7 +45,7 @@ turkey-and-hummus-pinwheels:
   servings: 2
   minutes: 8
   colour: cream
-  ingredients: [deli_turkey 140 g, hummus 100 g, tortilla 3 piece, black_pepper]
+  ingredients: [deli_turkey 140 g, hummus 100 g, flour_tortilla 3 piece, black_pepper]
   en: |
     Turkey and hummus pinwheels
     Warm the tortillas in a dry pan for 15 seconds a side, so they bend.
@@ -84,36 +84,36 @@ turkey-and-egg-chef-salad:
   servings: 2
   minutes: 18
   colour: green
-  ingredients: [deli_turkey 150 g, egg 4 piece, salad_greens 150 g, olive_oil 1.5 tbsp, salt, black_pepper]
+  ingredients: [deli_turkey 150 g, egg 4 piece, salad_greens 150 g, vinegar 2 tsp optional, olive_oil 1.5 tbsp, salt, black_pepper]
   en: |
     Turkey and egg chef’s salad
     Boil the eggs for 10 minutes, cool in cold water and peel.
-    Mash one yolk with the oil, a spoonful of water, salt and pepper, and toss with the greens.
+    Mash one yolk with the vinegar, oil, a spoonful of water, salt and pepper, and toss with the greens.
     Top with the turkey in ribbons and the rest of the eggs, quartered.
   fr: |
     Salade du chef à la dinde et aux œufs
     Cuisez les œufs 10 minutes, refroidissez et écalez.
-    Écrasez un jaune avec l’huile, une cuillerée d’eau, sel et poivre ; mêlez à la salade.
+    Écrasez un jaune avec le vinaigre, l’huile, une cuillerée d’eau, sel et poivre ; mêlez à la salade.
     Ajoutez la dinde en rubans et le reste des œufs en quartiers.
   es: |
     Ensalada del chef con pavo y huevo
     Cuece los huevos 10 minutos, enfría y pela.
-    Chafa una yema con el aceite, una cucharada de agua, sal y pimienta y aliña las hojas.
+    Chafa una yema con el vinagre, el aceite, una cucharada de agua, sal y pimienta y aliña las hojas.
     Añade el pavo en tiras y el resto del huevo en cuartos.
   ja: |
     ターキーと卵のシェフサラダ
     卵を10分ゆで、冷やして殻をむく。
-    黄身ひとつを油、水少々、塩こしょうとつぶし、葉野菜をあえる。
+    黄身ひとつを酢、油、水少々、塩こしょうとつぶし、葉野菜をあえる。
     細切りのターキーと、切った残りの卵をのせる。
   ko: |
     칠면조 햄 달걀 셰프 샐러드
     달걀을 10분 삶아 식혀 깐다.
-    노른자 하나를 기름, 물 약간, 소금, 후추와 으깨 채소를 버무린다.
+    노른자 하나를 식초, 기름, 물 약간, 소금, 후추와 으깨 채소를 버무린다.
     길게 썬 칠면조 햄과 조각낸 남은 달걀을 올린다.
   zh: |
     火鸡鸡蛋主厨沙拉
     鸡蛋煮10分钟，过凉去壳。
-    取一个蛋黄加油、少许水、盐和胡椒压匀，拌入菜叶。
+    取一个蛋黄加醋、油、少许水、盐和胡椒压匀，拌入菜叶。
     放上火鸡条和切瓣的其余鸡蛋。
 tuna-stuffed-avocados:
   category: salad
@@ -137,7 +137,7 @@ tuna-stuffed-avocados:
   es: |
     Aguacates rellenos de atún
     Abre los aguacates, quita el hueso y vacíalos guardando las cáscaras.
-    Chafa media pulpa con el zumo de lima, sal y pimienta y corta el resto en dados.
+    Chafa la mitad de la pulpa con el zumo de lima, sal y pimienta y corta el resto en dados.
     Mezcla con el atún escurrido y rellena.
   ja: |
     アボカドのツナ詰め
@@ -176,7 +176,7 @@ lemon-tuna-pasta:
   es: |
     Pasta con atún y limón
     Cuece la pasta unos 10 minutos en agua con sal y guarda una taza.
-    Desmiga el atún escurrido con el aceite, la ralladura, medio zumo y pimienta.
+    Desmiga el atún escurrido con el aceite, la ralladura, la mitad del zumo y pimienta.
     Mezcla con la pasta, liga con el agua y ajusta de limón.
   ja: |
     ツナとレモンのパスタ
@@ -279,7 +279,7 @@ bean-and-cheese-burritos:
   servings: 2
   minutes: 15
   colour: golden
-  ingredients: [beans 360 g, tortilla 4 piece, cheese 70 g, cooking_oil 1 tbsp, salt, black_pepper]
+  ingredients: [beans 360 g, flour_tortilla 4 piece, cheese 70 g, cooking_oil 1 tbsp, salt, black_pepper]
   en: |
     Bean and cheese burritos
     Fry the beans in the oil over medium heat for 5 minutes, mashing with splashes of water until creamy. Season.
@@ -357,35 +357,35 @@ apple-and-cheese-salad:
   servings: 2
   minutes: 10
   colour: green
-  ingredients: [apple 2 piece, cheese 120 g, salad_greens 120 g, olive_oil 1.5 tbsp, salt, black_pepper]
+  ingredients: [apple 2 piece, cheese 120 g, salad_greens 120 g, vinegar 2 tsp optional, olive_oil 1.5 tbsp, salt, black_pepper]
   en: |
     Apple and cheese salad
-    Grate a quarter of one apple and stir it with the oil, salt and pepper.
+    Grate a quarter of one apple and stir it with the vinegar, oil, salt and pepper.
     Slice the rest of the apples thinly and toss with the greens and this dressing.
     Crumble or shave the cheese on top.
   fr: |
     Salade de pommes au fromage
-    Râpez un quart de pomme et mêlez-le à l’huile, au sel et au poivre.
+    Râpez un quart de pomme et mêlez-le au vinaigre, à l’huile, au sel et au poivre.
     Émincez le reste des pommes et mélangez avec la salade et cette sauce.
     Parsemez de fromage en copeaux.
   es: |
     Ensalada de manzana y queso
-    Ralla un cuarto de manzana y mézclalo con aceite, sal y pimienta.
+    Ralla un cuarto de manzana y mézclalo con vinagre, aceite, sal y pimienta.
     Lamina el resto y mezcla con las hojas y el aliño.
     Reparte el queso en lascas.
   ja: |
     りんごとチーズのサラダ
-    りんごを少しすりおろし、油、塩こしょうと混ぜる。
+    りんごを少しすりおろし、酢、油、塩こしょうと混ぜる。
     残りは薄切りにし、葉野菜と一緒にあえる。
     チーズを崩してのせる。
   ko: |
     사과 치즈 샐러드
-    사과를 조금 갈아 기름, 소금, 후추와 섞는다.
+    사과를 조금 갈아 식초, 기름, 소금, 후추와 섞는다.
     나머지는 얇게 썰어 채소와 함께 버무린다.
     치즈를 부숴 올린다.
   zh: |
     苹果奶酪沙拉
-    取少许苹果磨泥，加油、盐和胡椒调匀。
+    取少许苹果磨泥，加醋、油、盐和胡椒调匀。
     其余切薄片，与菜叶和酱汁拌匀。
     撒上奶酪碎。
 avocado-and-egg-toast:

@@ -10,32 +10,32 @@ chicken-and-broccoli-rice-pot:
   en: |
     Chicken and broccoli rice pot
     Season the diced chicken well and brown in the oil over medium-high heat for 5 minutes.
-    Stir in the rice, water and salt, cover and cook over low heat for 10 minutes.
-    Lay small broccoli florets on top, cover for 7 minutes more, until the chicken reaches 74°C, and rest for 5 off the heat.
+    Stir in the rice, water and salt, bring to a boil, cover and cook over low heat for 10 minutes.
+    Lay small broccoli florets on top, cover for 7 minutes more, until the chicken reaches 74°C, and rest for 5 minutes off the heat.
   fr: |
     Riz au poulet et au brocoli
     Dorez le poulet en dés, bien assaisonné, dans l’huile 5 minutes à feu assez vif.
-    Ajoutez riz, eau et sel ; cuisez 10 minutes à couvert, à feu doux.
+    Ajoutez riz, eau et sel, portez à ébullition et cuisez 10 minutes à couvert, à feu doux.
     Posez le brocoli en fleurettes, couvrez 7 minutes (poulet à 74°C), puis laissez reposer 5 minutes.
   es: |
     Arroz con pollo y brócoli
     Dora el pollo en dados, bien salpimentado, en el aceite 5 minutos a fuego vivo.
-    Añade arroz, agua y sal, tapa y cuece 10 minutos a fuego suave.
-    Pon el brócoli en ramitos, tapa 7 minutos más (pollo a 74°C) y deja reposar 5.
+    Añade arroz, agua y sal, lleva a ebullición, tapa y cuece 10 minutos a fuego suave.
+    Pon el brócoli en ramitos, tapa 7 minutos más (pollo a 74°C) y deja reposar 5 minutos.
   ja: |
     鶏肉とブロッコリーのピラフ
     角切りの鶏肉に塩こしょうし、油で強めの中火で5分焼く。
-    米、水、塩を加え、ふたをして弱火で10分炊く。
+    米、水、塩を加えて沸かし、ふたをして弱火で10分炊く。
     小房のブロッコリーをのせて7分、鶏肉が74°Cになるまで加熱し、5分蒸らす。
   ko: |
     닭고기 브로콜리 솥밥
     깍둑 썬 닭고기에 간을 해 기름에 중강불로 5분 굽는다.
-    쌀, 물, 소금을 넣고 덮어 약불로 10분 익힌다.
+    쌀, 물, 소금을 넣고 끓으면 덮어 약불로 10분 익힌다.
     작게 썬 브로콜리를 올려 7분, 닭이 74°C가 되게 익히고 5분 뜸 들인다.
   zh: |
     西兰花鸡肉焖饭
     鸡丁加盐和胡椒，用油中大火煎5分钟。
-    加米、水和盐，加盖小火焖10分钟。
+    加米、水和盐烧开，加盖小火焖10分钟。
     铺上小朵西兰花再焖7分钟，至鸡肉74°C，关火焖5分钟。
 lemon-chicken-with-zucchini:
   category: skillet
@@ -69,7 +69,7 @@ lemon-chicken-with-zucchini:
     ズッキーニ、おろしたレモンの皮、果汁を加え、1分からめる。
   ko: |
     레몬 닭고기 애호박 볶음
-    도톰하게 썬 애호박을 기름 절반에 센불로 5분 구워 소금을 뿌리고 덜어 둔다.
+    도톰하게 썬 애호박을 기름 절반에 센 불로 5분 구워 소금을 뿌리고 덜어 둔다.
     썰어 간한 닭고기를 남은 기름에 8분, 74°C까지 굽는다.
     애호박, 레몬 제스트와 즙을 넣고 1분 볶는다.
   zh: |
@@ -98,7 +98,7 @@ lime-chicken-with-smashed-avocado:
     Écrasez l’avocat avec le reste du jus et du sel ; servez sur le poulet tranché.
   es: |
     Pollo a la lima con aguacate
-    Aplana el pollo sin hueso y marínalo 10 minutos con aceite, ralladura, medio zumo, sal y pimienta.
+    Aplana el pollo sin hueso y marínalo 10 minutos con aceite, ralladura, la mitad del zumo, sal y pimienta.
     Hazlo a la plancha a fuego vivo 5 minutos por lado, hasta 74°C.
     Chafa el aguacate con el resto del zumo y sal y sirve sobre el pollo en tiras.
   ja: |
@@ -124,35 +124,35 @@ chicken-fajita-skillet:
   servings: 2
   minutes: 20
   colour: red
-  ingredients: [chicken 320 g, bell_pepper 2 piece, onion 1 piece, cooking_oil 2 tbsp, salt, black_pepper]
+  ingredients: [chicken 320 g, bell_pepper 2 piece, onion 1 piece, taco_seasoning 1 tbsp optional, cooking_oil 2 tbsp, salt, black_pepper]
   en: |
     Chicken fajita skillet
-    Cut the chicken, peppers and onion into strips and season generously.
+    Cut the chicken, peppers and onion into strips and toss with the taco seasoning, salt and black pepper.
     Char the vegetables in half the oil over high heat for 6 minutes and lift out.
     Sear the chicken in the rest for 6 minutes, to 74°C, then toss it all with a splash of water to loosen the browned bits.
   fr: |
     Poêlée de poulet façon fajitas
-    Coupez poulet, poivrons et oignon en lanières ; assaisonnez bien.
+    Coupez poulet, poivrons et oignon en lanières ; enrobez d’épices à tacos, de sel et de poivre.
     Saisissez les légumes dans la moitié de l’huile 6 minutes à feu vif et réservez.
     Dorez le poulet dans le reste 6 minutes, jusqu’à 74°C. Remettez les légumes et déglacez d’un peu d’eau.
   es: |
     Fajitas de pollo al plato
-    Corta pollo, pimientos y cebolla en tiras y salpimienta bien.
+    Corta pollo, pimientos y cebolla en tiras y mezcla con el sazonador para tacos, sal y pimienta.
     Tuesta la verdura en la mitad del aceite 6 minutos a fuego fuerte y sácala.
     Dora el pollo en el resto 6 minutos, hasta 74°C, y mezcla todo con un poco de agua.
   ja: |
     鶏肉とパプリカのファヒータ風
-    鶏肉、パプリカ、玉ねぎを細切りにし、しっかり塩こしょうする。
+    鶏肉、パプリカ、玉ねぎを細切りにし、タコスシーズニングと塩こしょうをまぶす。
     野菜を油の半量で強火で6分焼き、取り出す。
     残りの油で鶏肉を6分、74°Cまで焼き、野菜と水少々を加えて混ぜる。
   ko: |
     치킨 파히타 볶음
-    닭고기, 파프리카, 양파를 길게 썰어 넉넉히 간한다.
-    채소를 기름 절반에 센불로 6분 구워 덜어 둔다.
+    닭고기, 파프리카, 양파를 길게 썰어 타코 시즈닝, 소금, 후추에 버무린다.
+    채소를 기름 절반에 센 불로 6분 구워 덜어 둔다.
     남은 기름에 닭을 6분, 74°C까지 굽고 채소와 물 약간을 넣어 섞는다.
   zh: |
     法希塔风味甜椒鸡柳
-    鸡肉、甜椒和洋葱切条，撒足盐和胡椒。
+    鸡肉、甜椒和洋葱切条，拌上塔可调味料、盐和胡椒。
     蔬菜用一半油大火煎6分钟，盛出。
     余油煎鸡肉6分钟至74°C，加蔬菜和少许水炒匀。
 spinach-stuffed-chicken:
@@ -226,7 +226,7 @@ yogurt-chicken-with-cucumber:
   ko: |
     요거트 닭구이와 오이 소스
     깍둑 썬 닭을 요거트 삼분의 일, 기름, 소금, 후추에 15분 냉장해 재운다.
-    그릴 센불에 뒤집으며 12분, 74°C까지 굽는다.
+    그릴 센 불에 뒤집으며 12분, 74°C까지 굽는다.
     남은 요거트에 다진 오이와 소금을 섞어 닭 밑에 깐다.
   zh: |
     酸奶烤鸡配黄瓜酱
@@ -401,32 +401,32 @@ smash-burger-tacos:
   en: |
     Smash burger tacos
     Press the meat thinly over one side of each tortilla, right to the edge, and season.
-    Fry meat side down in the oiled pan over medium-high heat for 3 minutes, until crusty and 71°C.
+    Fry meat side down in the oiled pan over medium-high heat for 3 minutes, until crusty and 74°C.
     Flip, add the cheese, cover for 1 minute to melt, and fold.
   fr: |
     Tacos smash burger
     Étalez la viande finement sur chaque tortilla, jusqu’au bord, et assaisonnez.
-    Cuisez côté viande dans la poêle huilée 3 minutes à feu assez vif, jusqu’à 71°C.
+    Cuisez côté viande dans la poêle huilée 3 minutes à feu assez vif, jusqu’à 74°C.
     Retournez, ajoutez le fromage, couvrez 1 minute et pliez.
   es: |
     Tacos smash burger con queso
     Extiende la carne fina sobre cada tortilla, hasta el borde, y salpimienta.
-    Hazlas por el lado de la carne en la sartén engrasada 3 minutos a fuego vivo, hasta 71°C.
+    Hazlas por el lado de la carne en la sartén engrasada 3 minutos a fuego vivo, hasta 74°C.
     Gira, pon el queso, tapa 1 minuto y dobla.
   ja: |
     スマッシュバーガータコス
     ひき肉をトルティーヤの端まで薄く広げ、塩こしょうする。
-    油をひき、肉の面を強めの中火で3分、71°Cまで焼く。
+    油をひき、肉の面を強めの中火で3分、74°Cまで焼く。
     返してチーズをのせ、ふたをして1分おき、折る。
   ko: |
     스매시 버거 타코
     고기를 토르티야 끝까지 얇게 펴고 간한다.
-    기름 두른 팬에 고기 쪽을 중강불로 3분, 71°C까지 굽는다.
+    기름 두른 팬에 고기 쪽을 중강불로 3분, 74°C까지 굽는다.
     뒤집어 치즈를 올리고 1분 덮었다가 접는다.
   zh: |
-    压扁汉堡塔可
+    汉堡肉饼塔可
     肉末在每张饼上薄薄压满，撒盐和胡椒。
-    锅抹油，肉面朝下中大火煎3分钟至71°C。
+    锅抹油，肉面朝下中大火煎3分钟至74°C。
     翻面放奶酪，加盖1分钟，对折。
 ground-meat-and-sweet-potato-skillet:
   category: skillet
@@ -439,32 +439,32 @@ ground-meat-and-sweet-potato-skillet:
   ingredients: [ground_meat 280 g, sweet_potato 2 piece, bell_pepper 1 piece, cooking_oil 1 tbsp, salt, black_pepper]
   en: |
     Ground meat and sweet potato skillet
-    Brown the seasoned meat in the oil over medium-high heat for 6 minutes, breaking it up (71°C).
+    Brown the seasoned meat in the oil over medium-high heat for 6 minutes, breaking it up (74°C).
     Add the finely diced sweet potatoes and pepper and a splash of water, cover and cook over medium heat for 10 minutes.
     Uncover and fry for 4 minutes, until tender with crisp edges.
   fr: |
     Poêlée de viande hachée à la patate douce
-    Dorez la viande assaisonnée dans l’huile 6 minutes à feu assez vif (71°C).
+    Dorez la viande assaisonnée dans l’huile 6 minutes à feu assez vif (74°C).
     Ajoutez patates douces et poivron en petits dés et un peu d’eau ; couvrez 10 minutes à feu moyen.
     Découvrez et laissez rissoler 4 minutes.
   es: |
     Salteado de carne picada y boniato
-    Dora la carne salpimentada en el aceite 6 minutos a fuego vivo (71°C).
+    Dora la carne salpimentada en el aceite 6 minutos a fuego vivo (74°C).
     Añade boniato y pimiento en daditos y un poco de agua; tapa 10 minutos a fuego medio.
     Destapa y dora 4 minutos.
   ja: |
     ひき肉とさつまいもの炒め物
-    塩こしょうしたひき肉を油で強めの中火で6分炒める（71°C）。
+    塩こしょうしたひき肉を油で強めの中火で6分炒める（74°C）。
     小さく切ったさつまいもとパプリカ、水少々を加え、ふたをして中火で10分蒸す。
     ふたを取り、4分こんがり炒める。
   ko: |
     다진 고기 고구마 볶음
-    간한 고기를 기름에 중강불로 6분 볶는다(71°C).
+    간한 고기를 기름에 중강불로 6분 볶는다(74°C).
     잘게 썬 고구마와 파프리카, 물 약간을 넣고 덮어 중불로 10분 익힌다.
     뚜껑을 열고 4분 노릇하게 볶는다.
   zh: |
     肉末炒红薯丁
-    肉末调味，用油中大火炒散6分钟（71°C）。
+    肉末调味，用油中大火炒散6分钟（74°C）。
     加红薯丁、甜椒丁和少许水，加盖中火焖10分钟。
     开盖再炒4分钟至边缘焦香。
 burger-bowl:
@@ -479,32 +479,32 @@ burger-bowl:
   en: |
     Burger bowl
     Season the meat and shape it into small, thin patties.
-    Fry over medium-high heat for 3 minutes a side, to 71°C.
+    Fry over medium-high heat for 3 minutes a side, to 74°C.
     Toss the greens and diced tomatoes with the oil and salt and top with the hot patties.
   fr: |
     Salade façon burger
     Assaisonnez la viande et formez de petits steaks fins.
-    Poêlez à feu assez vif 3 minutes par face, jusqu’à 71°C.
+    Poêlez à feu assez vif 3 minutes par face, jusqu’à 74°C.
     Posez-les sur la salade et les tomates en dés, huilées et salées.
   es: |
     Bol de hamburguesa con ensalada
     Salpimienta la carne y forma hamburguesitas finas.
-    Hazlas a fuego vivo 3 minutos por lado, hasta 71°C.
+    Hazlas a fuego vivo 3 minutos por lado, hasta 74°C.
     Sirve sobre las hojas y el tomate en dados, aliñados con aceite y sal.
   ja: |
     バーガーサラダボウル
     ひき肉に塩こしょうし、小さく薄いパティにする。
-    強めの中火で片面3分ずつ、71°Cまで焼く。
+    強めの中火で片面3分ずつ、74°Cまで焼く。
     葉野菜と角切りのトマトを油と塩であえ、パティをのせる。
   ko: |
     버거 샐러드 볼
     고기에 간을 해 작고 얇은 패티로 빚는다.
-    중강불로 한 면당 3분씩, 71°C까지 굽는다.
+    중강불로 한 면당 3분씩, 74°C까지 굽는다.
     채소와 썬 토마토를 기름, 소금에 버무리고 패티를 올린다.
   zh: |
     汉堡肉沙拉碗
     肉末调味，做成小薄饼。
-    中大火每面煎3分钟至71°C。
+    中大火每面煎3分钟至74°C。
     菜叶和番茄丁拌油和盐，放上热肉饼。
 joes-special:
   category: skillet
@@ -517,32 +517,32 @@ joes-special:
   ingredients: [ground_meat 220 g, spinach 180 g, egg 4 piece, olive_oil 2 tsp, salt, black_pepper]
   en: |
     Joe’s special (meat, spinach and egg scramble)
-    Brown the seasoned meat in the oil over medium-high heat for 6 minutes (71°C).
+    Brown the seasoned meat in the oil over medium-high heat for 6 minutes (74°C).
     Add the spinach and cook for 3 minutes, until its water has gone.
     Lower the heat, pour in the beaten eggs and stir for 2 minutes, until set.
   fr: |
     Joe’s special (brouillade de viande aux épinards)
-    Dorez la viande assaisonnée dans l’huile 6 minutes à feu assez vif (71°C).
+    Dorez la viande assaisonnée dans l’huile 6 minutes à feu assez vif (74°C).
     Ajoutez les épinards et laissez leur eau s’évaporer 3 minutes.
     Baissez le feu, versez les œufs battus et remuez 2 minutes, jusqu’à ce qu’ils soient pris.
   es: |
     Revuelto de carne picada y espinacas
-    Dora la carne salpimentada en el aceite 6 minutos a fuego vivo (71°C).
+    Dora la carne salpimentada en el aceite 6 minutos a fuego vivo (74°C).
     Añade las espinacas y cocina 3 minutos, hasta que pierdan el agua.
     Baja el fuego, vierte el huevo batido y remueve 2 minutos, hasta cuajar.
   ja: |
     ひき肉とほうれん草の卵炒め
-    塩こしょうしたひき肉を油で強めの中火で6分炒める（71°C）。
+    塩こしょうしたひき肉を油で強めの中火で6分炒める（74°C）。
     ほうれん草を加え、3分炒めて水分を飛ばす。
     火を弱めて溶き卵を入れ、固まるまで2分混ぜる。
   ko: |
     다진 고기 시금치 스크램블
-    간한 고기를 기름에 중강불로 6분 볶는다(71°C).
+    간한 고기를 기름에 중강불로 6분 볶는다(74°C).
     시금치를 넣고 물기가 날아가게 3분 볶는다.
     불을 줄이고 푼 달걀을 부어 2분 저어 굳힌다.
   zh: |
     肉末菠菜炒蛋
-    肉末调味，用油中大火炒6分钟（71°C）。
+    肉末调味，用油中大火炒6分钟（74°C）。
     加菠菜炒3分钟至水分收干。
     转小火，倒入蛋液炒2分钟至凝固。
 tefteli-meatballs-with-rice-and-carrot:
@@ -557,33 +557,33 @@ tefteli-meatballs-with-rice-and-carrot:
   en: |
     Tefteli (rice meatballs braised with carrots)
     Parboil the rice for 8 minutes, cool under the tap and knead into the well-seasoned meat. Roll into balls.
-    Brown in the oil over medium heat for 6 minutes, then add the grated carrots and fry for 4.
-    Add the water and salt, cover and simmer for 25 minutes, until the rice is soft and the centres reach 71°C.
+    Brown in the oil over medium heat for 6 minutes, then add the grated carrots and fry for 4 minutes.
+    Add the water and salt, cover and simmer for 25 minutes, until the rice is soft and the centres reach 74°C.
   fr: |
     Tefteli (boulettes au riz et aux carottes)
     Précuisez le riz 8 minutes, rafraîchissez-le et mêlez-le à la viande assaisonnée. Formez des boulettes.
-    Dorez-les dans l’huile 6 minutes à feu moyen, puis 4 avec les carottes râpées.
-    Ajoutez l’eau, salez et mijotez 25 minutes à couvert, jusqu’à 71°C.
+    Dorez-les dans l’huile 6 minutes à feu moyen, puis 4 minutes avec les carottes râpées.
+    Ajoutez l’eau, salez et mijotez 25 minutes à couvert, jusqu’à 74°C.
   es: |
     Tefteli (albóndigas con arroz y zanahoria)
     Hierve el arroz 8 minutos, enfríalo y amásalo con la carne salpimentada. Forma bolas.
     Dóralas en el aceite 6 minutos a fuego medio y 4 más con la zanahoria rallada.
-    Añade el agua y sal, tapa y guisa 25 minutos, hasta 71°C.
+    Añade el agua y sal, tapa y guisa 25 minutos, hasta 74°C.
   ja: |
     テフテリ（米入り肉団子のにんじん煮）
     米を8分ゆでて冷まし、塩こしょうしたひき肉と練って丸める。
     油で中火で6分焼き、おろしたにんじんを加えて4分炒める。
-    水と塩を加え、ふたをして25分、中心が71°Cになるまで煮る。
+    水と塩を加え、ふたをして25分、中心が74°Cになるまで煮る。
   ko: |
     테프텔리 (쌀 미트볼 당근조림)
     쌀을 8분 삶아 식히고 간한 고기와 치대 동그랗게 빚는다.
     기름에 중불로 6분 굽고 간 당근을 넣어 4분 볶는다.
-    물과 소금을 넣고 덮어 25분, 속이 71°C가 되게 조린다.
+    물과 소금을 넣고 덮어 25분, 속이 74°C가 되게 조린다.
   zh: |
     俄式胡萝卜炖米肉丸
     大米煮8分钟过凉，与调味的肉末拌匀，搓成丸子。
     用油中火煎6分钟，加胡萝卜丝炒4分钟。
-    加水和盐，加盖炖25分钟，至米软且中心71°C。
+    加水和盐，加盖炖25分钟，至米软且中心74°C。
 sausage-potato-and-broccoli-traybake:
   category: roast
   cuisine: american
@@ -597,32 +597,32 @@ sausage-potato-and-broccoli-traybake:
     Sausage, potato and broccoli traybake
     Toss the diced potatoes with half the oil and salt and roast with the sausages at 210°C for 20 minutes.
     Turn them and add the broccoli florets, tossed with the remaining oil and pepper.
-    Roast for 15 minutes, until the tips char and the sausages reach 71°C.
+    Roast for 15 minutes, until the tips char and the sausages reach 74°C.
   fr: |
     Saucisses, pommes de terre et brocoli au four
     Enfournez les saucisses et les pommes de terre en dés, salées et mêlées à la moitié de l’huile, 20 minutes à 210°C.
     Retournez et ajoutez les fleurettes de brocoli huilées et poivrées.
-    Poursuivez 15 minutes, jusqu’à 71°C à cœur.
+    Poursuivez 15 minutes, jusqu’à 74°C à cœur.
   es: |
     Salchichas al horno con patata y brócoli
     Asa las salchichas y la patata en dados con sal y la mitad del aceite 20 minutos a 210°C.
     Remueve y añade el brócoli con el resto del aceite y pimienta.
-    Asa 15 minutos, hasta que las salchichas lleguen a 71°C.
+    Asa 15 minutos, hasta que las salchichas lleguen a 74°C.
   ja: |
-    ソーセージとじゃがいも、ブロッコリーの天板焼き
+    ソーセージとじゃがいも、ブロッコリーのオーブン焼き
     角切りのじゃがいもに油の半量と塩をからめ、ソーセージと210°Cで20分焼く。
     返して、残りの油とこしょうをからめたブロッコリーを加える。
-    ソーセージが71°Cになるまで15分焼く。
+    ソーセージが74°Cになるまで15分焼く。
   ko: |
     소시지 감자 브로콜리 오븐구이
     깍둑 썬 감자를 기름 절반과 소금에 버무려 소시지와 210°C에서 20분 굽는다.
     뒤집고 남은 기름과 후추에 버무린 브로콜리를 넣는다.
-    소시지가 71°C가 되도록 15분 굽는다.
+    소시지가 74°C가 되도록 15분 굽는다.
   zh: |
-    香肠土豆西兰花烤盘
+    土豆西兰花烤香肠
     土豆丁拌一半油和盐，与香肠210°C烤20分钟。
     翻面，加入拌了余油和胡椒的西兰花。
-    再烤15分钟，至香肠中心71°C。
+    再烤15分钟，至香肠中心74°C。
 sausage-bean-and-spinach-stew:
   category: stew
   cuisine: italian
@@ -635,32 +635,32 @@ sausage-bean-and-spinach-stew:
   en: |
     Sausage, bean and spinach stew
     Brown the thickly sliced sausages in the oil over medium heat for 7 minutes.
-    Add the beans and water and simmer for 6 minutes, crushing some to thicken, until the sausage reaches 71°C.
+    Add the beans and water and simmer for 6 minutes, crushing some to thicken, until the sausage reaches 74°C.
     Wilt in the spinach for 2 minutes and add pepper.
   fr: |
     Mijoté de saucisses, haricots et épinards
     Dorez les saucisses en tronçons dans l’huile 7 minutes à feu moyen.
-    Ajoutez haricots et eau ; mijotez 6 minutes en en écrasant quelques-uns (saucisse à 71°C).
+    Ajoutez haricots et eau ; mijotez 6 minutes en en écrasant quelques-uns (saucisse à 74°C).
     Faites-y tomber les épinards 2 minutes et poivrez.
   es: |
     Alubias con salchichas y espinacas
     Dora las salchichas troceadas en el aceite 7 minutos a fuego medio.
-    Añade las alubias y el agua y cuece 6 minutos, chafando algunas (salchicha a 71°C).
+    Añade las alubias y el agua y cuece 6 minutos, chafando algunas (salchicha a 74°C).
     Incorpora las espinacas 2 minutos y pon pimienta.
   ja: |
     ソーセージと豆、ほうれん草の煮込み
     厚切りのソーセージを油で中火で7分焼く。
-    豆と水を加え、少しつぶしながら6分煮る（ソーセージは71°C）。
+    豆と水を加え、少しつぶしながら6分煮る（ソーセージは74°C）。
     ほうれん草を加えて2分煮て、こしょうをふる。
   ko: |
     소시지 콩 시금치 스튜
     도톰하게 썬 소시지를 기름에 중불로 7분 굽는다.
-    콩과 물을 넣고 조금 으깨며 6분 끓인다(소시지 71°C).
+    콩과 물을 넣고 조금 으깨며 6분 끓인다(소시지 74°C).
     시금치를 넣어 2분 익히고 후추를 뿌린다.
   zh: |
     香肠菠菜炖豆
     香肠切厚片，用油中火煎7分钟。
-    加豆子和水煮6分钟，压碎一些增稠（香肠达71°C）。
+    加豆子和水煮6分钟，压碎一些增稠（香肠达74°C）。
     下菠菜煮2分钟，撒胡椒。
 hutspot-with-sausage:
   category: skillet
@@ -674,32 +674,32 @@ hutspot-with-sausage:
   en: |
     Hutspot (carrot and potato mash) with sausage
     Boil the carrots and potatoes in chunks in salted water for 20 minutes, until soft.
-    Meanwhile fry the sausages in the oil over medium heat for 14 minutes, turning, to 71°C.
+    Meanwhile fry the sausages in the oil over medium heat for 14 minutes, turning, to 74°C.
     Drain the vegetables, mash roughly with the pan juices and pepper, and top with the sausages.
   fr: |
     Stoemp aux carottes et saucisses
     Cuisez carottes et pommes de terre en morceaux 20 minutes à l’eau salée.
-    Entre-temps, dorez les saucisses dans l’huile 14 minutes à feu moyen, jusqu’à 71°C.
+    Entre-temps, dorez les saucisses dans l’huile 14 minutes à feu moyen, jusqu’à 74°C.
     Écrasez les légumes égouttés avec le jus de la poêle, poivrez et posez les saucisses dessus.
   es: |
     Puré de zanahoria y patata con salchichas
     Cuece zanahorias y patatas troceadas 20 minutos en agua con sal.
-    Mientras, dora las salchichas en el aceite 14 minutos a fuego medio, hasta 71°C.
+    Mientras, dora las salchichas en el aceite 14 minutos a fuego medio, hasta 74°C.
     Escurre la verdura, aplástala con el jugo de la sartén y pimienta y sirve con las salchichas.
   ja: |
     ヒュッツポット（にんじんのマッシュとソーセージ）
     切ったにんじんとじゃがいもを塩水で20分ゆでる。
-    その間にソーセージを油で中火で14分、71°Cまで焼く。
+    その間にソーセージを油で中火で14分、74°Cまで焼く。
     野菜の湯を切り、焼き汁とこしょうで粗くつぶしてソーセージをのせる。
   ko: |
     당근 감자 매시와 소시지
     썬 당근과 감자를 소금물에 20분 삶는다.
-    그동안 소시지를 기름에 중불로 14분, 71°C까지 굽는다.
+    그동안 소시지를 기름에 중불로 14분, 74°C까지 굽는다.
     채소를 건져 팬의 육즙, 후추와 으깨고 소시지를 올린다.
   zh: |
     荷兰胡萝卜土豆泥配香肠
     胡萝卜和土豆切块，盐水煮20分钟至软。
-    同时用油中火翻煎香肠14分钟至71°C。
+    同时用油中火翻煎香肠14分钟至74°C。
     蔬菜沥干，加煎汁和胡椒粗压成泥，放上香肠。
 ham-and-mushroom-pasta:
   category: pasta
@@ -713,12 +713,12 @@ ham-and-mushroom-pasta:
   en: |
     Ham and mushroom pasta
     Boil the pasta in salted water for about 10 minutes, saving a cup of the water.
-    Meanwhile brown the sliced mushrooms in the oil over high heat for 6 minutes, then add the ham in strips for 2.
+    Meanwhile brown the sliced mushrooms in the oil over high heat for 6 minutes, then add the ham in strips for 2 minutes.
     Toss with the pasta, pepper and enough of the water to make it glossy.
   fr: |
     Pâtes au jambon et aux champignons
     Cuisez les pâtes environ 10 minutes à l’eau salée ; gardez une tasse d’eau.
-    Entre-temps, dorez les champignons émincés dans l’huile 6 minutes à feu vif, puis 2 avec le jambon en lanières.
+    Entre-temps, dorez les champignons émincés dans l’huile 6 minutes à feu vif, puis 2 minutes avec le jambon en lanières.
     Mêlez aux pâtes, poivrez et liez avec l’eau de cuisson.
   es: |
     Pasta con jamón y champiñones
@@ -733,7 +733,7 @@ ham-and-mushroom-pasta:
   ko: |
     햄 버섯 파스타
     파스타를 소금물에 약 10분 삶고 면수를 남긴다.
-    그동안 썬 버섯을 기름에 센불로 6분, 채 썬 햄을 넣고 2분 볶는다.
+    그동안 썬 버섯을 기름에 센 불로 6분, 채 썬 햄을 넣고 2분 볶는다.
     파스타, 후추, 면수를 넣어 윤기 나게 섞는다.
   zh: |
     火腿蘑菇意面

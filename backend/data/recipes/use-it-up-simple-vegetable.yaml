@@ -49,7 +49,7 @@ garlicky-spinach-pasta:
   en: |
     Garlicky spinach pasta
     Boil the pasta in salted water for about 10 minutes, saving a cup of the water.
-    Meanwhile fry the sliced garlic in the oil over low heat for 3 minutes, until pale gold. Wilt in the spinach for 2.
+    Meanwhile fry the sliced garlic in the oil over low heat for 3 minutes, until pale gold. Wilt in the spinach for 2 minutes.
     Toss with the pasta, a splash of its water, salt and pepper.
   fr: |
     Pâtes aux épinards et à l’ail
@@ -59,7 +59,7 @@ garlicky-spinach-pasta:
   es: |
     Pasta con espinacas al ajillo
     Cuece la pasta unos 10 minutos en agua con sal y guarda una taza.
-    Mientras, dora el ajo laminado en el aceite 3 minutos a fuego suave y rehoga las espinacas 2.
+    Mientras, dora el ajo laminado en el aceite 3 minutos a fuego suave y rehoga las espinacas 2 minutos.
     Mezcla con la pasta, algo de su agua, sal y pimienta.
   ja: |
     ほうれん草のガーリックパスタ
@@ -224,7 +224,7 @@ dairy-free-cream-of-mushroom-soup:
     無糖の植物性ミルクと撹拌して温め、こしょうときのこをのせる。
   ko: |
     비건 버섯 크림수프
-    썬 버섯을 기름에 센불로 8분 볶아 조금 덜어 둔다.
+    썬 버섯을 기름에 센 불로 8분 볶아 조금 덜어 둔다.
     깍둑 썬 감자, 물, 소금을 넣고 덮어 12분 끓인다.
     무가당 식물성 우유와 갈아 데우고 후추와 남긴 버섯을 올린다.
   zh: |
@@ -419,7 +419,7 @@ cucumber-and-egg-fried-rice:
     きゅうりを加えて1分炒め、塩こしょうする。
   ko: |
     오이 달걀볶음밥
-    오이는 씨를 빼고 잘게 썬다. 달걀을 기름에 센불로 1분 볶는다.
+    오이는 씨를 빼고 잘게 썬다. 달걀을 기름에 센 불로 1분 볶는다.
     밥을 넣고 속까지 뜨겁게 4분 볶는다.
     오이를 넣어 1분 볶고 간한다.
   zh: |
