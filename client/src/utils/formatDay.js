@@ -1,10 +1,9 @@
-import { momentOf } from '@meal-planner/kitchen/dates.js';
-
 const STYLES = {
   short: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
   weekdayAlone: { weekday: 'short' },
   full: { weekday: 'long', day: 'numeric', month: 'long' },
+  time: { hour: 'numeric', minute: '2-digit' },
   year: { day: 'numeric', month: 'short', year: 'numeric' },
 };
 
@@ -23,5 +22,4 @@ export const formatDay = (day, language, style = 'short') => {
 export const formatDueDay = (day, language, today) =>
   formatDay(day, language, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'year');
 
-export const formatTime = (time, language) =>
-  momentOf('2000-01-01', time).toLocaleTimeString(language, { hour: 'numeric', minute: '2-digit' });
+export const formatTime = (time, language) => formatDay(`2000-01-01T${time}:00Z`, language, 'time');
