@@ -22,11 +22,11 @@ const FONT_FILES = {
 
 const App = () => {
   const [fontsReady, fontError] = useFonts(FONT_FILES);
-  const stage = useDevice((device) => device.stage);
+  const { stage, language } = useDevice();
   const isReady = stage && (fontsReady || fontError);
 
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider lang={language}>
       <StatusBar style="dark" />
       <CrashGuard>
         <Suspense fallback={<Backdrop />}>

@@ -139,3 +139,27 @@ browserTest(
     await expectRows(page, /^Spinach \| Expired/);
   },
 );
+
+browserTest('closed in the middle of a write, the app keeps all of it or none', async (page) => {
+  await onboard(page);
+  await addFoods(page, ['rice']);
+  await openEditor(page);
+  await field(page, 'Name').fill('milk\neggs\ntofu');
+  await button(page, 'Review 3 items').click();
+  // The rows reach the database, but the transaction's end never does.
+  const reachedCommit = page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const { postMessage } = window.Worker.prototype;
+        window.Worker.prototype.postMessage = function post(message) {
+          if (message.data?.source === 'COMMIT') resolve();
+          else postMessage.call(this, message);
+        };
+      }),
+  );
+  await button(page, 'Add 3 items').click();
+  await reachedCommit;
+  await page.reload();
+  await addFoods(page, ['pasta']);
+  await radio(page, 'All, 2').waitFor();
+});

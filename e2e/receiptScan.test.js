@@ -57,7 +57,7 @@ browserTest(
 );
 
 browserTest(
-  'dates count from the purchase and follow a line; a flagged line needs a name',
+  'dates count from the purchase and follow a line; a flagged line keeps its printed words',
   async (page) => {
     await openScan(page);
     const lines = [
@@ -74,6 +74,8 @@ browserTest(
     assert.ok((await dueOf('CHKN')) > (await dayFromNow(page, 80)));
 
     await seeText(cardOf(page, 'MISC'), 'No food found in this line');
+    assert.equal(await field(cardOf(page, 'MISC'), 'Name').inputValue(), 'MISC');
+    await field(cardOf(page, 'MISC'), 'Name').fill('');
     await button(page, 'Add 2 items').click();
     await seeText(page, 'Enter a name.');
     await field(cardOf(page, 'MISC'), 'Name').fill('Yogurt');

@@ -55,6 +55,12 @@ const drawnBy = ({ ingredient: { amount, unit }, lacking, draws }) =>
     ? { amount: amount - lacking, unit, itemIds: draws.map(({ entry }) => entry.item.id) }
     : null;
 
+/** One assessed line as a purchase: a short one is topped up, and any other bought in full. */
+export const purchaseOfLine = (recipe, line) => ({
+  ...purchaseOf(recipe, line.ingredient),
+  stocked: line.status === 'short' ? drawnBy(line) : null,
+});
+
 /**
  * What to buy so that each of the meals `{ recipe, stock, scale }` can be cooked in turn. Each meal
  * finds only what the ones before it left, so food that is counted on twice is bought once more.

@@ -16,6 +16,7 @@ const SOURCES = [
   'metro.config.js',
   'src',
   'assets',
+  'public',
   '../kitchen',
   '../package-lock.json',
 ];

@@ -6,7 +6,7 @@ import {
   foodName,
   lineageOf,
 } from '@meal-planner/kitchen';
-import { useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useWords } from './useWords';
 
 const EVERYTHING = { place: 'all', band: null, text: '', ids: null };
@@ -57,9 +57,11 @@ export const useInventoryView = (items, today, reminded) => {
         .map((item) => ({ item, band: expiryBand(daysLeftOf(item, today)) })),
     [items, today],
   );
+  // The field and its offers answer a key first; the list follows.
+  const text = useDeferredValue(filter.text);
+  const { place, band, ids } = filter;
   const shown = useMemo(() => {
-    const { place, band, ids } = filter;
-    const words = foldText(filter.text).split(' ').filter(Boolean);
+    const words = foldText(text).split(' ').filter(Boolean);
     return rows
       .filter(
         (row) => (place === 'all' || row.item.location === place) && (!band || row.band === band),
@@ -70,15 +72,16 @@ export const useInventoryView = (items, today, reminded) => {
           (!ids || ids.includes(item.id)) &&
           words.every((word) => searchTextOf(item, language).includes(word)),
       );
-  }, [rows, filter, language]);
+  }, [rows, text, place, band, ids, language]);
 
   const change = (fields) => setFilter((current) => ({ ...current, ids: null, ...fields }));
   return {
     shown,
+    filterKey: [text, place, band, ids].join(),
     state: { ...filter, counts: countRows(rows, filter.place) },
     showPlace: (place) => change({ place }),
     showBand: (band) => change({ band }),
     showText: (text) => change({ text }),
-    showEverything: () => setFilter(EVERYTHING),
+    showEverything: useCallback(() => setFilter(EVERYTHING), []),
   };
 };

@@ -1,5 +1,5 @@
 import { UNMEASURED, formatNumber, quantityAtShare } from '@meal-planner/kitchen';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { BLANK_FORM, formOfItem, itemFormSchema, readItemForm } from '../store/itemForm';
 import { useCheckedForm } from './useCheckedForm';
 import { useWords } from './useWords';
@@ -18,8 +18,11 @@ export const useItemForm = (item) => {
     [values, item, language],
   );
 
-  const set = (fields) =>
-    Object.entries(fields).forEach(([field, value]) => form.setFieldValue(field, value));
+  const set = useCallback(
+    (fields) =>
+      Object.entries(fields).forEach(([field, value]) => form.setFieldValue(field, value)),
+    [form],
+  );
 
   return {
     values,

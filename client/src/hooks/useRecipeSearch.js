@@ -3,7 +3,7 @@ import { useOnline } from '../store/connection';
 import { searchRecipes, sortResults } from '../store/search';
 import { useWords } from './useWords';
 
-const TYPING_PAUSE_MS = 70;
+const TYPING_PAUSE_MS = 40;
 
 /** Searches as the cook types. The last results stay until the next ones come. */
 export const useRecipeSearch = (query, mode, { stock, assess }) => {

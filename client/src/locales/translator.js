@@ -22,7 +22,12 @@ export const translatorFor = (language) => {
     i18n.pluralization.register(language, (_, count) =>
       PLURALS[language]?.(count) ? ['one', 'other'] : ['other'],
     );
-    const translate = (key, values) => i18n.t(key, { ...values, locale: language });
+    const fixedWords = new Map();
+    const translate = (key, values) => {
+      if (values) return i18n.t(key, { ...values, locale: language });
+      if (!fixedWords.has(key)) fixedWords.set(key, i18n.t(key, { locale: language }));
+      return fixedWords.get(key);
+    };
     translators.set(language, Object.assign(translate, { language }));
   }
   return translators.get(language);

@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import CrashGuard from '../components/common/CrashGuard';
+import { useWarmUp } from '../hooks/useWarmUp';
 import { useWords } from '../hooks/useWords';
 import HealthScreen from '../screens/HealthScreen';
 import EraseDataScreen from '../screens/EraseDataScreen';
@@ -57,6 +58,7 @@ const Screens = () => {
   const t = useWords();
   const [isReady, setReady] = useState(false);
   useEffect(() => (isReady ? watchReminderTaps(showReminded) : undefined), [isReady]);
+  useWarmUp(isReady);
   useEffect(() => watchEntitlement(), []);
   useEffect(() => watchHealthWrites(), []);
 

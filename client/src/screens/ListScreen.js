@@ -2,14 +2,12 @@ import Page from '../components/common/Page';
 import BoughtActions from '../components/list/BoughtActions';
 import ListLineField from '../components/list/ListLineField';
 import SectionedRows from '../components/list/SectionedRows';
-import { useIsTabLaidOut } from '../hooks/useIsTabLaidOut';
 import { useVisibleRecords } from '../hooks/useVisibleRecords';
 import { useWords } from '../hooks/useWords';
 
 const ListScreen = () => {
   const t = useWords();
   const rows = useVisibleRecords('shopping');
-  const isLaidOut = useIsTabLaidOut();
   const bought = rows.filter((row) => row.bought).length;
   return (
     <Page
@@ -19,7 +17,7 @@ const ListScreen = () => {
       footer={bought > 0 && <BoughtActions bought={bought} total={rows.length} />}
     >
       <ListLineField />
-      {isLaidOut && <SectionedRows rows={rows} />}
+      <SectionedRows rows={rows} />
     </Page>
   );
 };

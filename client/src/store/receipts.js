@@ -41,8 +41,9 @@ export const reviewStartOf = (scanned, language) => {
   const { text, name, code, price, category } = scanned;
   return {
     scanned,
-    name: capitalised(name ?? ''),
-    code: code ?? undefined,
+    // A line with no known food can be kept under its printed words; its figures are till codes.
+    name: capitalised(name ?? text.replace(/\d+\S*/g, '').trim()),
+    code: name === null ? null : (code ?? undefined),
     location: category === 'frozen' ? 'freezer' : undefined,
     printed: joinFacts([text, price !== null && priceInWords(price, language)]),
     isFlagged: name === null,

@@ -30,13 +30,13 @@ export default {
     fr: 'oignons nouveaux|oignons verts|cébette|ciboule|oignon botte|échalote verte|cive|oignon frais',
     es: 'cebolletas|cebolla de verdeo|cebollitas cambray|cebolla cambray|cebolla larga|cebolla china|cebolla verde|cebolla tierna|cebolla de rama|calçots',
     ja: 'ねぎ|葱|長ねぎ|長葱|ながねぎ|白ねぎ|しろねぎ|青ねぎ|あおねぎ|小ねぎ|こねぎ|万能ねぎ|ばんのうねぎ|細ねぎ|九条ねぎ|刻みねぎ|白髪ねぎ|わけぎ|分葱', ko: '대파|파|쪽파|실파|다진파|파채|깐대파|흙대파', zh: '葱|小葱|大葱|香葱|葱花|青葱|葱段|葱白|葱末|葱丝|京葱',
-    standIns: ['chives', 'leek', 'shallot'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'spring-onion',
+    standIns: ['chives', 'shallot'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'spring-onion',
     days: { fridge: 7, freezer: 330 }, kcal: 32, grams: { piece: 15, cup: 100, bunch: 100 }, // SR 11291, FoodKeeper 295
   },
   leek: {
     en: 'leeks', fr: 'poireaux|blanc de poireau|blancs de poireaux', es: 'puerros|poro|ajo porro|ajoporro',
     ja: 'リーキ|ポロねぎ|西洋ねぎ', ko: '리크|서양대파', zh: '韭葱|西洋大葱',
-    standIns: ['onion', 'spring_onion'], section: 'produce', place: 'fridge', unit: 'piece', art: 'spring-onion',
+    standIns: ['onion'], section: 'produce', place: 'fridge', unit: 'piece', art: 'spring-onion',
     days: { fridge: 11, freezer: 330 }, kcal: 61, grams: { piece: 120, cup: 89, bunch: 400 }, // SR 11246, FoodKeeper 289
   },
   garlic: {

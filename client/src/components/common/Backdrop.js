@@ -22,11 +22,7 @@ const Backdrop = ({ children }) => (
     end={{ x: 1, y: 1 }}
     style={styles.page}
   >
-    <View style={styles.decoration}>
-      {circles.map((circle) => (
-        <View key={circle.width} style={[styles.circle, circle]} />
-      ))}
-    </View>
+    {decoration}
     {children}
   </LinearGradient>
 );
@@ -36,5 +32,13 @@ const styles = StyleSheet.create({
   decoration: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   circle: { position: 'absolute', borderRadius: corners.round },
 });
+
+const decoration = (
+  <View style={styles.decoration}>
+    {circles.map((circle) => (
+      <View key={circle.width} style={[styles.circle, circle]} />
+    ))}
+  </View>
+);
 
 export default Backdrop;

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { groundOf } from '../../constants/paints';
 import { corners, space, tones } from '../../constants/tokens';
 import Words from './Words';
 
@@ -6,7 +7,7 @@ const Badge = ({ title, tone = 'plain' }) => (
   <Words
     variant="badge"
     colour={tones[tone].text}
-    style={[styles.badge, { backgroundColor: tones[tone].ground }]}
+    style={[styles.badge, groundOf(tones[tone].ground)]}
   >
     {title}
   </Words>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { layout } from '../../constants/layout';
+import { borderIn, groundOf } from '../../constants/paints';
 import { corners, palette, sizes, space, tones } from '../../constants/tokens';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -16,7 +17,7 @@ const Chip = ({ title, label = title, selected, icon, leading, tone, role, ...pr
       label={label}
       role={role ?? (isChoice ? 'checkbox' : 'button')}
       aria-checked={selected}
-      style={[styles.chip, look && { backgroundColor: look.ground, borderColor: look.accent }]}
+      style={[styles.chip, look && [groundOf(look.ground), borderIn(look.accent)]]}
       {...props}
     >
       {leading}

@@ -1,15 +1,15 @@
 import { describeIngredient } from '@meal-planner/kitchen';
-import { Image } from 'expo-image';
 import foodPictures from '../../constants/foodPictures';
+import { squareOf } from '../../constants/paints';
 import { sizes } from '../../constants/tokens';
+import Picture from './Picture';
 
 const UNKNOWN_FOOD = 'package';
 
 const FoodArt = ({ code, size = sizes.art }) => (
-  <Image
-    accessibilityLabel=""
+  <Picture
     source={foodPictures[describeIngredient(code)?.art ?? UNKNOWN_FOOD]}
-    style={{ width: size, height: size }}
+    style={squareOf(size)}
   />
 );
 

@@ -1,10 +1,10 @@
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
+import glyphs from '../../../assets/icons.json';
+import { glyphOfSize, textIn } from '../../constants/paints';
 import { palette, sizes } from '../../constants/tokens';
 
-export const iconFont = {
-  Ionicons: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
-};
+export const iconFont = { Ionicons: require('../../../assets/icons.ttf') };
 
 /** An Ionicons glyph. It is decoration: the control around it carries the name. */
 const Icon = ({ name, size = sizes.icon, colour = palette.ink }) => (
@@ -12,7 +12,7 @@ const Icon = ({ name, size = sizes.icon, colour = palette.ink }) => (
     aria-hidden
     allowFontScaling={false}
     selectable={false}
-    style={[styles.glyph, { fontSize: size, color: colour }]}
+    style={[styles.glyph, glyphOfSize(size), textIn(colour)]}
   >
     {String.fromCodePoint(glyphs[name])}
   </Text>
@@ -22,4 +22,4 @@ const styles = StyleSheet.create({
   glyph: { fontFamily: 'Ionicons' },
 });
 
-export default Icon;
+export default memo(Icon);

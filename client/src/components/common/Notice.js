@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
+import { groundOf } from '../../constants/paints';
 import { corners, sizes, space, tones } from '../../constants/tokens';
 import Icon from './Icon';
 import Words from './Words';
 
 /** A tinted line that says how things stand. Its children are what can be done about it. */
 const Notice = ({ message, tone = 'info', icon = 'information-circle', children }) => (
-  <View role="status" style={[styles.notice, { backgroundColor: tones[tone].ground }]}>
+  <View role="status" style={[styles.notice, groundOf(tones[tone].ground)]}>
     <View style={[layout.row, styles.message]}>
       <Icon name={icon} colour={tones[tone].text} />
       <Words variant="small" colour={tones[tone].text} style={layout.fill}>

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
+import { groundOf } from '../../constants/paints';
 import { corners, sizes, tones } from '../../constants/tokens';
 import Icon from './Icon';
 
 const RoundIcon = ({ icon, tone = 'good' }) => (
-  <View style={[layout.centred, styles.disc, { backgroundColor: tones[tone].ground }]}>
+  <View style={[layout.centred, styles.disc, groundOf(tones[tone].ground)]}>
     <Icon name={icon} size={sizes.smallIcon} colour={tones[tone].text} />
   </View>
 );

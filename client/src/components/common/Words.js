@@ -1,4 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
+import { textIn } from '../../constants/paints';
 import { palette, textStyles } from '../../constants/tokens';
 
 const HEADING_LEVELS = { display: 1, title: 2, section: 2 };
@@ -14,7 +15,7 @@ const Words = ({ variant = 'body', muted, colour, centred, style, ...props }) =>
       variants[variant],
       muted ? styles.muted : styles.ink,
       centred && styles.centred,
-      colour && { color: colour },
+      colour && textIn(colour),
       style,
     ]}
     {...props}

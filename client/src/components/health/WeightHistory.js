@@ -1,5 +1,4 @@
 import { dayOf } from '@meal-planner/kitchen';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { layout } from '../../constants/layout';
@@ -11,10 +10,9 @@ import { removeWeight } from '../../store/weights';
 import { formatDay } from '../../utils/formatDay';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
+import RowList from '../common/RowList';
 import Words from '../common/Words';
 import { weightInWords } from './weightInWords';
-
-const NO_ANCHOR = { disabled: true };
 
 const WeightRow = ({ entry, canEdit }) => {
   const t = useWords();
@@ -53,12 +51,10 @@ const WeightHistory = ({ canEdit, children }) => {
     [weights],
   );
   return (
-    <FlashList
+    <RowList
       data={entries}
       renderItem={({ item }) => <WeightRow entry={item} canEdit={canEdit} />}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={NO_ANCHOR}
-      contentContainerStyle={layout.listContent}
       ListHeaderComponent={
         <>
           {children}

@@ -23,7 +23,7 @@ const DraftCard = ({ line, onChange, onRemove }) => {
           {printed}
         </Words>
       )}
-      {isFlagged && draft.name === '' && (
+      {isFlagged && values.code === null && (
         <Notice tone="soon" icon="flag" message={t('review.flagged')} />
       )}
       <View style={styles.name}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { layout } from '../../constants/layout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -9,6 +8,7 @@ import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import Page from '../common/Page';
 import { askToDiscard } from '../common/QuestionSheet';
+import RowList from '../common/RowList';
 import DraftCard from './DraftCard';
 import { addDrafts } from './itemActions';
 
@@ -47,15 +47,13 @@ const DraftReview = ({ starts, estimate, source, header }) => {
         />
       }
     >
-      <FlashList
+      <RowList
         ref={list}
         data={lines}
         keyExtractor={keyOf}
         renderItem={({ item: line }) => (
           <DraftCard key={line.key} line={line} onChange={change} onRemove={remove} />
         )}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={layout.listContent}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyState icon="basket-outline" title={t('review.noLines')} />}
       />

@@ -1,15 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../constants/layout';
 import { space } from '../../constants/tokens';
 import { useWords } from '../../hooks/useWords';
 import { withSectionHeads } from '../../store/shopping';
 import EmptyState from '../common/EmptyState';
 import ListHead from '../common/ListHead';
+import RowList from '../common/RowList';
 import ListRow from './ListRow';
 
-const NO_ANCHOR = { disabled: true };
 const keyOf = (entry) => entry.id ?? entry;
 const kindOf = (entry) => typeof entry;
 
@@ -22,15 +20,11 @@ const SectionedRows = ({ rows }) => {
   const t = useWords();
   const entries = useMemo(() => withSectionHeads(rows), [rows]);
   return (
-    <FlashList
+    <RowList
       data={entries}
       renderItem={renderEntry}
       keyExtractor={keyOf}
       getItemType={kindOf}
-      drawDistance={space.xxl}
-      maintainVisibleContentPosition={NO_ANCHOR}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={layout.listContent}
       ListEmptyComponent={
         <View style={styles.empty}>
           <EmptyState icon="cart-outline" title={t('list.empty')} message={t('list.emptyHint')} />

@@ -1,17 +1,13 @@
 import { dayOf } from '@meal-planner/kitchen';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { layout } from '../../constants/layout';
-import { space } from '../../constants/tokens';
 import { useWords } from '../../hooks/useWords';
 import { useToday } from '../../store/clock';
 import { newestFirst } from '../../store/meals';
 import { loggedDayInWords } from '../../utils/mealWording';
 import ListHead from '../common/ListHead';
+import RowList from '../common/RowList';
 import MealRow from './MealRow';
 
-const NO_ANCHOR = { disabled: true };
-const idOf = ({ id }) => id;
 const dayEaten = (meal) => meal && dayOf(new Date(meal.eatenAt));
 
 const MealHistory = ({ meals }) => {
@@ -27,16 +23,7 @@ const MealHistory = ({ meals }) => {
       <MealRow meal={item} />
     </>
   );
-  return (
-    <FlashList
-      data={sorted}
-      renderItem={renderMeal}
-      keyExtractor={idOf}
-      drawDistance={space.xxl}
-      maintainVisibleContentPosition={NO_ANCHOR}
-      contentContainerStyle={layout.listContent}
-    />
-  );
+  return <RowList data={sorted} renderItem={renderMeal} />;
 };
 
 export default MealHistory;

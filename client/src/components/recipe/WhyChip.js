@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { layout } from '../../constants/layout';
+import { groundOf } from '../../constants/paints';
 import { corners, sizes, space, tones } from '../../constants/tokens';
 import { useWords } from '../../hooks/useWords';
 import { openSheet } from '../../store/sheet';
@@ -24,7 +25,7 @@ const WhyChip = ({ assessment, mood, onBack }) => {
       testID="why"
       label={t('why.open', { reason })}
       onPress={() => openSheet(WhySheet, { assessment, mood, onBack })}
-      style={[layout.row, styles.chip, { backgroundColor: ground }]}
+      style={[layout.row, styles.chip, groundOf(ground)]}
     >
       <Icon name={icon} size={sizes.smallIcon} colour={text} />
       <Words testID="reason" variant="small" colour={text} style={layout.fill}>

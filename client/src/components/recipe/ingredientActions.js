@@ -1,4 +1,4 @@
-import { purchaseOf, purchasesFor } from '@meal-planner/kitchen';
+import { purchaseOfLine, purchasesFor } from '@meal-planner/kitchen';
 import { currentTranslator } from '../../store/device';
 import { draftOfOffer } from '../../store/drafts';
 import { listPurchases } from '../../store/shopping';
@@ -23,14 +23,7 @@ export const addToList = async (purchases) => {
 export const listMissing = (recipe, scale) =>
   addToList(purchasesFor([{ recipe, scale, stock: currentStock() }]));
 
-/** A short ingredient is topped up; any other is bought in full, whatever the app thought. */
-export const listIngredient = (recipe, { ingredient, status, lacking }) => {
-  const stocked =
-    status === 'short' && lacking
-      ? { amount: ingredient.amount - lacking, unit: ingredient.unit }
-      : null;
-  return addToList([{ ...purchaseOf(recipe, ingredient), stocked }]);
-};
+export const listIngredient = (recipe, line) => addToList([purchaseOfLine(recipe, line)]);
 
 export const stockIngredient = (ingredient) => {
   const t = currentTranslator();

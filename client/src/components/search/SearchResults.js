@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
@@ -8,10 +7,10 @@ import Button from '../common/Button';
 import Chip from '../common/Chip';
 import EmptyState from '../common/EmptyState';
 import Notice from '../common/Notice';
+import RowList from '../common/RowList';
 import Words from '../common/Words';
 import DishCard from '../recipe/DishCard';
 
-const NO_ANCHOR = { disabled: true };
 const idOf = ({ recipe }) => recipe.id;
 const renderCard = ({ item }) => (
   <View style={styles.spaced}>
@@ -63,15 +62,11 @@ const SearchResults = ({
     return <ActivityIndicator aria-label={t('search.searching')} color={palette.deepGreen} />;
 
   return (
-    <FlashList
+    <RowList
       ref={list}
       data={results.shown}
       renderItem={renderCard}
       keyExtractor={idOf}
-      drawDistance={space.xxl}
-      maintainVisibleContentPosition={NO_ANCHOR}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={layout.listContent}
       ListHeaderComponent={<Counts results={results} />}
       ListEmptyComponent={
         <EmptyState

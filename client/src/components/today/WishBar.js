@@ -1,4 +1,5 @@
 import { MOODS } from '@meal-planner/kitchen';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { changeWish } from '../../store/ideas';
@@ -29,4 +30,4 @@ const WishBar = ({ wish }) => {
   );
 };
 
-export default WishBar;
+export default memo(WishBar);
