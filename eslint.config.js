@@ -26,11 +26,12 @@ const zones = [
 ];
 
 export default [
-  { ignores: ['client/dist*', 'client/.expo', '.cache', '**/*.json'] },
+  { ignores: ['client/dist*', 'client/.expo', '.cache', 'client/test/fixtures', '**/*.json'] },
   ...expo,
   {
     rules: {
       'import/named': 'error',
+      'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': ['error', { zones }],
       'no-undef': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -40,3 +40,9 @@ export const amountLeftOf = (t, item) => {
   if (item.unit !== UNMEASURED) return formatAmount(item.quantity, item.unit, t.language);
   return t('item.percent', { percent: Math.max(1, Math.round(100 * shareLeftOf(item))) });
 };
+
+export const timeAndEnergyOf = (t, { minutes, kcalPerServing }) =>
+  joinFacts([
+    minutes && t('recipe.minutes', { count: minutes }),
+    kcalPerServing && t('recipe.kcal', { count: kcalPerServing }),
+  ]);

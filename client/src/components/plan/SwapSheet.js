@@ -7,11 +7,10 @@ import { useWords } from '../../hooks/useWords';
 import { findMealOptions } from '../../store/plan';
 import { openSheet } from '../../store/sheet';
 import { missingInWords } from '../../utils/whyWording';
-import { joinFacts } from '../../utils/wording';
+import { joinFacts, timeAndEnergyOf } from '../../utils/wording';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import Words from '../common/Words';
-import { timeAndEnergyOf } from '../recipe/DishCard';
 import DishRow from './DishRow';
 import { aboutMeal, chooseForMeal } from './mealActions';
 

@@ -6,7 +6,7 @@ import { useWords } from '../../hooks/useWords';
 import { closeSheet } from '../../store/sheet';
 import { goTo } from '../../utils/navigate';
 import { missingInWords } from '../../utils/whyWording';
-import { joinFacts } from '../../utils/wording';
+import { timeAndEnergyOf } from '../../utils/wording';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
 import Ring from '../common/Ring';
@@ -14,12 +14,6 @@ import Touchable from '../common/Touchable';
 import Words from '../common/Words';
 import RecipePicture from './RecipePicture';
 import WhyChip from './WhyChip';
-
-const timeAndEnergyOf = (t, { minutes, kcalPerServing }) =>
-  joinFacts([
-    minutes && t('recipe.minutes', { count: minutes }),
-    kcalPerServing && t('recipe.kcal', { count: kcalPerServing }),
-  ]);
 
 /** An assessed recipe: picture, title, how much of it is in stock, and why. Its children are actions. */
 const DishCard = ({ assessment, slot, mood, onBackFromWhy, children }) => {
