@@ -22,7 +22,7 @@ export const walkScreens = async (page, language, look) => {
     const text = (words(key).other ?? words(key))
       .split(/%\{\w+\}/)
       .map((part) => part.replace(/[.*+?^$()|[\]]/g, '\\$&'));
-    return new RegExp(`^${text.join('.+')}($|, )`);
+    return new RegExp(`^${text.join('.+').replace(/\s/g, '\\s')}($|, )`);
   };
   const find = (key, role = 'button') => page.getByRole(role, { name: nameFor(key) }).first();
   const tap = (key, role) => find(key, role).click();

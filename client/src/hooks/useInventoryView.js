@@ -6,7 +6,8 @@ import {
   foodName,
   lineageOf,
 } from '@meal-planner/kitchen';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useLaggingValue } from './useLaggingValue';
 import { useWords } from './useWords';
 
 const EVERYTHING = { place: 'all', band: null, text: '', ids: null };
@@ -58,7 +59,7 @@ export const useInventoryView = (items, today, reminded) => {
     [items, today],
   );
   // The field and its offers answer a key first; the list follows.
-  const text = useDeferredValue(filter.text);
+  const text = useLaggingValue(filter.text);
   const { place, band, ids } = filter;
   const shown = useMemo(() => {
     const words = foldText(text).split(' ').filter(Boolean);
