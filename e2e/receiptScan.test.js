@@ -122,3 +122,19 @@ browserTest('check 7: in airplane mode, Scan receipt is disabled', async (page) 
   await button(page, 'Add food').click();
   assert.ok(await button(page, 'Scan receipt').isDisabled());
 });
+
+browserTest('the review says when only part of a receipt was read', async (page) => {
+  await openScan(page);
+  await page.route(PARSE, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), isPartial: true } });
+  });
+  await choosePicture(
+    page,
+    await receiptPicture([['CORNER MARKET'], ['RICE', '2.10'], ['MILK', '1.45']]),
+  );
+  await seeText(
+    page,
+    'Only the top of this receipt was read in time. Add these lines, then scan the rest.',
+  );
+});

@@ -84,4 +84,5 @@ export const receiptReply = z.object({
     }),
   ),
   purchasedOn: orNull(z.iso.date()),
+  isPartial: z.boolean().default(false),
 });

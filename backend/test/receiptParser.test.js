@@ -61,3 +61,7 @@ test('any rows give a well-formed reply', () => {
     numRuns: 300,
   });
 });
+
+test('the reply keeps word that a receipt was cut short', () => {
+  assert.equal(receiptReply.parse({ ...parse(RECEIPTS.en), isPartial: true }).isPartial, true);
+});

@@ -8,7 +8,6 @@ const SESSION = {
   interOpNumThreads: 1,
   enableMemPattern: false,
   logSeverityLevel: 3,
-  extra: { session: { intra_op: { allow_spinning: '0' } } },
 };
 
 /** PaddleOCR: finds text in any script, and reads digits, Latin letters and Chinese. */

@@ -8,7 +8,7 @@ const RETIRING_BYTES = 900 * 2 ** 20;
 
 const startProcess = () => {
   const child = fork(new URL('./readerProcess.js', import.meta.url), {
-    env: { ...process.env, ORT_DISABLE_TELEMETRY: '1', MALLOC_ARENA_MAX: '2' },
+    env: { ...process.env, MALLOC_ARENA_MAX: '2' },
     execArgv: ['--max-old-space-size=384'],
     serialization: 'advanced',
     // The engines' own messages could quote the receipt.

@@ -9,7 +9,7 @@ import { formatDay } from '../../utils/formatDay';
 import Notice from '../common/Notice';
 import DraftReview from '../inventory/DraftReview';
 
-const ReceiptReview = ({ receipt: { lines, purchasedOn } }) => {
+const ReceiptReview = ({ receipt: { lines, purchasedOn, isPartial } }) => {
   const t = useWords();
   const [boughtOn] = useState(() => purchaseDayOf(purchasedOn, currentDay()));
   const estimate = useCallback(
@@ -27,6 +27,7 @@ const ReceiptReview = ({ receipt: { lines, purchasedOn } }) => {
       estimate={estimate}
       header={
         <View style={styles.header}>
+          {isPartial && <Notice icon="alert-circle-outline" message={t('receipt.partial')} />}
           <Notice icon="calendar-outline" message={basis} />
         </View>
       }
@@ -35,7 +36,7 @@ const ReceiptReview = ({ receipt: { lines, purchasedOn } }) => {
 };
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: space.snug },
+  header: { gap: space.snug, paddingBottom: space.snug },
 });
 
 export default ReceiptReview;
