@@ -158,7 +158,7 @@ export default {
   taco_shells: {
     en: 'taco shells|tostadas|tostada shells', fr: 'coquilles à tacos', es: 'tostadas de maíz|tostadas|tacos dorados',
     ja: 'タコシェル', ko: '타코쉘', zh: '塔可脆饼',
-    contains: ['corn'], standIns: ['corn_tortilla'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'taco',
+    contains: ['corn'], standIns: ['corn_tortilla'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'flatbread',
     days: { pantry: 180 }, kcal: 476, grams: { piece: 13 }, // SR 18360
   },
   breadcrumbs: {
@@ -217,7 +217,7 @@ export default {
     fr: 'chips de maïs|chips tortilla|nachos|croustilles de maïs',
     es: 'totopos|nachos|doritos',
     ja: 'トルティーヤチップス|ドリトス|ナチョス', ko: '나초|나쵸|토르티야 칩|도리토스', zh: '玉米片|墨西哥玉米片|多力多滋',
-    contains: ['corn'], standIns: ['taco_shells'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'taco',
+    contains: ['corn'], standIns: ['taco_shells'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'tortilla-chips',
     days: { pantry: 60 }, opened: { pantry: 10 }, kcal: 472, grams: { cup: 28 }, // SR 19056
   },
   crackers: {

@@ -205,19 +205,19 @@ export default {
   condensed_milk: {
     en: 'condensed milk|sweetened condensed milk', fr: 'lait concentré sucré|lait condensé', es: 'leche condensada|La Lechera',
     ja: '練乳|れんにゅう|コンデンスミルク|加糖練乳', ko: '연유', zh: '炼乳|炼奶',
-    contains: ['milk', 'sugar'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['milk', 'sugar'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
     days: { pantry: 360 }, opened: { fridge: 4 }, kcal: 321, grams: { can: 397, cup: 306 }, // SR 01095, FoodKeeper 383
   },
   evaporated_milk: {
     en: 'evaporated milk', fr: 'lait concentré non sucré|lait évaporé|lait concentré', es: 'leche evaporada',
     ja: 'エバミルク|無糖練乳', ko: '무가당 연유|증발유', zh: '淡奶|淡炼乳|花奶',
-    contains: ['milk'], standIns: ['light_cream', 'cream'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['milk'], standIns: ['light_cream', 'cream'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
     days: { pantry: 360 }, opened: { fridge: 4 }, kcal: 134, grams: { can: 354, cup: 252 }, // SR 01096, FoodKeeper 383
   },
   plant_milk: {
     en: 'plant milk|plant-based milk|non-dairy milk|dairy-free milk|vegan milk', fr: 'boisson végétale|lait végétal', es: 'bebida vegetal|leche vegetal',
     ja: '植物性ミルク', ko: '식물성 우유|식물성 음료', zh: '植物奶',
-    contains: ['soybeans', 'almond', 'oats'], standIns: ['milk'], allergens: ['soy', 'tree_nuts', 'gluten'], section: 'dairy', place: 'pantry', unit: 'ml', art: 'beverage-box',
+    contains: ['soybeans', 'almond', 'oats'], standIns: ['milk'], allergens: ['soy', 'tree_nuts', 'gluten'], section: 'dairy', place: 'pantry', unit: 'ml', art: 'plant-milk',
     days: { pantry: 180, fridge: 30 }, opened: { fridge: 8 }, kcal: 40, grams: { cup: 243 }, // FoodKeeper 408
   },
   soy_milk: {
@@ -264,7 +264,7 @@ export default {
   plant_cream: {
     en: 'plant-based cream|soy cream|soya cream|oat cream|vegan cream|plant cream', fr: 'crème végétale|crème de soja|soja cuisine|crème d’avoine', es: 'nata vegetal|nata de soja|crema vegetal',
     ja: '豆乳クリーム', ko: '식물성 크림|두유 크림', zh: '纯素奶油|豆乳奶油',
-    contains: ['soybeans'], standIns: ['coconut_milk', 'cream'], allergens: ['soy', 'gluten'], section: 'dairy', place: 'pantry', unit: 'ml', art: 'beverage-box',
+    contains: ['soybeans'], standIns: ['coconut_milk', 'cream'], allergens: ['soy', 'gluten'], section: 'dairy', place: 'pantry', unit: 'ml', art: 'plant-milk',
     days: { pantry: 180, fridge: 30 }, opened: { fridge: 5 }, kcal: 160, grams: { cup: 240 },
   },
 };

@@ -204,19 +204,19 @@ export default {
   luncheon_meat: {
     en: 'luncheon meat|Spam|canned ham|pork luncheon meat', fr: 'jambon en conserve|Spam|pain de viande en conserve', es: 'carne enlatada|Spam|magro de cerdo en lata|jamonilla',
     ja: 'ランチョンミート|スパム|ポークランチョンミート', ko: '스팸|런천미트|통조림 햄|리챔', zh: '午餐肉|世棒',
-    contains: ['pork', 'chicken', 'garlic', 'wheat', 'milk', 'soybeans'], standIns: ['ham', 'hot_dog'], allergens: ['soy', 'milk', 'gluten'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['pork', 'chicken', 'garlic', 'wheat', 'milk', 'soybeans'], standIns: ['ham', 'hot_dog'], allergens: ['soy', 'milk', 'gluten'], section: 'pantry', place: 'pantry', unit: 'can', art: 'meat-tin',
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 315, grams: { piece: 340, can: 340, slice: 40, cup: 150 }, // SR 07908, FoodKeeper 372
   },
   corned_beef: {
     en: 'corned beef|salt beef|bully beef', fr: 'corned-beef|bœuf salé', es: 'carne en conserva|corned beef',
     ja: 'コンビーフ|コーンビーフ', ko: '콘비프', zh: '咸牛肉|咸牛肉罐头',
-    contains: ['beef'], standIns: ['pastrami'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['beef'], standIns: ['pastrami'], section: 'pantry', place: 'pantry', unit: 'can', art: 'meat-tin',
     days: { pantry: 730, fridge: 5 }, opened: { fridge: 3 }, kcal: 250, grams: { can: 340, slice: 28, cup: 140 }, // SR 13348, FoodKeeper 372
   },
   canned_chicken: {
     en: 'canned chicken|tinned chicken|chunk chicken', fr: 'poulet en conserve', es: 'pollo en lata|pollo enlatado',
     ja: 'ささみ缶|チキン缶', ko: '닭가슴살 통조림|닭가슴살캔', zh: '鸡肉罐头',
-    contains: ['chicken'], standIns: ['cooked_chicken'], allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['chicken'], standIns: ['cooked_chicken'], allergens: ['soy'], section: 'pantry', place: 'pantry', unit: 'can', art: 'meat-tin',
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 185, grams: { can: 140, cup: 205 }, // SR 05311, FoodKeeper 372
   },
   pate: {

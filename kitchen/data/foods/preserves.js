@@ -240,7 +240,7 @@ export default {
   hearts_of_palm: {
     en: 'hearts of palm|palm hearts', fr: 'cœurs de palmier|coeurs de palmier', es: 'palmitos',
     ja: 'パルミット', ko: '야자순', zh: '棕榈心',
-    section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
     days: { pantry: 1278 }, opened: { fridge: 4 }, kcal: 28, grams: { piece: 33, cup: 146, can: 220 }, // SR 11961, FoodKeeper 372
   },
   canned_corn: {
@@ -252,7 +252,7 @@ export default {
   creamed_corn: {
     en: 'creamed corn|cream style corn', fr: 'maïs en crème', es: 'maíz en crema',
     ja: 'クリームコーン', ko: '크림콘', zh: '玉米蓉',
-    contains: ['corn', 'sugar', 'cornstarch'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['corn', 'sugar', 'cornstarch'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
     days: { pantry: 1278 }, opened: { fridge: 4 }, kcal: 72, grams: { cup: 256, can: 418 }, // FoodKeeper 372
   },
   pumpkin_puree: {
@@ -264,7 +264,7 @@ export default {
   mushy_peas: {
     en: 'mushy peas', fr: 'purée de pois', es: 'puré de guisantes',
     ja: 'マッシーピー', ko: '머시피|으깬 완두콩', zh: '豌豆泥',
-    contains: ['peas'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['peas'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
     days: { pantry: 1278 }, opened: { fridge: 3 }, kcal: 85, grams: { cup: 240, can: 300 }, // FoodKeeper 372
   },
   vine_leaves: {
@@ -302,7 +302,7 @@ export default {
   fruit_cocktail: {
     en: 'fruit cocktail|canned fruit|tinned fruit', fr: 'cocktail de fruits|fruits au sirop', es: 'cóctel de frutas|frutas en almíbar',
     ja: 'フルーツ缶|ふるーつかん|フルーツカクテル', ko: '후르츠칵테일|과일통조림|프루트칵테일', zh: '什锦水果罐头|水果罐头',
-    contains: ['peach', 'pear', 'pineapple', 'grape', 'cherry', 'sugar'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['peach', 'pear', 'pineapple', 'grape', 'cherry', 'sugar'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
     days: { pantry: 540 }, opened: { fridge: 6 }, kcal: 57, grams: { cup: 242, can: 410 }, // SR 09099, FoodKeeper 432
   },
   sea_vegetables: {

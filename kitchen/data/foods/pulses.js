@@ -159,7 +159,7 @@ export default {
     fr: 'haricots blancs à la tomate|haricots à la sauce tomate|baked beans',
     es: 'alubias con tomate|frijoles horneados',
     ja: 'ベイクドビーンズ', ko: '베이크드빈|베이크드빈스', zh: '茄汁焗豆|焗豆',
-    contains: ['white_beans', 'tomato', 'sugar', 'onion'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['white_beans', 'tomato', 'sugar', 'onion'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
     days: { pantry: 1278 }, opened: { fridge: 4 }, kcal: 94, grams: { cup: 254, can: 415 }, // SR 16006, FoodKeeper 372
   },
   pork_and_beans: {
@@ -171,7 +171,7 @@ export default {
   refried_beans: {
     en: 'refried beans', fr: 'haricots frits|purée de haricots', es: 'frijoles refritos|frijoles molidos|frijoles volteados',
     ja: 'リフライドビーンズ', ko: '리프라이드빈', zh: '墨西哥豆泥',
-    contains: ['pinto_beans', 'onion', 'lard'], standIns: ['pinto_beans', 'black_beans'], notFor: ['pescatarian'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['pinto_beans', 'onion', 'lard'], standIns: ['pinto_beans', 'black_beans'], notFor: ['pescatarian'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
     days: { pantry: 1095, fridge: 4 }, opened: { fridge: 3 }, kcal: 90, grams: { cup: 238, can: 450 }, // SR 16103, FoodKeeper 499
   },
   vegetarian_refried_beans: {

@@ -169,7 +169,7 @@ export default {
   canned_stew: {
     en: 'canned stew|canned chili|chili con carne|beef stew|canned ravioli', fr: 'cassoulet|raviolis en boîte|choucroute garnie|petit salé aux lentilles', es: 'fabada|cocido madrileño|lentejas con chorizo|estofado en lata',
     ja: 'シチューの缶詰|チリコンカン', ko: '스튜 통조림|칠리 콘 카르네', zh: '炖肉罐头|红烧肉罐头',
-    contains: ['pork', 'beef', 'beans', 'tomato', 'onion', 'garlic'], allergens: ['gluten', 'celery', 'soy', 'milk'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['pork', 'beef', 'beans', 'tomato', 'onion', 'garlic'], allergens: ['gluten', 'celery', 'soy', 'milk'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
     days: { pantry: 730, fridge: 3 }, opened: { fridge: 3 }, kcal: 120, grams: { can: 420, cup: 250 }, // FoodKeeper 372
   },
   meat_pie: {
@@ -253,7 +253,7 @@ export default {
   canned_soup: {
     en: 'canned soup|tinned soup|chicken noodle soup|chicken soup', fr: 'soupe en conserve|soupe en brique|soupe poulet et nouilles', es: 'sopa en lata|sopa de pollo|sopa enlatada',
     ja: 'スープ缶|缶スープ', ko: '수프 통조림', zh: '罐头汤|汤罐头',
-    parent: 'soup', contains: ['stock', 'chicken', 'onion', 'garlic'], allergens: ['egg', 'soy'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    parent: 'soup', contains: ['stock', 'chicken', 'onion', 'garlic'], allergens: ['egg', 'soy'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
     days: { pantry: 730, fridge: 3 }, opened: { fridge: 3 }, // FoodKeeper 372
   },
   tomato_soup: {
@@ -265,7 +265,7 @@ export default {
   condensed_soup: {
     en: 'condensed cream soup|cream of mushroom soup|cream of chicken soup|cream of celery soup|condensed soup', fr: 'crème de champignons|soupe condensée', es: 'crema de champiñones|sopa condensada',
     ja: '濃縮クリームスープ', ko: '농축 크림수프', zh: '奶油蘑菇汤|浓缩汤',
-    contains: ['mushroom', 'chicken', 'cream', 'flour', 'onion'], allergens: ['celery', 'soy'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['mushroom', 'chicken', 'cream', 'flour', 'onion'], allergens: ['celery', 'soy'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 85, grams: { can: 298, cup: 250 }, // FoodKeeper 372
   },
   instant_soup: {

@@ -333,7 +333,7 @@ export default {
     en: 'hot pot base|hotpot soup base|mala sauce', fr: 'base pour fondue chinoise', es: 'base para hot pot',
     ja: '鍋の素|鍋つゆ|なべつゆ|火鍋の素|キムチ鍋の素|鍋キューブ', ko: '훠궈 소스|마라소스|마라탕 소스|샤브샤브 육수', zh: '火锅底料|麻辣香锅底料|火锅料',
     contains: ['doubanjiang', 'sichuan_pepper', 'garlic', 'ginger', 'beef_dripping'], allergens: ['fish', 'sesame'],
-    section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
+    section: 'pantry', place: 'pantry', unit: 'pack', art: 'stock',
     days: { pantry: 365 }, opened: { fridge: 30 }, kcal: 550, grams: { cup: 230 },
   },
   satay_sauce: {
@@ -349,14 +349,14 @@ export default {
     es: 'curry japonés|pastillas de curry',
     ja: 'カレールウ|カレールー|カレーの素|バーモントカレー|ジャワカレー|こくまろ|ゴールデンカレー', ko: '고형카레|카레|카레 루|골든카레|오뚜기 카레', zh: '咖喱块|日式咖喱|百梦多咖喱',
     contains: ['flour', 'curry_powder', 'onion', 'garlic', 'beef', 'pork', 'milk', 'soybeans', 'sesame_seeds', 'peanut'], allergens: ['milk', 'soy', 'peanuts', 'celery', 'mustard', 'sesame'], notFor: ['pescatarian'],
-    section: 'pantry', place: 'pantry', unit: 'pack', art: 'curry-rice',
+    section: 'pantry', place: 'pantry', unit: 'pack', art: 'curry-paste',
     days: { pantry: 540 }, opened: { fridge: 90 }, kcal: 475, grams: { piece: 20, cup: 200 },
   },
   stew_roux: {
     en: 'stew roux|cream stew mix|demi-glace', fr: 'roux pour ragoût|demi-glace', es: 'roux para estofado|demi-glace',
     ja: 'シチューの素|シチュールウ|クリームシチュー|ハヤシライスルウ|デミグラスソース', ko: '스튜 루|하이라이스|데미글라스 소스', zh: '炖菜块|奶油炖菜块',
     contains: ['flour', 'milk', 'onion', 'chicken', 'beef', 'pork'], allergens: ['soy', 'celery'],
-    section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
+    section: 'pantry', place: 'pantry', unit: 'pack', art: 'curry-paste',
     days: { pantry: 540 }, opened: { fridge: 90 }, kcal: 470, grams: { piece: 20 },
   },
   thai_curry_paste: {
@@ -365,7 +365,7 @@ export default {
     es: 'pasta de curry|pasta de curry tailandés|pasta de curry amarillo',
     ja: 'タイカレーペースト|カレーペースト|イエローカレーペースト', ko: '커리 페이스트|태국 커리 페이스트|옐로커리 페이스트', zh: '泰式咖喱酱|咖喱酱|黄咖喱酱|咖喱膏',
     contains: ['chili', 'lemongrass', 'galangal', 'garlic', 'shallot', 'shrimp_paste'], allergens: ['crustaceans', 'fish'],
-    section: 'pantry', place: 'pantry', unit: 'jar', art: 'curry-rice',
+    section: 'pantry', place: 'pantry', unit: 'jar', art: 'curry-paste',
     days: { pantry: 730 }, opened: { fridge: 14 }, kcal: 120, grams: { cup: 255 },
   },
   red_curry_paste: {
@@ -391,7 +391,7 @@ export default {
     es: 'pasta de curry indio|pasta tandoori',
     ja: 'タンドリーペースト', ko: '탄두리 페이스트', zh: '印度咖喱酱',
     contains: ['curry_powder', 'tomato', 'garlic', 'ginger'], standIns: ['curry_powder'],
-    section: 'pantry', place: 'pantry', unit: 'jar', art: 'curry-rice',
+    section: 'pantry', place: 'pantry', unit: 'jar', art: 'curry-paste',
     days: { pantry: 365 }, opened: { fridge: 42 }, kcal: 270, grams: { cup: 255 },
   },
   curry_sauce: {
@@ -400,7 +400,7 @@ export default {
     es: 'salsa de curry|salsa curry',
     ja: 'カレーソース', ko: '커리 소스|카레소스', zh: '咖喱汁',
     contains: ['curry_powder', 'tomato', 'onion', 'garlic', 'cream'], allergens: ['tree_nuts'],
-    section: 'pantry', place: 'pantry', unit: 'jar', art: 'curry-rice',
+    section: 'pantry', place: 'pantry', unit: 'jar', art: 'curry-paste',
     days: { pantry: 365, fridge: 5 }, opened: { fridge: 3 }, kcal: 110, grams: { cup: 250 },
   },
   tamarind: {
@@ -675,7 +675,7 @@ export default {
     es: 'caldo|pastilla de caldo|cubito de caldo|consomé|avecrem',
     ja: 'コンソメ|ブイヨン|スープの素|固形コンソメ|顆粒コンソメ|スープストック', ko: '육수|스톡|콘소메|코인육수', zh: '高汤|浓汤宝|清汤|汤块',
     contains: ['onion', 'chicken', 'beef', 'garlic', 'wheat', 'milk', 'soybeans'], allergens: ['celery', 'gluten', 'soy', 'milk'], notFor: ['pescatarian'], diluted: true,
-    section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
+    section: 'pantry', place: 'pantry', unit: 'pack', art: 'stock',
     days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 6, grams: { piece: 500, cup: 240 },
   },
   chicken_stock: {
@@ -712,21 +712,21 @@ export default {
     es: 'caldo de pescado|fumet|caldo de marisco|caldo de camarón',
     ja: '魚のブイヨン|フュメ・ド・ポワソン|魚介スープ', ko: '생선 육수|해물 육수|피시스톡', zh: '鱼高汤|鱼汤|海鲜高汤',
     contains: ['fish', 'onion', 'shrimp', 'mussels', 'wheat'], standIns: ['vegetable_stock', 'dashi'], allergens: ['fish', 'crustaceans', 'molluscs', 'celery', 'gluten'], diluted: true,
-    section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
+    section: 'pantry', place: 'pantry', unit: 'pack', art: 'stock',
     days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 16, grams: { piece: 500, cup: 240 }, // SR 06174
   },
   dashi: {
     en: 'dashi|dashi stock|dashi powder|hondashi|anchovy stock|anchovy broth', fr: 'dashi|bouillon dashi', es: 'dashi|caldo dashi',
     ja: 'だし|出汁|だし汁|だしの素|ほんだし|和風だし|顆粒だし|だしパック|かつおだし|あごだし', ko: '다시 육수|멸치육수|다시팩|혼다시|멸치 다시마 육수|다시물|멸치다시팩', zh: '日式高汤|出汁|木鱼精|鲣鱼高汤',
     contains: ['bonito_flakes', 'kombu', 'wheat', 'milk'], standIns: ['kombu_dashi', 'fish_stock', 'vegetable_stock'], allergens: ['fish', 'gluten', 'milk'], diluted: true,
-    section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
+    section: 'pantry', place: 'pantry', unit: 'pack', art: 'stock',
     days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 2, grams: { piece: 500, cup: 240 },
   },
   kombu_dashi: {
     en: 'kombu dashi|kelp stock|vegan dashi', fr: 'dashi de kombu', es: 'dashi de kombu',
     ja: '昆布だし|こんぶだし|昆布出汁', ko: '다시마 육수|다시마물', zh: '昆布高汤|海带高汤',
     contains: ['kombu'], standIns: ['dashi', 'vegetable_stock'], diluted: true,
-    section: 'pantry', place: 'pantry', unit: 'pack', art: 'pot-of-food',
+    section: 'pantry', place: 'pantry', unit: 'pack', art: 'stock',
     days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 4, grams: { piece: 500, cup: 240 },
   },
 };

@@ -232,37 +232,37 @@ export default {
   canned_tuna: {
     en: 'canned tuna|tuna|tinned tuna|tuna chunks|chunk light tuna|albacore|tuna fish|tuna in oil|tuna in water|tuna in brine|tuna in olive oil|tuna in sunflower oil', fr: 'thon en conserve|thon|thon en boîte|thon au naturel|miettes de thon|thon à l’huile|thon à l’huile d’olive|thon albacore', es: 'atún en lata|atún|atún claro|atún en aceite|atún en aceite de oliva|atún en agua|atún al natural|bonito del norte|ventresca',
     ja: 'ツナ缶|ツナ|シーチキン|ライトツナ|ツナフレーク', ko: '참치캔|참치|참치 통조림|살코기 참치|캔참치|동원참치', zh: '金枪鱼罐头|吞拿鱼|吞拿鱼罐头|油浸金枪鱼|水浸金枪鱼',
-    contains: ['fresh_tuna', 'soybeans'], standIns: ['canned_salmon', 'canned_mackerel'], alsoMeans: ['fresh_tuna'], allergens: ['fish', 'soy'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['fresh_tuna', 'soybeans'], standIns: ['canned_salmon', 'canned_mackerel'], alsoMeans: ['fresh_tuna'], allergens: ['fish', 'soy'], section: 'pantry', place: 'pantry', unit: 'can', art: 'fish-tin',
     days: { pantry: 1095 }, opened: { fridge: 3 }, kcal: 128, grams: { piece: 120, can: 120, cup: 154 }, // SR 15126, FoodKeeper 618
   },
   canned_sardines: {
     en: 'canned sardines|tinned sardines|sardines in oil|sardines in olive oil|sardines in tomato sauce|pilchards', fr: 'sardines en conserve|sardines à l’huile|sardines en boîte|sardines à l’huile d’olive', es: 'sardinas en lata|sardinas en aceite|sardinillas|sardinas en aceite de oliva|sardinas en tomate',
     ja: 'オイルサーディン|いわし缶', ko: '정어리 통조림|오일사딘', zh: '沙丁鱼罐头',
-    contains: ['sardine'], standIns: ['canned_mackerel', 'canned_tuna'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['sardine'], standIns: ['canned_mackerel', 'canned_tuna'], section: 'pantry', place: 'pantry', unit: 'can', art: 'fish-tin',
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 208, grams: { piece: 12, can: 90, cup: 150 }, // SR 15088, FoodKeeper 372
   },
   canned_mackerel: {
     en: 'canned mackerel|tinned mackerel|mackerel in oil', fr: 'maquereau en conserve|maquereaux en boîte|maquereaux au vin blanc', es: 'caballa en lata|caballa en aceite|melva',
     ja: 'さば缶|鯖缶|さば水煮|さば水煮缶|鯖水煮|さばの水煮', ko: '고등어 통조림|고등어캔', zh: '鲭鱼罐头|茄汁鲭鱼',
-    contains: ['mackerel'], standIns: ['canned_sardines', 'canned_tuna', 'canned_salmon'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['mackerel'], standIns: ['canned_sardines', 'canned_tuna', 'canned_salmon'], section: 'pantry', place: 'pantry', unit: 'can', art: 'fish-tin',
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 156, grams: { piece: 150, can: 150, cup: 190 }, // SR 15048, FoodKeeper 372
   },
   canned_salmon: {
     en: 'canned salmon|tinned salmon|pink salmon', fr: 'saumon en conserve|saumon en boîte', es: 'salmón en lata|salmón enlatado',
     ja: '鮭缶|さけ缶|鮭水煮', ko: '연어 통조림|연어캔', zh: '三文鱼罐头',
-    contains: ['salmon'], standIns: ['canned_tuna', 'canned_mackerel'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['salmon'], standIns: ['canned_tuna', 'canned_mackerel'], section: 'pantry', place: 'pantry', unit: 'can', art: 'fish-tin',
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 138, grams: { piece: 170, can: 170, cup: 160 }, // SR 15260, FoodKeeper 372
   },
   canned_saury: {
     en: 'canned saury', fr: 'balaou en conserve', es: 'paparda en lata',
     ja: 'さんま缶|さんま蒲焼', ko: '꽁치 통조림|꽁치캔', zh: '秋刀鱼罐头',
-    contains: ['saury'], standIns: ['canned_mackerel'], allergens: ['soy', 'gluten'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['saury'], standIns: ['canned_mackerel'], allergens: ['soy', 'gluten'], section: 'pantry', place: 'pantry', unit: 'can', art: 'fish-tin',
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 230, grams: { can: 200 }, // FoodKeeper 372
   },
   canned_dace: {
     en: 'canned dace|fried dace', fr: 'vandoise frite en conserve', es: 'dace frito en lata',
     ja: '豆豉入り魚の缶詰', ko: '두시 황어 통조림', zh: '豆豉鲮鱼|鲮鱼罐头',
-    contains: ['fish'], allergens: ['soy', 'gluten'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['fish'], allergens: ['soy', 'gluten'], section: 'pantry', place: 'pantry', unit: 'can', art: 'fish-tin',
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 470, grams: { can: 184 }, // FoodKeeper 372
   },
   salmon_flakes: {
@@ -274,7 +274,7 @@ export default {
   anchovy: {
     en: 'anchovies|anchovy|anchovy fillets|anchovy paste', fr: 'anchois|filets d’anchois|crème d’anchois', es: 'anchoas|filetes de anchoa|anchoas en aceite de oliva',
     ja: 'アンチョビ|アンチョビペースト', ko: '앤초비|안초비|엔초비', zh: '鳀鱼罐头|凤尾鱼|油浸鳀鱼',
-    contains: ['fish'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['fish'], section: 'pantry', place: 'pantry', unit: 'can', art: 'fish-tin',
     days: { pantry: 365, fridge: 60 }, opened: { fridge: 3 }, kcal: 210, grams: { piece: 4, can: 45, cup: 200 }, // SR 15002
   },
   dried_anchovy: {
@@ -450,13 +450,13 @@ export default {
   canned_clams: {
     en: 'canned clams|tinned clams', fr: 'palourdes en conserve', es: 'almejas en lata|berberechos al natural',
     ja: 'あさり缶|あさり水煮', ko: '바지락 통조림', zh: '蛤蜊罐头',
-    contains: ['clams'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['clams'], section: 'pantry', place: 'pantry', unit: 'can', art: 'fish-tin',
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 142, grams: { can: 100, cup: 160 }, // SR 15160, FoodKeeper 372
   },
   canned_mussels: {
     en: 'canned mussels|smoked mussels', fr: 'moules en conserve|moules à l’escabèche', es: 'mejillones en escabeche|mejillones en lata',
     ja: 'ムール貝の缶詰', ko: '홍합 통조림', zh: '贻贝罐头',
-    contains: ['mussels', 'vinegar', 'paprika'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
+    contains: ['mussels', 'vinegar', 'paprika'], section: 'pantry', place: 'pantry', unit: 'can', art: 'fish-tin',
     days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 170, grams: { can: 70 }, // FoodKeeper 372
   },
   scallops: {
