@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { describeIngredient, ingredientCodes } from '../../kitchen/index.js';
 import { buildApp } from '../app.js';
+import { servedByArt, servedByCode } from '../data/art/servings.js';
 import { composePicture } from '../handler/picture/compose.js';
 import { artFiles } from '../repository/art.js';
 import { loadCatalogue } from '../repository/catalogue.js';
@@ -11,9 +12,18 @@ import { loadCatalogue } from '../repository/catalogue.js';
 const FLESH =
   `meat-on-bone poultry-leg cut-of-meat bacon hamburger hot-dog sausage ham mince fish sushi shrimp
   fried-shrimp crab lobster squid octopus oyster salmon-fillet white-fillet fish-cake-with-swirl pizza taco burrito
-  sandwich spaghetti curry-rice bento-box pot-of-food`.split(/\s+/);
+  sandwich spaghetti curry-rice bento-box pot-of-food fish-tin meat-tin`.split(/\s+/);
 const EGG_AND_DAIRY =
   'egg cheese-wedge white-cheese butter cream yogurt glass-of-milk honey-pot'.split(' ');
+
+/** The pieces that stand for barred art, or for a food that the diet rules out. */
+const barredPieces = (diet, barred) => [
+  ...barred.map((art) => servedByArt[art]),
+  ...Object.keys(servedByCode)
+    .filter((code) => describeIngredient(code).notFor.includes(diet))
+    .map((code) => servedByCode[code]),
+  ...(barred.includes('egg') ? ['egg'] : []),
+];
 
 const catalogue = loadCatalogue();
 const app = await buildApp({ catalogue, rateLimit: 1 });
@@ -36,12 +46,17 @@ for (const [diet, barred] of Object.entries({
   vegetarian: FLESH,
   vegan: [...FLESH, ...EGG_AND_DAIRY],
 })) {
-  test(`a ${diet} recipe shows no art that breaks the diet`, () => {
+  test(`a ${diet} recipe shows no art or piece that breaks the diet`, () => {
     const suiting = pictures.filter(({ recipe }) =>
       recipe.ingredients.every(({ code }) => !describeIngredient(code).notFor.includes(diet)),
     );
     assert.ok(suiting.length > 0);
-    for (const { recipe, beside } of suiting) {
+    const pieces = barredPieces(diet, barred);
+    for (const { recipe, beside, morsels } of suiting) {
+      for (const { form, colours } of morsels) {
+        const piece = [form, ...colours].join(' ');
+        assert.ok(!pieces.includes(piece), `${recipe.id}: ${piece}`);
+      }
       for (const { art } of beside) assert.ok(!barred.includes(art), `${recipe.id}: ${art}`);
     }
   });

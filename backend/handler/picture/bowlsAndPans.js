@@ -1,10 +1,9 @@
 import { SHAPES, scatter, spread } from './morsels.js';
-import { darker, lighter, line, lit, oval, placed, shadow, shape } from './paint.js';
-import { bowl, ovenDish, pan, plate, pot } from './vessels.js';
+import { CRUMB, CRUST, RICE } from './palette.js';
+import { darker, lighter, line, lit, oval, placed, shadow } from './paint.js';
+import { ON_PLATE, bowl, ovenDish, pan, plate, pot } from './vessels.js';
 
-const RICE = '#fdf8ea';
 const IN_BOWL = { y: -38, rx: 130, ry: 64 };
-const ON_PLATE = { y: 8, rx: 128, ry: 72 };
 const SWIRL = line('M-126-22C-130-104 130-110 128-34S-60 52-84-10', '#fffdf0', 7, 0.28);
 
 const rice = ({ random }, area, colour) =>
@@ -21,7 +20,8 @@ const strands = ({ random }, area, colour) =>
     return placed(x, y, loops, 1, random() * 140 - 70);
   });
 
-const starchOf = ({ body }) => lighter(body, 0.35);
+// A lightened red would be pink.
+const starchOf = ({ body, colour }) => (colour === 'red' ? '#ee8340' : lighter(body, 0.35));
 
 const soup = (dish) => bowl(dish, dish.body) + SWIRL + scatter(dish, IN_BOWL, 10, 0.9);
 
@@ -36,7 +36,9 @@ const curry = (dish) =>
     : stew(dish);
 
 const riceBowl = (dish) => {
-  const colour = dish.isNamed(/fried|paella|biryani|risotto|jollof|jambalaya|goreng|pollo|lemon/)
+  const colour = dish.isNamed(
+    /fried|paella|biryani|risotto|jollof|jambalaya|goreng|pollo|lemon|pinto/,
+  )
     ? starchOf(dish)
     : RICE;
   return (
@@ -48,7 +50,11 @@ const riceBowl = (dish) => {
 
 const noodles = (dish) =>
   bowl(dish, dish.body) +
-  strands(dish, { y: -34, rx: 124, ry: 64 }, lighter(dish.body, 0.55)) +
+  strands(
+    dish,
+    { y: -34, rx: 124, ry: 64 },
+    dish.colour === 'brown' ? '#e6b466' : lighter(dish.body, 0.55),
+  ) +
   scatter(dish, IN_BOWL, 8);
 
 const pasta = (dish) =>
@@ -71,7 +77,9 @@ const porridge = (dish) =>
 const cereal = (dish) => bowl(dish, lighter(dish.body, 0.6)) + SWIRL + scatter(dish, IN_BOWL, 14);
 
 const platter = (dish) =>
-  plate(dish) + oval(0, 18, 146, 86, lighter(dish.body, 0.45)) + scatter(dish, ON_PLATE, 19, 1.15);
+  plate(dish) +
+  oval(0, 18, 146, 86, dish.colour === 'green' ? starchOf(dish) : CRUMB) +
+  scatter(dish, ON_PLATE, 19, 1.15);
 
 const skillet = (dish) => pan(darker(dish.body, 0.1)) + scatter(dish, ON_PLATE, 12, 1.25);
 
@@ -87,31 +95,15 @@ const bake = (dish) =>
   ) +
   scatter(dish, { rx: 142, ry: 68 }, 10);
 
-const eggs = (dish) => {
-  if (dish.isNamed(/omelet|tamagoyaki|mari$/)) {
-    return (
-      plate(dish) +
-      shadow(0, 44, 170, 60) +
-      shape('M-160 44C-150-116 150-116 160 44Q0 100-160 44', lit('#ffd04d')) +
-      scatter(dish, { y: 4, rx: 104, ry: 40 }, 6, 0.85)
-    );
-  }
-  const isWhole = dish.isNamed(
-    /shakshuka|huevos-r|cilbir|cocotte|flamenca|balado|-eggs|^eggs|egg-cups/,
-  );
-  if (!isWhole || dish.isNamed(/scrambled/)) return pan('#ffd457') + scatter(dish, ON_PLATE, 10);
-  return (
-    pan(dish.body) +
-    scatter(dish, ON_PLATE, 12) +
-    spread(dish.random, 3, { y: 12, rx: 100, ry: 52 }, (x, y) => placed(x, y, SHAPES.egg(), 1.8))
-  );
-};
+const DUMPLING =
+  shadow(0, 8, 36, 18) +
+  placed(0, 4, SHAPES.parcel(CRUST, CRUST)) +
+  SHAPES.parcel('#fbe7b8', '#cf9f58');
 
 const dumplings = (dish) =>
   plate(dish) +
-  spread(dish.random, 7, { y: 10, rx: 116, ry: 66 }, (x, y) =>
-    placed(x, y, shadow(0, 8, 36, 18) + SHAPES.parcel('#f9e4b4', '#d6b072'), 1.8, x / 8),
-  );
+  oval(0, 14, 188, 118, lit('#3d5570')) +
+  spread(dish.random, 7, { y: 10, rx: 116, ry: 66 }, (x, y) => placed(x, y, DUMPLING, 1.8, x / 8));
 
 export const BOWLS_AND_PANS = {
   soup,
@@ -124,7 +116,6 @@ export const BOWLS_AND_PANS = {
   skillet,
   roast,
   bake,
-  eggs,
   dumplings,
   rice: riceBowl,
   stir_fry: stirFry,

@@ -1,15 +1,7 @@
-import { drawMorsel, scatter, spread } from './morsels.js';
+import { SHAPES, drawMorsel, scatter, spread } from './morsels.js';
+import { CRUMB, CRUST, FRIED } from './palette.js';
 import { darker, lighter, line, lit, oval, placed, repeat, shadow, shape, slab } from './paint.js';
 import { board, plate } from './vessels.js';
-
-const CRUST = '#d58f42';
-const CRUMB = '#f8dfa6';
-const FRIED = '#eaae52';
-
-const row = (morsel, y, count, step, scale) =>
-  repeat(count, (index) =>
-    placed((index - (count - 1) / 2) * step, y, drawMorsel(morsel), scale, index % 2 ? 10 : -10),
-  );
 
 const cake = (x, y, rx, ry) =>
   oval(x, y + 16, rx, ry, darker(FRIED, 0.2)) +
@@ -30,24 +22,22 @@ const fritters = (dish) =>
 
 const SLICE = 'M-128 92V-30C-176-112-60-118 0-108 60-118 176-112 128-30V92Q0 106-128 92';
 
+const topping = (dish) => {
+  const morsels = dish.morsels.filter(({ form }) => form !== 'egg');
+  // In these the egg soaks into the bread or its topping.
+  const showsEgg = morsels.length < dish.morsels.length && !dish.isNamed(/french|bostock|rarebit/);
+  return (
+    scatter({ ...dish, morsels }, { rx: 82, ry: 56 }, 8, 1.1) +
+    (showsEgg ? placed(0, 0, SHAPES.egg(), 2.3) : '')
+  );
+};
+
 const toast = (dish) =>
   plate(dish) +
   placed(0, 20, shape(SLICE, darker(CRUST, 0.2)), 1, -6) +
   placed(0, 4, shape(SLICE, CRUST) + placed(0, 0, shape(SLICE, lit(CRUMB)), 0.9), 1, -6) +
   placed(0, 0, slab(0, 0, 206, 150, 54, lit(dish.body)), 1, -6) +
-  scatter(dish, { rx: 82, ry: 56 }, 8, 1.1);
-
-const sandwich = (dish) =>
-  board() +
-  shadow(0, 96, 176, 36) +
-  slab(0, 76, 292, 62, 30, lit(CRUST)) +
-  slab(0, 20, 280, 70, 24, lit(dish.body)) +
-  dish.morsels
-    .slice(0, 3)
-    .map((morsel, index) => row(morsel, 38 - index * 21, 5, 58, 1.4))
-    .join('') +
-  shape('M-150-30C-156-156 156-156 150-30Q150-12 0-12T-150-30', lit(FRIED)) +
-  line('M-70-88l22 26M-10-100l22 30M52-94l20 26', CRUMB, 9, 0.8);
+  topping(dish);
 
 const wrap = (dish) => {
   const half =
@@ -104,7 +94,6 @@ export const BREADS_AND_DRINKS = {
   pancakes,
   fritters,
   toast,
-  sandwich,
   wrap,
   pizza,
   pie,

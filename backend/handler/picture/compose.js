@@ -9,11 +9,14 @@ import {
 } from '../../data/art/servings.js';
 import { BOWLS_AND_PANS } from './bowlsAndPans.js';
 import { BREADS_AND_DRINKS } from './breadsAndDrinks.js';
+import { eggs } from './eggs.js';
+import { NAMED_DISHES } from './namedDishes.js';
 import { lighter, oval, placed, shadow, slab, toSvg } from './paint.js';
+import { sandwich } from './sandwiches.js';
 
 const PICTURE_PIXELS = 512;
 const MOST_MORSELS = 5;
-const DISHES = { ...BOWLS_AND_PANS, ...BREADS_AND_DRINKS };
+const DISHES = { ...BOWLS_AND_PANS, ...BREADS_AND_DRINKS, eggs, sandwich };
 const BODIES = {
   white: '#f8f0dc',
   cream: '#f5dfa8',
@@ -23,8 +26,10 @@ const BODIES = {
   brown: '#a5632f',
   green: '#8fbf52',
   pink: '#f59aa6',
-  purple: '#94397a',
+  purple: '#a83a66',
 };
+// Purple fruit or vegetables lie on these dishes without dyeing them.
+const UNDYED = { bake: 'golden', pie: 'golden', toast: 'white', cereal: 'white', salad: 'green' };
 const TINTS = ['#cdebcf', '#ffe3bd', '#cfe7f8', '#ffd9d2', '#e6dcf5', '#fbefb4', '#c8ece4'];
 const GLAZES = ['#3f9c8f', '#4a86cf', '#e2694e', '#4caf50', '#f0b03c', '#46608f'];
 // Beside the dish and inside the recipe page's crop, for the main food and the next.
@@ -83,7 +88,17 @@ const artBeside = (codes) => {
   return [...new Set([...seen, ...unseen])].slice(0, SPOTS.length);
 };
 
-/** A recipe's picture as an SVG of the dish, and the food art to lay beside it. Same id, same picture. */
+const drawingFor = (id, category) => {
+  if (/-soup$|sujebi/.test(id)) return DISHES.soup;
+  if (/shepherds-pie/.test(id)) return DISHES.bake;
+  if (/smorrebrod/.test(id)) return DISHES.toast;
+  return NAMED_DISHES.find(([pattern]) => pattern.test(id))?.[1] ?? DISHES[category];
+};
+
+/**
+ * A recipe's picture as an SVG of the dish, the morsels drawn in it, and the food art to lay beside
+ * it. Same id, same picture.
+ */
 export const composePicture = ({ id, category, colour, ingredients }) => {
   const random = seededBy(id);
   const pick = (choices) => choices[Math.floor(random() * choices.length)];
@@ -95,11 +110,16 @@ export const composePicture = ({ id, category, colour, ingredients }) => {
     ...SPOTS[index],
     x: SPOTS[index].x * side,
   }));
-  const dish = DISHES[/-soup$/.test(id) ? 'soup' : category]({
+  const morsels = morselsOf(codes, category);
+  const dish = drawingFor(
+    id,
+    category,
+  )({
     random,
-    body: BODIES[colour],
+    colour,
+    body: BODIES[(colour === 'purple' && UNDYED[category]) || colour],
     glaze: pick(GLAZES),
-    morsels: morselsOf(codes, category),
+    morsels,
     has: (...kinds) => codes.flatMap(lineageOf).some((kind) => kinds.includes(kind)),
     isNamed: (pattern) => pattern.test(id),
   });
@@ -111,6 +131,7 @@ export const composePicture = ({ id, category, colour, ingredients }) => {
     beside.map(({ x, y, size }) => shadow(x, y + size * 0.38, size * 0.42, size * 0.13)).join('');
   return {
     svg: toSvg(drawing, PICTURE_PIXELS),
+    morsels,
     beside: beside.map(({ art, x, y, size }) => ({
       art,
       size,

@@ -3,6 +3,9 @@ import { darker, lighter, line, lit, oval, shadow, shape, slab } from './paint.j
 const CHINA = '#fdfcf8';
 const IRON = '#3f464e';
 
+/** Where food lies on a plate or in a pan. */
+export const ON_PLATE = { y: 8, rx: 128, ry: 72 };
+
 export const plate = ({ glaze }) =>
   shadow(-4, 44, 228, 138) +
   oval(0, 24, 206, 134, darker(glaze, 0.15)) +
