@@ -163,3 +163,14 @@ browserTest('closed in the middle of a write, the app keeps all of it or none', 
   await addFoods(page, ['pasta']);
   await radio(page, 'All, 2').waitFor();
 });
+
+browserTest('typing one item after another, without a pause, loses none', async (page) => {
+  await onboard(page);
+  await openEditor(page);
+  await field(page, 'Name').pressSequentially('milk\neggs\nham\nrice\n', { delay: 30 });
+  await seeText(page, /^Added rice/);
+  await button(page, 'Done').click();
+  await radio(page, 'All, 4').waitFor();
+  const names = (await inventoryRows(page)).map((row) => row.split(' | ')[0]);
+  assert.deepEqual(names.sort(), ['eggs', 'ham', 'milk', 'rice']);
+});

@@ -1,5 +1,5 @@
 export const POINTS = { expiring: 3, matched: 2, missing: -1.5 };
-export const LIKE_STEPS = { cooked: 1, dismissed: -0.5 };
+export const LIKE_STEPS = { cooked: 1, uncooked: -1, dismissed: -0.5 };
 const LIKE_BONUS_MOST = 2;
 
 export const EMPTY_TALLY = {

@@ -12,9 +12,13 @@
       }
       body {
         overflow: hidden;
+        font-synthesis: none;
       }
       #root {
         display: flex;
+      }
+      [lang='ko'] {
+        word-break: keep-all;
       }
       /*
        * The navigators take a covered screen out of the layout, where its list sees rows of no

@@ -55,6 +55,7 @@ test('yesterday is a date; 30 February and other bad input are refused with the 
   expect(errorsOf({ dueOn: '2027-03-08' })).toEqual([]);
   expect(errorsOf({ dueOn: '2027-02-30' })).toEqual(['common.errors.noSuchDay']);
   expect(errorsOf({ name: '  ' })).toEqual(['item.errors.noName']);
+  expect(errorsOf({ amount: '0' })).toEqual(['item.errors.nothing']);
   expect(errorsOf({ amount: '-2' })).toEqual(['item.errors.notANumber']);
 });
 
@@ -66,6 +67,19 @@ test('using some keeps the bar’s scale, in any unit, and restocking resets it'
   });
   expect(edited(milk, { amount: '0.75' })).toMatchObject({ quantity: 0.75, initialQuantity: 0.75 });
   expect(edited(milk, { name: 'Milk' })).toMatchObject({ quantity: 0.2, initialQuantity: 1 });
+});
+
+test('clearing the quantity keeps the share that is left', () => {
+  const milk = { ...typed({ name: '1 l milk' }), quantity: 0.3 };
+  expect(edited(milk, { amount: '' })).toMatchObject({ unit: UNMEASURED, quantity: 0.3 });
+});
+
+test('an estimated date follows the food when that is corrected', () => {
+  const rice = {
+    ...typed({ name: 'rice', location: 'fridge' }),
+    createdAt: new Date().toISOString(),
+  };
+  expect(edited(rice, { name: 'chicken' }).expiresOn <= '2027-03-11').toBe(true);
 });
 
 test('a correction is remembered, and the cook’s usual foods are offered first', async () => {

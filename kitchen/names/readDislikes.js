@@ -1,4 +1,4 @@
-import dislikeWords from '../data/dislikeWords.js';
+import { after, allergens, before, meanings } from '../data/dislikeWords.js';
 import { foldText } from './foldText.js';
 import { matchIngredient } from './matchIngredient.js';
 
@@ -6,23 +6,32 @@ import { matchIngredient } from './matchIngredient.js';
 const BETWEEN_FOODS = /[,;，、/&\n]|\s(?:and|or|et|ou|y|o)\s/i;
 const SEPARATE_WORDS = /[\s・と和]+/;
 
-const codeOf = (words, language) =>
-  Object.keys(dislikeWords).find((code) =>
-    foldText(dislikeWords[code]).split('|').includes(foldText(words)),
-  ) ?? matchIngredient(words, language);
+const keyFor = (table, words) =>
+  Object.keys(table).find((key) => foldText(table[key]).split('|').includes(foldText(words)));
+
+const codeOf = (words, language) => keyFor(meanings, words) ?? matchIngredient(words, language);
 
 // "Onion garlic" is two foods; "peanut butter" is one, which is neither of its words.
 const codesOf = (words, language) => {
   const whole = codeOf(words, language);
   const parts = words.split(SEPARATE_WORDS).map((part) => codeOf(part, language));
   const isList = parts.length > 1 && parts.every(Boolean) && (!whole || parts.includes(whole));
-  return isList ? parts : [whole ?? words];
+  return (isList ? parts.join(' ') : whole)?.split(' ') ?? [words];
 };
 
-/** The foods in a typed list to avoid: each as its code, or in the cook's words when we don't know it. */
-export const readDislikes = (text, language) =>
-  text
+/**
+ * What a typed list to avoid comes to: `dislikes`, each a food's code or, when we don't know it,
+ * the cook's own words; and the `allergens` that it names.
+ */
+export const readDislikes = (text, language) => {
+  const named = text
     .split(BETWEEN_FOODS)
-    .map((words) => words.trim())
-    .filter(Boolean)
-    .flatMap((words) => codesOf(words, language));
+    .map((words) => words.trim().replace(before, '').replace(after, '').trim())
+    .filter(Boolean);
+  return {
+    allergens: named.flatMap((words) => keyFor(allergens, words) ?? []),
+    dislikes: named
+      .filter((words) => !keyFor(allergens, words))
+      .flatMap((words) => codesOf(words, language)),
+  };
+};

@@ -21,8 +21,13 @@ export const keepingDays = (code, place) => {
 };
 
 /** A receipt line keeps for its section's default, or the food's own days where there is none. */
-export const receiptDays = (section, code) =>
-  SECTION_DAYS[section] ?? keepingDays(code, usualPlaceOf(code));
+export const receiptDays = (section, code) => {
+  // Fresh pasta is filed beside the dry, but half a year would be unsafe for it.
+  const isChilled = section === 'pantry' && describeIngredient(code)?.place === 'fridge';
+  return isChilled || !(section in SECTION_DAYS)
+    ? keepingDays(code, usualPlaceOf(code))
+    : SECTION_DAYS[section];
+};
 
 export const estimateExpiry = (code, place, boughtOn) => {
   const days = keepingDays(code, place);

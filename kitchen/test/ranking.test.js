@@ -6,6 +6,7 @@ import {
   assessRecipe,
   differencesFrom,
   exclusionsOf,
+  matchIngredient,
   pickMeals,
   readDislikes,
   surveyStock,
@@ -99,25 +100,23 @@ test('exclusions reach hidden, optional and derived ingredients, and the server�
 });
 
 test('typed dislikes become every food that they name, and reach what is only marked for it', () => {
-  assert.deepEqual(readDislikes('Mushrooms and olives, onion garlic; peanut butter', 'en'), [
-    'mushroom',
-    'olive',
-    'onion',
-    'garlic',
-    'peanut_butter',
-  ]);
-  assert.deepEqual(readDislikes('soy / Épicé、なすとトマト, Zorblax', 'fr'), [
-    'soybeans',
-    'chili',
-    'eggplant',
-    'tomato',
-    'Zorblax',
-  ]);
-  assert.equal(exclusionsOf({ dislikes: ['celery'] }).excludesFood('vegetable_stock'), true);
+  const read = (text, language = 'en') => readDislikes(text, language).dislikes.join(' ');
   assert.equal(
-    exclusionsOf({ dislikes: readDislikes('gluten', 'en') }).excludesFood('barley'),
-    true,
+    read('Mushrooms and olives, onion garlic; peanut butter'),
+    'mushroom olive onion garlic peanut_butter',
   );
+  assert.equal(
+    read('soy / Épicé、なすとトマト, Zorblax', 'fr'),
+    'soybeans chili eggplant tomato Zorblax',
+  );
+  assert.equal(
+    read('no garlic, kiwi allergy, pas de porc, pas d’ail, sin cebolla, 桃アレルギー, 不吃香菜'),
+    'garlic kiwi pork garlic onion peach cilantro',
+  );
+  assert.equal(read('nori, noodles'), `nori ${matchIngredient('noodles', 'en')}`);
+  assert.deepEqual(readDislikes('Sulfites', 'en'), { allergens: ['sulphites'], dislikes: [] });
+  assert.equal(exclusionsOf({ dislikes: ['celery'] }).excludesFood('vegetable_stock'), true);
+  assert.equal(exclusionsOf(readDislikes('gluten-free', 'en')).excludesFood('barley'), true);
 });
 
 test('an alternative says how it differs', () => {

@@ -15,6 +15,7 @@ import {
   quantityAfter,
   quantityAtShare,
   quantityBand,
+  receiptDays,
   surveyStock,
 } from '../index.js';
 import { TODAY, inDays, itemOf, recipeOf } from './support/kitchens.js';
@@ -99,6 +100,11 @@ test('amounts that only look comparable are left alone', () => {
   assert.deepEqual(cook([itemOf('chicken_stock', { amount: '80 g' })], 'chicken_stock 500 ml'), [
     'left alone',
   ]);
+});
+
+test('a receipt gives chilled food from the pantry aisle its own days', () => {
+  assert.equal(receiptDays('pantry', 'pasta'), 180);
+  assert.ok(receiptDays('pantry', 'cooked_rice') <= 7);
 });
 
 test('thawed chicken is due two days on', () => {

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const palette = {
   green: '#4CAF50',
   deepGreen: '#1B5E20',
@@ -73,7 +75,15 @@ export const sizes = {
 
 export const typefaces = { body: 'JakartaMedium', strong: 'JakartaBold' };
 
-const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+// A browser makes its fallback for Japanese, Korean and Chinese bold only when asked by weight.
+const FALLBACK_WEIGHT = Platform.select({ web: { fontWeight: '700' }, default: {} });
+
+const face = (fontFamily, fontSize, lineHeight) => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  ...(fontFamily === typefaces.strong && FALLBACK_WEIGHT),
+});
 
 export const textStyles = {
   display: face(typefaces.strong, 26, 32),

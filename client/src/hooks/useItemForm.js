@@ -10,7 +10,7 @@ export const useItemForm = (item) => {
   const [defaultValues] = useState(() => (item ? formOfItem(item, language) : BLANK_FORM));
   const { form, values, errors } = useCheckedForm({
     defaultValues,
-    schema: itemFormSchema(language),
+    schema: itemFormSchema(language, { isNew: !item }),
     onSubmit: ({ value, meta: { save } }) => save(readItemForm(value, item, language).draft),
   });
   const { draft, shownUnit } = useMemo(
@@ -34,9 +34,14 @@ export const useItemForm = (item) => {
     setShare: (share) => {
       const amount =
         draft.unit === UNMEASURED ? '' : formatNumber(quantityAtShare(draft, share), language, 4);
-      set({ share, amount });
+      set({ share, amount, full: draft.initialQuantity });
     },
     submit: (save) => form.handleSubmit({ save }),
-    reset: () => form.reset(),
+    /** Empties the form, and gives a function that puts back what it held, ahead of any new typing. */
+    clear: () => {
+      const held = form.state.values;
+      form.reset();
+      return () => set({ ...held, name: [held.name, form.state.values.name].join('\n').trim() });
+    },
   };
 };

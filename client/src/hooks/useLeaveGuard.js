@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 /**
  * Calls `ask(leave)` before a screen with unsaved typing closes. Gives a function that lets the
@@ -8,6 +8,7 @@ import { useRef } from 'react';
 export const useLeaveGuard = (hasUnsaved, ask) => {
   const navigation = useNavigation();
   const isSettled = useRef(false);
+  useEffect(() => navigation.addListener('focus', () => (isSettled.current = false)), [navigation]);
   usePreventRemove(hasUnsaved, ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (isSettled.current) leave();

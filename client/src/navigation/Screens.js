@@ -33,6 +33,9 @@ const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 const NO_HEADER = { headerShown: false };
 
+// Back is a swipe from the edge only, or dragging a slider to the right could leave the screen.
+const STACKED = { ...NO_HEADER, fullScreenGestureEnabled: false };
+
 const guarded = ({ children }) => <CrashGuard onReset={goBack}>{children}</CrashGuard>;
 
 const Tabs = () => (
@@ -68,7 +71,7 @@ const Screens = () => {
       onReady={() => setReady(true)}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guarded}>
+      <Stack.Navigator screenOptions={STACKED} screenLayout={guarded}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Recipe" component={RecipeScreen} />

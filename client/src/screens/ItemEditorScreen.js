@@ -6,12 +6,7 @@ import Card from '../components/common/Card';
 import IconButton from '../components/common/IconButton';
 import Page from '../components/common/Page';
 import { askToDiscard } from '../components/common/QuestionSheet';
-import {
-  addDrafts,
-  deleteItem,
-  findDishesWith,
-  isCookedWith,
-} from '../components/inventory/itemActions';
+import { addDrafts, deleteItem, isCookedWith } from '../components/inventory/itemActions';
 import ItemFields from '../components/inventory/ItemFields';
 import NameField from '../components/inventory/NameField';
 import UsedUpSheet, { askIfUsedUp } from '../components/inventory/UsedUpSheet';
@@ -23,7 +18,7 @@ import { useWords } from '../hooks/useWords';
 import { editItem } from '../store/inventory';
 import { openSheet } from '../store/sheet';
 import { recordOf } from '../store/tables';
-import { goBack, goTo } from '../utils/navigate';
+import { goBack, goTo, replaceWith } from '../utils/navigate';
 
 const ItemEditorScreen = ({ route }) => {
   const t = useWords();
@@ -39,10 +34,10 @@ const ItemEditorScreen = ({ route }) => {
     goBack();
   };
   const addAndStay = async (draft) => {
-    const saved = await addDrafts([draft]);
-    if (!saved) return;
-    form.reset();
-    if (!askIfUsedUp(saved)) nameInput.current?.focus();
+    // Cleared first, since the cook may be typing the next item before this one is stored.
+    const restore = form.clear();
+    nameInput.current?.focus();
+    if (!(await addDrafts([draft]))) restore();
   };
   const saveEdit = async (draft) => {
     const saved = await editItem(item.id, draft);
@@ -99,7 +94,7 @@ const ItemEditorScreen = ({ route }) => {
             icon="bulb-outline"
             tone="soon"
             title={t('item.whatCanIMake')}
-            onPress={() => findDishesWith(item.ingredientCode)}
+            onPress={() => replaceWith('Search', { code: item.ingredientCode })}
           />
         )}
       </Card>

@@ -3,6 +3,7 @@ import AllergenChips from '../components/preferences/AllergenChips';
 import DietChips from '../components/preferences/DietChips';
 import DislikesField from '../components/preferences/DislikesField';
 import OnboardingStep from '../components/preferences/OnboardingStep';
+import { useBackKey } from '../hooks/useBackKey';
 import { useWords } from '../hooks/useWords';
 import { reachStage } from '../store/device';
 import { addTypedDislikes } from '../store/preferences';
@@ -33,6 +34,7 @@ const OnboardingScreen = () => {
       children: <DislikesField text={text} onText={setText} />,
     },
   };
+  useBackKey(steps[step].onBack);
   return <OnboardingStep step={step} {...steps[step]} />;
 };
 

@@ -5,7 +5,7 @@ import { isHeldElsewhere, startOver } from '../database/startOver';
 import { createQueue } from '../utils/createQueue';
 import { currentTranslator } from './device';
 import { recordsOf, tables } from './tables';
-import { showToast } from './toast';
+import { showToast, withdrawAction } from './toast';
 
 const enqueue = createQueue();
 let database;
@@ -65,7 +65,11 @@ const queueWrite = (work) =>
 export const commit = (describe) =>
   queueWrite(async () => {
     const changes = describe();
-    if (Object.entries(changes).some(hasWork)) await database.write(changes);
+    if (Object.entries(changes).some(hasWork)) {
+      await database.write(changes);
+      // An Undo on offer would now take this change back too.
+      withdrawAction();
+    }
     const reversal = applyToStores(changes);
     return { changes, undo: () => commit(() => reversal) };
   });

@@ -12,6 +12,7 @@ const firstLaunch = () => ({
       .map(({ languageTag }) => languageOfTag(languageTag))
       .find(Boolean) ?? 'en',
   stage: 'language',
+  hasAskedToNotify: false,
 });
 
 /**
@@ -33,6 +34,8 @@ const change = (values) => {
 export const chooseLanguage = (language) => change({ language });
 
 export const reachStage = (stage) => change({ stage });
+
+export const noteAskedToNotify = () => change({ hasAskedToNotify: true });
 
 export const forgetDevice = async () => {
   await AsyncStorage.removeItem(KEY);

@@ -1,6 +1,8 @@
 import {
   LIMITS,
   UNMEASURED,
+  afterOpening,
+  dayOf,
   describeIngredient,
   estimateExpiry,
   formatNumber,
@@ -8,12 +10,12 @@ import {
   rateBetween,
   readEntry,
   readNumber,
+  shareLeftOf,
   tidyAmount,
 } from '@meal-planner/kitchen';
 import { z } from 'zod';
 import { draftOf, fieldsAfterMove } from './drafts';
 import { recogniseFood } from './habits';
-import { currentDay } from './clock';
 
 // A field that is undefined is the app's to fill in: it follows the name and the place.
 export const BLANK_FORM = {
@@ -23,6 +25,7 @@ export const BLANK_FORM = {
   amount: '',
   unit: undefined,
   share: undefined,
+  full: undefined,
   dueOn: undefined,
   remind: true,
 };
@@ -35,7 +38,7 @@ export const formOfItem = (item, language) => ({
 });
 
 /** The rules of the form; each message is a locale key. */
-export const itemFormSchema = (language) =>
+export const itemFormSchema = (language, { isNew = true } = {}) =>
   z.looseObject({
     name: z
       .string()
@@ -49,6 +52,7 @@ export const itemFormSchema = (language) =>
         (text) => text === '' || readNumber(text, language) !== null,
         'item.errors.notANumber',
       )
+      .refine((text) => !isNew || readNumber(text, language) !== 0, 'item.errors.nothing')
       .refine((text) => readNumber(text, language) <= LIMITS.amount, 'item.errors.tooMuch'),
     dueOn: z.string().refine(isDay, 'common.errors.noSuchDay').nullish(),
   });
@@ -80,18 +84,27 @@ const amountsOf = (item, values, language) => {
       shownUnit: unit,
       unit: UNMEASURED,
       initialQuantity: 1,
-      quantity: item.unit === UNMEASURED ? item.quantity : 1,
+      quantity: shareLeftOf(item),
     };
   }
   const { rate, exact } = rateBetween({ unit: item.unit }, { unit }) ?? {};
-  const isSameStock =
-    exact && (values.share !== undefined || typed <= tidyAmount(item.quantity * rate));
+  const isSameStock = exact && typed <= tidyAmount(item.quantity * rate);
+  const full = isSameStock ? tidyAmount(item.initialQuantity * rate) : typed;
+  // The slider keeps the scale that it started from.
   return {
     shownUnit: unit,
     unit,
     quantity: typed,
-    initialQuantity: isSameStock ? tidyAmount(item.initialQuantity * rate) : typed,
+    initialQuantity: values.share === undefined ? full : values.full,
   };
+};
+
+// An estimate belongs to the food: what turns out to be chicken doesn't keep like rice.
+const estimateAsOtherFood = (draft) => {
+  const { ingredientCode, location, createdAt, openedOn } = draft;
+  const expiresOn =
+    estimateExpiry(ingredientCode, location, dayOf(new Date(createdAt))) ?? draft.expiresOn;
+  return openedOn ? afterOpening({ ...draft, expiresOn }, openedOn).expiresOn : expiresOn;
 };
 
 const editedDraftOf = (values, item, language) => {
@@ -109,11 +122,8 @@ const editedDraftOf = (values, item, language) => {
     ...amountsOf(item, values, language),
     ...fieldsAfterMove(item, place),
   };
-  const needsFirstEstimate =
-    item.expiryEstimated && !draft.expiresOn && ingredientCode !== item.ingredientCode;
-  return needsFirstEstimate
-    ? { ...draft, expiresOn: estimateExpiry(ingredientCode, place, currentDay()) }
-    : draft;
+  const isEstimatedAnew = item.expiryEstimated && ingredientCode !== item.ingredientCode;
+  return isEstimatedAnew ? { ...draft, expiresOn: estimateAsOtherFood(draft) } : draft;
 };
 
 /**

@@ -8,7 +8,7 @@ export const likesById = rememberLast(
 
 export const useLikes = () => likesById(useRecords('likes'));
 
-/** The change to a recipe's learned like when it is 'cooked' or 'dismissed'. */
+/** The change to a recipe's learned like when it is 'cooked', 'dismissed', or 'uncooked' (its meal is deleted). */
 export const likeChanges = (id, event) => ({
   likes: { put: [{ id, value: (recordOf('likes', id)?.value ?? 0) + LIKE_STEPS[event] }] },
 });

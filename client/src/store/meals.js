@@ -2,6 +2,7 @@ import { dayOf } from '@meal-planner/kitchen';
 import { randomUUID } from 'expo-crypto';
 import { rememberLast } from '../utils/rememberLast';
 import { commit } from './commit';
+import { likeChanges } from './likes';
 import { releasePhotos } from './photos';
 import { recordOf, useRecords } from './tables';
 
@@ -28,8 +29,11 @@ export const saveMeal = (fields, id) =>
   commit(() => ({ meals: { put: [newMealOf({ ...recordOf('meals', id), ...fields })] } }));
 
 export const deleteMeal = async (id) => {
-  const photoPath = recordOf('meals', id)?.photoPath;
-  const saved = await commit(() => ({ meals: { remove: [id] } }));
+  const { photoPath, recipeId } = recordOf('meals', id) ?? {};
+  const saved = await commit(() => ({
+    meals: { remove: [id] },
+    ...(recipeId && likeChanges(recipeId, 'uncooked')),
+  }));
   await releasePhotos([photoPath]);
   return saved;
 };

@@ -13,10 +13,13 @@ export const {
   reminderLeadDays: 1,
 });
 
-export const addDislikes = (added) =>
-  updatePreferences(({ dislikes }) => ({ dislikes: [...new Set([...dislikes, ...added])] }));
+export const addExclusions = ({ allergens = [], dislikes }) =>
+  updatePreferences((current) => ({
+    allergens: [...new Set([...current.allergens, ...allergens])],
+    dislikes: [...new Set([...current.dislikes, ...dislikes])],
+  }));
 
-export const addTypedDislikes = (text, language) => addDislikes(readDislikes(text, language));
+export const addTypedDislikes = (text, language) => addExclusions(readDislikes(text, language));
 
 export const dropDislike = (dropped) =>
   updatePreferences(({ dislikes }) => ({

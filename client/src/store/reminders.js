@@ -6,7 +6,7 @@ import { createQueue } from '../utils/createQueue';
 import { shortListOf, whenDue } from '../utils/wording';
 import { useClock } from './clock';
 import { commitCache } from './commit';
-import { currentTranslator, useDevice } from './device';
+import { currentTranslator, noteAskedToNotify, useDevice } from './device';
 import { currentPreferences } from './preferences';
 import { recordsOf, tables } from './tables';
 import { showToast } from './toast';
@@ -88,10 +88,12 @@ const planNow = (now) => {
 };
 
 const learnPermission = async (t, isWanted) => {
-  const wasDenied = useReminderPermission.getState().permission === 'denied';
-  const ask = isWanted && !wasDenied;
+  const { hasAskedToNotify } = useDevice.getState();
+  const ask = isWanted && !hasAskedToNotify;
   const answer = await Reminders.permission({ ask, channelName: t('reminder.channel') });
-  const permission = (ask || wasDenied) && answer === 'undetermined' ? 'denied' : answer;
+  if (ask) await noteAskedToNotify();
+  // Android would let us ask a second time, but one refusal is an answer.
+  const permission = hasAskedToNotify && answer === 'undetermined' ? 'denied' : answer;
   useReminderPermission.setState({ permission });
   return permission;
 };

@@ -9,6 +9,8 @@ export const showToast = (message, { tone = 'good', action } = {}) =>
 
 export const hideToast = () => useToast.setState({ toast: null });
 
+export const withdrawAction = () => useToast.getState().toast?.action && hideToast();
+
 /** Confirms a change that `commit` saved, and offers to take it back. */
 export const showUndoToast = (message, { undo }) =>
   showToast(message, { action: { label: currentTranslator()('common.undo'), run: undo } });

@@ -1,4 +1,11 @@
-import { POINTS, foodName, formatAmount, formatNumber, leadReasonOf } from '@meal-planner/kitchen';
+import {
+  POINTS,
+  foodName,
+  formatAmount,
+  formatNumber,
+  isKnownCode,
+  leadReasonOf,
+} from '@meal-planner/kitchen';
 import { formatDueDay } from './formatDay';
 import { aboutFood, joinFacts, listOf, whenDue } from './wording';
 
@@ -110,7 +117,7 @@ export const fitInWords = (
         ),
       }),
     diet !== 'none' && t('why.suitsDiet', { diet: t(`diets.${diet}`) }),
-    dislikes.length > 0 && t('why.withoutDislikes'),
+    dislikes.length > 0 && dislikes.every(isKnownCode) && t('why.withoutDislikes'),
   ].filter(Boolean);
 
 export const pointsInWords = (t, points) =>

@@ -40,7 +40,7 @@ export const installAfresh = async () => {
   await AsyncStorage.clear();
   [resetCentre, resetIdeas, closeSheet, hideToast].forEach((reset) => reset());
   useReminderPermission.setState({ permission: 'undetermined' });
-  useDevice.setState({ language: 'en', stage: 'done' });
+  useDevice.setState({ language: 'en', stage: 'done', hasAskedToNotify: false });
 };
 
 /** Forgets what is in memory, as closing the app does. */

@@ -38,10 +38,12 @@ const MomentField = ({ label, mode = 'date', value, onChange, error, style }) =>
   const toggle = () => {
     Keyboard.dismiss();
     setOpen(!isOpen);
+    // iOS opens on today and reports only a change from that.
+    if (Platform.OS === 'ios' && !isOpen && !value) onChange(fromDate(new Date()));
   };
   const choose = (event, date) => {
-    // The iOS time wheel reports each turn; every other picker reports a finished choice.
-    if (Platform.OS === 'android' || mode === 'date') setOpen(false);
+    // iOS reports each turn of a wheel, and stays open; Android reports the finished choice.
+    if (Platform.OS === 'android') setOpen(false);
     onChange(fromDate(date));
   };
 

@@ -10,6 +10,7 @@ const Words = ({ variant = 'body', muted, colour, centred, style, ...props }) =>
   <Text
     role={HEADING_LEVELS[variant] && 'heading'}
     aria-level={HEADING_LEVELS[variant]}
+    lineBreakStrategyIOS="hangul-word"
     maxFontSizeMultiplier={LARGEST_SCALE}
     style={[
       variants[variant],

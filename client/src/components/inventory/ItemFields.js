@@ -1,4 +1,4 @@
-import { expiryAfterMove, formatAmount, shareLeftOf } from '@meal-planner/kitchen';
+import { estimateExpiry, expiryAfterMove, formatAmount, shareLeftOf } from '@meal-planner/kitchen';
 import { useWords } from '../../hooks/useWords';
 import { useToday } from '../../store/clock';
 import Card from '../common/Card';
@@ -8,13 +8,18 @@ import ExpiryField from './ExpiryField';
 import PlaceField from './PlaceField';
 import ReminderToggle from './ReminderToggle';
 
+// A date that the cook set stays through a move or a freezing, so the one that would suit is offered.
+const dateOnOffer = ({ ingredientCode, location }, item, today) => {
+  if (item) return item.location === location ? null : expiryAfterMove(item, location, today);
+  return location === 'freezer' ? estimateExpiry(ingredientCode, location, today) : null;
+};
+
 /** The editor's fields after the name. `item` is the stored item, when one is being edited. */
 const ItemFields = ({ form, item, onUsedUp }) => {
   const t = useWords();
   const today = useToday();
   const { draft } = form;
-  const moved =
-    item && item.location !== draft.location ? expiryAfterMove(item, draft.location, today) : null;
+  const offer = dateOnOffer(draft, item, today);
   return (
     <>
       {item && (
@@ -31,7 +36,7 @@ const ItemFields = ({ form, item, onUsedUp }) => {
         <PlaceField value={draft.location} onChange={(location) => form.set({ location })} />
         <ExpiryField
           draft={draft}
-          offer={moved !== draft.expiresOn && moved}
+          offer={offer !== draft.expiresOn && offer}
           error={form.errors.dueOn}
           onChange={(dueOn) => form.set({ dueOn })}
         />

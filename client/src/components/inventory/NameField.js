@@ -1,5 +1,6 @@
 import { foldText, readEntry } from '@meal-planner/kitchen';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { offerFoods } from '../../store/habits';
 import { capitalised } from '../../utils/wording';
@@ -27,6 +28,14 @@ const NameField = ({ form, isNew, isList, inputRef, onSubmit }) => {
     form.set({ name: typedLine.replace(draft.name, () => capitalised(name)), code });
   };
 
+  // A browser's field of several lines submits only by losing focus, which would drop the next keys.
+  const submitOnEnter = (event) => {
+    const { key, shiftKey, isComposing } = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    onSubmit();
+  };
+
   return (
     <>
       <TextField
@@ -40,7 +49,7 @@ const NameField = ({ form, isNew, isList, inputRef, onSubmit }) => {
         autoCorrect={false}
         multiline={isNew}
         rows={isList ? 4 : 1}
-        blurOnSubmit
+        onKeyPress={Platform.OS === 'web' ? submitOnEnter : undefined}
         submitBehavior="submit"
         enterKeyHint="done"
         onSubmitEditing={onSubmit}

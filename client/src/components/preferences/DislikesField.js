@@ -1,15 +1,16 @@
-import { completeFood, foodName } from '@meal-planner/kitchen';
+import { completeFood, foodName, isKnownCode } from '@meal-planner/kitchen';
 import { View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { useWords } from '../../hooks/useWords';
 import {
-  addDislikes,
+  addExclusions,
   addTypedDislikes,
   dropDislike,
   usePreferences,
 } from '../../store/preferences';
-import { capitalised } from '../../utils/wording';
+import { capitalised, listOf } from '../../utils/wording';
 import Chip from '../common/Chip';
+import Notice from '../common/Notice';
 import SearchField from '../common/SearchField';
 import FoodChips from '../inventory/FoodChips';
 
@@ -20,6 +21,7 @@ const OFTEN_DISLIKED = ['mushroom', 'cilantro', 'olive', 'onion', 'eggplant', 'p
 const DislikesField = ({ text, onText }) => {
   const t = useWords();
   const { dislikes } = usePreferences();
+  const unknown = dislikes.filter((dislike) => !isKnownCode(dislike));
   const typed = text.trim();
   const foods = typed
     ? completeFood(typed, t.language, OFFERS)
@@ -40,6 +42,12 @@ const DislikesField = ({ text, onText }) => {
           ))}
         </View>
       )}
+      {unknown.length > 0 && (
+        <Notice
+          tone="soon"
+          message={t('preferences.unknownDislikes', { words: listOf(t, unknown) })}
+        />
+      )}
       <SearchField
         label={t('preferences.addDislike')}
         value={text}
@@ -50,7 +58,7 @@ const DislikesField = ({ text, onText }) => {
       <View style={layout.wrap}>
         <FoodChips
           foods={foods.filter(({ code }) => !dislikes.includes(code))}
-          onPick={async ({ code }) => (await addDislikes([code])) && onText('')}
+          onPick={async ({ code }) => (await addExclusions({ dislikes: [code] })) && onText('')}
         />
         {typed !== '' && (
           <Chip icon="add" title={t('preferences.addTyped', { text: typed })} onPress={addTyped} />
