@@ -6,6 +6,8 @@ import { foodOf } from '../handler/receipt/foodOf.js';
 
 for (const [kind, line, language, code] of [
   ['dropped vowels', 'SWNSN CHKN BRTH', 'en', 'chicken_stock'],
+  ['its noun first', 'BUTTER PEANUT CRMY', 'en', 'peanut_butter'],
+  ['something added', 'BEANS W/BACON', 'en', 'beans'],
   ['two cut words', 'PAP TOIL X12', 'fr', 'toilet_paper'],
   ['a shortened noun first', 'TORT MAIZ KG', 'es', 'corn_tortilla'],
   ['a brand with its flavour', 'CHOBANI VAN', 'en', 'yogurt'],

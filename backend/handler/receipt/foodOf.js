@@ -14,6 +14,7 @@ const tidy = (name) =>
   name
     .replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ')
     .toLowerCase()
+    .replace(/\bw\//g, 'with ')
     .replace(
       /(?<=[a-z])[0158](?=[a-z]{2})|(?<=[a-z]{2})0(?![\d.,%])|(?<=[a-z]{3})[15](?=[a-z]\b(?<![glkx]))|(?<!\d)0(?=[a-z]{3})/g,
       (digit) => DIGIT_LETTERS[digit],
@@ -31,7 +32,13 @@ const storeLabelOf = perLanguage(
 const matchKnownWords = (text, language) => {
   const { code, phrases, language: read } = readName(text, language);
   if (code || phrases.some(({ role }) => role === 'nonfood' || role === 'product')) return code;
-  const things = phrases.filter((phrase) => phrase.code && phrase.key.length > 1);
+  // What comes after "with" or "no" is not what was bought.
+  const tail = phrases.findIndex(
+    ({ role }, at) => at > 0 && (role === 'with' || role === 'without'),
+  );
+  const things = phrases
+    .slice(0, tail < 0 ? undefined : tail)
+    .filter((phrase) => phrase.code && phrase.key.length > 1);
   if (things.length < 2) return things[0]?.code ?? null;
   return matchIngredient(things.map(({ key }) => key).join(' '), read);
 };
@@ -39,12 +46,24 @@ const matchKnownWords = (text, language) => {
 const match = (text, language) =>
   matchIngredient(text, language) ?? matchKnownWords(text.replaceAll('.', ' '), language);
 
+const isOneName = (words) => {
+  const { code, phrases } = readName(words, 'en');
+  return code !== null && phrases.length === 1;
+};
+
+/** American tills file a food under its noun: "butter peanut", "pepper bell red". */
+const putNounLast = (text) =>
+  text.replace(/([a-z]{3,}) +([a-z]{3,})/, (printed, noun, kind) =>
+    !isOneName(printed) && isOneName(`${kind} ${noun}`) ? `${kind} ${noun}` : printed,
+  );
+
 const latinFoodOf = (name, language) => {
   const lexicon = tillLexiconOf(language);
   const mend = (text, ...repairs) => repairs.reduce((line, repair) => repair(line, lexicon), text);
   const line = tidy(name);
   const bare = line.replace(storeLabelOf(language), '');
-  const spelled = mend(bare, unglue, spellOutShortForms, spellOutPhrases);
+  const spelledOut = mend(bare, unglue, spellOutShortForms, spellOutPhrases);
+  const spelled = language === 'en' ? putNounLast(spelledOut) : spelledOut;
   // A brand is better evidence than a guess at a word.
   return (
     brandedFood(line, match(spelled, language) ?? matchIngredient(name, language)) ??
