@@ -3,8 +3,6 @@ import { useOnline } from '../store/connection';
 import { searchRecipes, sortResults } from '../store/search';
 import { useWords } from './useWords';
 
-const TYPING_PAUSE_MS = 40;
-
 /** Searches as the cook types. The last results stay until the next ones come. */
 export const useRecipeSearch = (query, mode, { stock, assess }) => {
   const { language } = useWords();
@@ -17,14 +15,10 @@ export const useRecipeSearch = (query, mode, { stock, assess }) => {
   useEffect(() => {
     if (!query) return undefined;
     const request = new AbortController();
-    const timer = setTimeout(async () => {
-      const reply = await searchRecipes(query, mode, language, request.signal);
+    searchRecipes(query, mode, language, request.signal).then((reply) => {
       if (!request.signal.aborted) setAnswer({ question, ...reply });
-    }, TYPING_PAUSE_MS);
-    return () => {
-      clearTimeout(timer);
-      request.abort();
-    };
+    });
+    return () => request.abort();
   }, [query, mode, language, question, online]);
 
   const found = answer?.data;

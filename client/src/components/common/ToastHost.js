@@ -31,6 +31,7 @@ const ToastHost = () => {
     <View style={[styles.frame, { top: insets.top + space.xs }]}>
       <View
         role="alert"
+        aria-label={toast.message}
         style={[layout.row, styles.toast, { borderLeftColor: tones[toast.tone].accent }]}
       >
         <Words variant="small" style={styles.message}>

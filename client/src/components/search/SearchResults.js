@@ -18,7 +18,7 @@ const renderCard = ({ item }) => (
   </View>
 );
 
-const Counts = ({ results: { shown, hidden } }) => {
+const Counts = ({ results: { shown, hidden }, isSearching }) => {
   const t = useWords();
   const hiddenLines = Object.entries(hidden)
     .filter(([, count]) => count > 0)
@@ -26,7 +26,7 @@ const Counts = ({ results: { shown, hidden } }) => {
   return (
     <View style={[layout.stack, styles.spaced]}>
       {shown.length > 0 && (
-        <Words testID="result-count" variant="label" aria-live="polite">
+        <Words testID="result-count" variant="label" aria-live="polite" aria-busy={isSearching}>
           {t('search.found', { count: shown.length })}
         </Words>
       )}
@@ -67,7 +67,7 @@ const SearchResults = ({
       data={results.shown}
       renderItem={renderCard}
       keyExtractor={idOf}
-      ListHeaderComponent={<Counts results={results} />}
+      ListHeaderComponent={<Counts results={results} isSearching={isSearching} />}
       ListEmptyComponent={
         <EmptyState
           icon="search"
