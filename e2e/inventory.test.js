@@ -125,15 +125,19 @@ browserTest(
 browserTest(
   'at midnight the badge and the reason change together, and a due reminder shows in the page',
   async (page) => {
-    await page.clock.install({ time: new Date('2027-03-10T23:50:00+01:00') });
+    await page.clock.install({ time: new Date('2027-03-10T23:30:00+01:00') });
     await onboard(page);
     await addFoods(page, [{ line: 'Spinach', days: 0 }]);
     await expectRows(page, /^Spinach \| Today/);
     await openTab(page, 'Today');
     await seeText(page, 'uses spinach expiring today');
-    await page.clock.fastForward('02:00');
+    // The reminder is set for a minute after it is worked out, which follows the save.
+    for (let wait = 0; wait < 3; wait += 1) {
+      await page.waitForTimeout(1000);
+      await page.clock.fastForward('02:00');
+    }
     await seeText(page, 'Expiring today: Spinach');
-    await page.clock.fastForward('09:00');
+    await page.clock.fastForward('25:00');
     await page.getByText('uses spinach').first().waitFor({ state: 'detached' });
     await openTab(page, 'Inventory');
     await expectRows(page, /^Spinach \| Expired/);
