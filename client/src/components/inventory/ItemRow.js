@@ -35,7 +35,7 @@ const ItemRow = ({ item, today }) => {
             >
               <FoodArt code={item.ingredientCode} />
               <View style={styles.words}>
-                <View style={layout.row}>
+                <View style={styles.heading}>
                   <Words variant="strong" numberOfLines={2} style={styles.name}>
                     {item.name}
                   </Words>
@@ -84,7 +84,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1, gap: space.xs },
-  name: { flex: 1, minWidth: '40%' },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
   bar: { flex: 1, minWidth: space.xl },
 });
 

@@ -34,14 +34,18 @@ const DishCard = ({ assessment, slot, mood, onBackFromWhy, children }) => {
           <Words testID="recipe-title" variant="strong">
             {recipe.title}
           </Words>
-          <Words variant="small" muted>
-            {facts}
-          </Words>
           <View style={layout.row}>
-            <Badge title={missing} tone={toBuy.length === 0 ? 'good' : 'plain'} />
+            <View style={styles.words}>
+              <Words variant="small" muted>
+                {facts}
+              </Words>
+              <View style={layout.row}>
+                <Badge title={missing} tone={toBuy.length === 0 ? 'good' : 'plain'} />
+              </View>
+            </View>
+            <Ring part={tally.matched} whole={tally.matched + tally.missing} />
           </View>
         </View>
-        <Ring part={tally.matched} whole={tally.matched + tally.missing} />
       </Touchable>
       <WhyChip assessment={assessment} mood={mood} onBack={onBackFromWhy} />
       {children}
