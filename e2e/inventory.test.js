@@ -144,28 +144,45 @@ browserTest(
   },
 );
 
+// Runs in the page: `fault` meets the next write of new items on its way to the database.
+const spoilNextWrite = (fault) => {
+  const { postMessage } = window.Worker.prototype;
+  window.Worker.prototype.postMessage = function post(message) {
+    const values = message.data?.bindParams;
+    if (!values?.[0]?.startsWith('{"inventory"')) return postMessage.call(this, message);
+    window.Worker.prototype.postMessage = postMessage;
+    if (fault === 'refused') values[0] = values[0].replace(/"uses":\d+/, '"uses":null');
+    postMessage.call(this, message);
+    return fault === 'closed' && window.location.reload();
+  };
+};
+
 browserTest('closed in the middle of a write, the app keeps all of it or none', async (page) => {
   await onboard(page);
   await addFoods(page, ['rice']);
   await openEditor(page);
   await field(page, 'Name').fill('milk\neggs\ntofu');
   await button(page, 'Review 3 items').click();
-  // The rows reach the database, but the transaction's end never does.
-  const reachedCommit = page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        const { postMessage } = window.Worker.prototype;
-        window.Worker.prototype.postMessage = function post(message) {
-          if (message.data?.source === 'COMMIT') resolve();
-          else postMessage.call(this, message);
-        };
-      }),
-  );
-  await button(page, 'Add 3 items').click();
-  await reachedCommit;
-  await page.reload();
+  await page.evaluate(spoilNextWrite, 'closed');
+  await Promise.all([page.waitForEvent('load'), button(page, 'Add 3 items').click()]);
   await addFoods(page, ['pasta']);
-  await radio(page, 'All, 2').waitFor();
+  await radio(page, /^All, [25]$/).waitFor();
+});
+
+browserTest('a write that is refused halfway leaves nothing, and the next works', async (page) => {
+  await onboard(page);
+  await openEditor(page);
+  await field(page, 'Name').fill('milk');
+  await page.evaluate(spoilNextWrite, 'refused');
+  // SQLite's worker logs the refusal once more, as it resets the statement for the next write.
+  page.removeAllListeners('pageerror');
+  await button(page, 'Add').click();
+  await seeText(page, /^Couldn’t save/);
+  await button(page, 'Add').click();
+  await seeText(page, /^Added milk/);
+  await page.reload();
+  await openTab(page, 'Inventory');
+  await radio(page, 'All, 1').waitFor();
 });
 
 browserTest('typing one item after another, without a pause, loses none', async (page) => {

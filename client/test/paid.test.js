@@ -78,7 +78,7 @@ describe('billing', () => {
   });
 
   test('a purchase that could not be saved is not asked for twice', async () => {
-    disk.failWhen = /settings/;
+    disk.failWhen = /INSERT/;
     expect(await subscribe()).toBe('unsaved');
     disk.failWhen = null;
     const ask = jest.fn();

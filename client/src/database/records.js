@@ -11,6 +11,13 @@ const COLUMNS = `
   FROM sqlite_schema AS owner, pragma_table_info(owner.name) AS field
   WHERE owner.type = 'table'`;
 
+// A change is a row put into this view, whose triggers hand it on to its table. So a whole save is
+// one statement: atomic, prepared once, and a single trip to the database's thread.
+const CHANGES = `
+  PRAGMA temp_store = MEMORY;
+  CREATE TEMP VIEW IF NOT EXISTS changes (owner, put, remove) AS SELECT NULL, NULL, NULL`;
+const WRITE = `INSERT INTO changes SELECT key, value -> 'put', value -> 'remove' FROM json_each(?)`;
+
 const statementsFor = (table, columns) => {
   const pairs = columns.map(
     ({ name, type }) => `'${name}', ${READERS[type]?.(name) ?? `"${name}"`}`,
@@ -19,8 +26,13 @@ const statementsFor = (table, columns) => {
   const values = columns.map(({ name }) => `record.value ->> '${name}'`);
   return {
     read: `SELECT json_group_array(json_object(${pairs})) AS records FROM "${table}"`,
-    put: `INSERT OR REPLACE INTO "${table}" (${names}) SELECT ${values} FROM json_each(?) AS record`,
-    remove: `DELETE FROM "${table}" WHERE id IN (SELECT value FROM json_each(?))`,
+    trigger: `
+      CREATE TEMP TRIGGER IF NOT EXISTS "change_${table}" INSTEAD OF INSERT ON changes
+      WHEN new.owner = '${table}' BEGIN
+        DELETE FROM "${table}" WHERE id IN (SELECT value FROM json_each(new.remove));
+        INSERT OR REPLACE INTO "${table}" (${names})
+          SELECT ${values} FROM json_each(new.put) AS record;
+      END`,
     clear: `DELETE FROM "${table}"`,
   };
 };
@@ -38,18 +50,14 @@ export const openRecords = async (tables) => {
       ),
     ]),
   );
+  await database.execAsync([CHANGES, ...tables.map((table) => sql[table].trigger)].join(';'));
+  const write = await database.prepareAsync(WRITE);
 
   return {
     read: async (table) => JSON.parse((await database.getFirstAsync(sql[table].read)).records),
 
     /** Applies `{ table: { put: [record], remove: [id] } }` whole, or not at all. */
-    write: (changes) =>
-      database.withTransactionAsync(async () => {
-        for (const [table, { put = [], remove = [] }] of Object.entries(changes)) {
-          if (remove.length > 0) await database.runAsync(sql[table].remove, JSON.stringify(remove));
-          if (put.length > 0) await database.runAsync(sql[table].put, JSON.stringify(put));
-        }
-      }),
+    write: (changes) => write.executeAsync(JSON.stringify(changes)),
 
     erase: async () => {
       await database.withTransactionAsync(() =>

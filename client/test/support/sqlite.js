@@ -22,7 +22,10 @@ const prepared =
 
 export const openDatabaseAsync = async () => ({
   execAsync,
-  runAsync: prepared('run'),
+  prepareAsync: async (sql) => {
+    const statement = await attempt(sql, (database) => database.prepare(sql));
+    return { executeAsync: (...values) => attempt(sql, () => statement.run(...values)) };
+  },
   getFirstAsync: prepared('get'),
   getAllAsync: prepared('all'),
   closeAsync: async () => {},
