@@ -4,17 +4,24 @@ import { PRODUCTS, USUALLY } from '../../data/receipts/brands.js';
 import { blur } from './mendCjk.js';
 
 const SHORTEST_IN_A_RUN = 7;
+const LEAST_SQUEEZED_LETTERS = 5;
 
 // These borrow another product's name: "Oreo ice cream".
 const takesBrandAsFlavour = among('@desserts @household cake coffee_creamer');
 
 const plainly = (text) => blur(foldText(text)).replaceAll("'", '');
 
-/** A short Latin brand must be a word of its own, while a long one may have run into others. */
+const asWord = (letters) => `(?<![a-z])${letters}s?(?![a-z])`;
+
+/** A short Latin brand must be a word of its own. A long one may run into others, or lose its vowels. */
 const patternOf = (brand) => {
   const letters = plainly(brand).replace(/ ?& ?/, ' & ').replaceAll(' ', '[ .-]?');
   const isShort = /^[ -~]+$/.test(brand) && brand.length < SHORTEST_IN_A_RUN;
-  return new RegExp(isShort ? `(?<![a-z])${letters}s?(?![a-z])` : letters.replace(/s$/, ''));
+  if (isShort) return new RegExp(asWord(letters));
+  const stem = letters.replace(/s$/, '');
+  const squeezed = stem.replace(/(?<=[a-z])[aeiou]/g, '').replace(/([a-z])\1/g, '$1$1?');
+  const isTelling = new Set(squeezed.match(/[a-z]/g)).size >= LEAST_SQUEEZED_LETTERS;
+  return new RegExp(stem + (isTelling ? `|${asWord(squeezed)}` : ''));
 };
 
 const finderOf = (list) => {

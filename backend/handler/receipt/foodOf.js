@@ -1,81 +1,50 @@
-import { foldText, matchIngredient } from '../../../kitchen/index.js';
-import { perLanguage } from '../../../kitchen/names/lexicon.js';
-import { readName } from '../../../kitchen/names/matchIngredient.js';
+import { among, isKindOf } from '../../../kitchen/names/foodGroups.js';
+import { isHeadFirst } from '../../../kitchen/names/phrases.js';
 import { isLatin, languagesOf } from '../../../kitchen/names/spelling.js';
-import { NOT_FOOD, STORE_LABELS } from '../../data/receipts/shortWords.js';
+import { FINISHED, SEASONINGS, VAGUE } from '../../data/receipts/foodRoles.js';
 import { brandedFood } from './brandedFood.js';
+import { matchLine } from './matchLine.js';
 import { mendCjk } from './mendCjk.js';
-import { guessWords, peel, spellOutPhrases, spellOutShortForms, unglue } from './mendWords.js';
-import { tillLexiconOf } from './tillLexicon.js';
+import { mendBoldly, mendCarefully, tidy } from './mendLine.js';
+import { decisiveFood, impliedFood, isNotFood } from './productWords.js';
 
-const DIGIT_LETTERS = { 0: 'o', 1: 'i', 5: 's', 8: 'b' };
+const [isFinished, isSeasoning, isVague] = [FINISHED, SEASONINGS, VAGUE].map(among);
+const isHousehold = among('@household');
 
-const tidy = (name) =>
-  name
-    .replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ')
-    .toLowerCase()
-    .replace(/\bw\//g, 'with ')
-    .replace(
-      /(?<=[a-z])[0158](?=[a-z]{2})|(?<=[a-z]{2})0(?![\d.,%])|(?<=[a-z]{3})[15](?=[a-z]\b(?<![glkx]))|(?<!\d)0(?=[a-z]{3})/g,
-      (digit) => DIGIT_LETTERS[digit],
-    )
-    .replace(
-      /(?<=[a-z]{2})(?=\d)|(?<=\d)(?=[a-z]{3})|(?<=[a-z]\.)(?=[a-z]{2})|(?<=[a-z]{2})[/-](?=[a-z]{2})/g,
-      ' ',
-    );
-
-const storeLabelOf = perLanguage(
-  (language) => new RegExp(`^(?:${STORE_LABELS[language].replace('\n', '')}) (?=.*[a-z]{3})`),
-);
-
-/** Tills surround a food with brands and codes, so the words that mean nothing are left out. */
-const matchKnownWords = (text, language) => {
-  const { code, phrases, language: read } = readName(text, language);
-  if (code || phrases.some(({ role }) => role === 'nonfood' || role === 'product')) return code;
-  // What comes after "with" or "no" is not what was bought.
-  const tail = phrases.findIndex(
-    ({ role }, at) => at > 0 && (role === 'with' || role === 'without'),
-  );
-  const things = phrases
-    .slice(0, tail < 0 ? undefined : tail)
-    .filter((phrase) => phrase.code && phrase.key.length > 1);
-  if (things.length < 2) return things[0]?.code ?? null;
-  return matchIngredient(things.map(({ key }) => key).join(' '), read);
+/** A guess overrules a food that was printed in full only as the product that the food is in. */
+const isProductOf = (guess, sure) => {
+  if (!guess.code || !isFinished(guess.code) || isFinished(sure.code)) return false;
+  const head = guess.foods.at(isHeadFirst(guess.language) ? 0 : -1);
+  return isSeasoning(sure.code) || (isFinished(head) && !isHousehold(head));
 };
 
-const match = (text, language) =>
-  matchIngredient(text, language) ?? matchKnownWords(text.replaceAll('.', ' '), language);
-
-const isOneName = (words) => {
-  const { code, phrases } = readName(words, 'en');
-  return code !== null && phrases.length === 1;
+const withProductWords = (named, text, language) => {
+  const decided = decisiveFood(text, language);
+  if (!decided || !named) return decided ?? named;
+  return isKindOf(named, decided) || (isVague(decided) && isFinished(named)) ? named : decided;
 };
-
-/** American tills file a food under its noun: "butter peanut", "pepper bell red". */
-const putNounLast = (text) =>
-  text.replace(/([a-z]{3,}) +([a-z]{3,})/, (printed, noun, kind) =>
-    !isOneName(printed) && isOneName(`${kind} ${noun}`) ? `${kind} ${noun}` : printed,
-  );
 
 const latinFoodOf = (name, language) => {
-  const lexicon = tillLexiconOf(language);
-  const mend = (text, ...repairs) => repairs.reduce((line, repair) => repair(line, lexicon), text);
   const line = tidy(name);
-  const bare = line.replace(storeLabelOf(language), '');
-  const spelledOut = mend(bare, unglue, spellOutShortForms, spellOutPhrases);
-  const spelled = language === 'en' ? putNounLast(spelledOut) : spelledOut;
+  const spelled = mendCarefully(line, language);
+  const sure = matchLine(spelled, language);
+  const guessed = mendBoldly(spelled, language);
+  const guess = guessed === spelled ? sure : matchLine(guessed, language);
+  const isGuessed = !sure.code || isProductOf(guess, sure);
   // A brand is better evidence than a guess at a word.
-  return (
-    brandedFood(line, match(spelled, language) ?? matchIngredient(name, language)) ??
-    match(mend(spelled, guessWords, peel, unglue, spellOutShortForms, spellOutPhrases), language)
-  );
+  const named = isGuessed ? (brandedFood(line, null) ?? guess.code) : brandedFood(line, sure.code);
+  return withProductWords(named, spelled, language) ?? impliedFood(spelled, language);
 };
 
-/** The code of the food on a receipt line, or null. Bolder repairs are tried only if need be. */
+const cjkFoodOf = (name, language) => {
+  const { code } = matchLine(mendCjk(name, language), language);
+  return withProductWords(brandedFood(name, code), name, language);
+};
+
+/** The code of the food on a receipt line, or null where there is none or it is in doubt. */
 export const foodOf = (name, printedIn) => {
   const [language] = languagesOf(name, printedIn);
-  if (isLatin(language)) return NOT_FOOD.test(foldText(name)) ? null : latinFoodOf(name, language);
+  if (isLatin(language)) return isNotFood(name, language) ? null : latinFoodOf(name, language);
   // A stray mark on a Chinese receipt is often read as a kana.
-  const script = printedIn === 'zh-Hans' && language === 'ja' ? printedIn : language;
-  return brandedFood(name, match(mendCjk(name, script), script) ?? match(name, language));
+  return cjkFoodOf(name, printedIn === 'zh-Hans' && language === 'ja' ? printedIn : language);
 };

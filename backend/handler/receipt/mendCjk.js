@@ -1,5 +1,5 @@
 import { foldText } from '../../../kitchen/index.js';
-import { perLanguage } from '../../../kitchen/names/lexicon.js';
+import { lexiconOf, perLanguage } from '../../../kitchen/names/lexicon.js';
 import { simplifyHan } from '../../../kitchen/names/spelling.js';
 import { foodNamesOf, likenessIn } from './tillLexicon.js';
 
@@ -7,7 +7,7 @@ const SMALL_KANA = /[ぁぃぅぇぉっゃゅょ]/g;
 const KANA = /[ぁ-ゖー]/g;
 const SIZE_AT_END = /[ -~×]*$/;
 // Weights are in kana: a Chinese character or a Hangul syllable says about as much as two.
-const LEAST_WEIGHT = { blurred: 3, misread: 4, cut: 4, wrong: 6 };
+const LEAST_WEIGHT = { blurred: 3, misread: 4, cut: 3, wrong: 6 };
 const LEAST_SHARE_OF_CUT = 0.6;
 const FLAW_COST = { blurred: 0.3, misread: 0.6, cut: 0.7, wrong: 2.5 };
 
@@ -48,10 +48,9 @@ const flawOf = (printed, seen, { name, blurred }, isAlike) => {
   return isAlike(seen[slips[0]], blurred[slips[0]]) ? 'misread' : 'wrong';
 };
 
-/** The line with its longest name of a food put right, if that was misread or cut off at the end. */
-export const mendCjk = (text, language) => {
+/** The likeliest name of a food in a folded line: `{ name, flaw, at }`, with no name if there is none. */
+const bestNameIn = (line, language) => {
   const { names, isAlike } = indexOf(language);
-  const line = foldText(text).replace(SIZE_AT_END, '').replaceAll(' ', '');
   const seen = blur(line);
   let best = { score: 0 };
   for (const entry of names) {
@@ -62,10 +61,22 @@ export const mendCjk = (text, language) => {
       const flaw = flawOf(printed, seen.slice(at, at + name.length), entry, isAlike);
       const weight = flaw && weightOf(name.slice(0, printed.length));
       if (!flaw || weight - (flaw === 'wrong' ? 1 : 0) < LEAST_WEIGHT[flaw]) continue;
+      // A known word is what it says: パック is no cut パックごはん.
+      if (flaw !== 'none' && lexiconOf(language).keys.has(printed)) continue;
       const score = weight - (FLAW_COST[flaw] ?? 0) + (isCommon ? 0.2 : 0) - name.length / 100;
       if (score > best.score) best = { score, flaw, name, at };
     }
   }
-  if (!best.name || best.flaw === 'none') return text;
-  return line.slice(0, best.at) + best.name + line.slice(best.at + best.name.length);
+  return best;
+};
+
+/** The line with its longest name of a food put right, and one after it that was cut off. */
+export const mendCjk = (text, language) => {
+  const line = foldText(text).replace(SIZE_AT_END, '').replaceAll(' ', '');
+  const { name, flaw, at } = bestNameIn(line, language);
+  if (!name) return text;
+  const rest = line.slice(at + name.length);
+  const last = bestNameIn(rest, language);
+  const end = last.flaw === 'cut' ? rest.slice(0, last.at) + last.name : rest;
+  return flaw === 'none' && end === rest ? text : line.slice(0, at) + name + end;
 };

@@ -1,7 +1,8 @@
 import { commonFoodsOf, foldText, ingredientCodes, namesOf } from '../../../kitchen/index.js';
 import words from '../../../kitchen/data/words.js';
 import { abbreviations } from '../../../kitchen/data/words/spellings.js';
-import { perLanguage } from '../../../kitchen/names/lexicon.js';
+import { lexiconOf, perLanguage } from '../../../kitchen/names/lexicon.js';
+import { keyOfStems, stemText } from '../../../kitchen/names/spelling.js';
 import { LOOKALIKES, PLAIN_WORDS, SHORT_FORMS } from '../../data/receipts/shortWords.js';
 
 const COMMON_WEIGHT = 30;
@@ -55,9 +56,13 @@ export const tillLexiconOf = perLanguage((language) => {
   return {
     longForms,
     phrasesByInitial: byInitial(phrases, ({ parts }) => parts[0]),
-    wordsByInitial: byInitial(weights.keys(), (word) => word),
+    words: [...weights.keys()],
     weightOf: (word) => weights.get(word) ?? 0,
     isCommon: (word) => weights.get(word) >= COMMON_WEIGHT,
+    isName: (text) =>
+      lexiconOf(language)
+        .entriesOf(keyOfStems(stemText(foldText(text), language)))
+        .some(({ code }) => code),
     isKnown: (word) =>
       [word, word.replace(/e?s$/, ''), word.replace(/s$/, ''), `${word}s`].some((form) =>
         weights.has(form),
