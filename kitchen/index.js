@@ -13,6 +13,7 @@ export * from './amounts/formatAmount.js';
 export * from './names/foldText.js';
 export { matchIngredient } from './names/matchIngredient.js';
 export * from './names/completeFood.js';
+export * from './names/foodState.js';
 export * from './names/placeHint.js';
 export { readEntry } from './entry/readEntry.js';
 export { readNumber } from './entry/readNumber.js';

@@ -1,7 +1,9 @@
 import { UNMEASURED } from '@meal-planner/kitchen';
-import { offerFoods } from '../src/store/habits';
+import { draftOfLine } from '../src/store/drafts';
+import { foodOfLine, offerFoods } from '../src/store/habits';
 import { addItems, editItem } from '../src/store/inventory';
 import { BLANK_FORM, formOfItem, itemFormSchema, readItemForm } from '../src/store/itemForm';
+import { listPurchases, markBought, ownPurchaseOf, stockBought } from '../src/store/shopping';
 import { recordsOf } from '../src/store/tables';
 import { installAfresh, setClock } from './support/phone';
 
@@ -87,4 +89,66 @@ test('a correction is remembered, and the cook’s usual foods are offered first
   await editItem(recordsOf('inventory')[0].id, { ingredientCode: 'feta' });
   expect(typed({ name: 'CHEVRE DE MAMIE' }).ingredientCode).toBe('feta');
   expect(offerFoods('che', 'en', 4)[0]).toEqual({ name: 'Chèvre de Mamie', code: 'feta' });
+});
+
+const stored = (values, fields) => ({
+  ...typed(values),
+  createdAt: new Date().toISOString(),
+  ...fields,
+});
+
+test('a name’s state sets the place and the date', () => {
+  const chilled = { location: 'fridge', expiresOn: '2027-03-12' };
+  expect(typed({ name: '200 g cooked pasta' })).toMatchObject({
+    ...chilled,
+    ingredientCode: 'leftovers',
+  });
+  expect(typed({ name: 'tuna (opened)' })).toMatchObject({ ...chilled, openedOn: '2027-03-09' });
+  expect(edited(stored({ name: 'Pasta' }), { name: 'Cooked pasta' })).toMatchObject(chilled);
+  expect(edited(stored({ name: 'Homemade mayo' }), { name: 'Mayo' })).toMatchObject(chilled);
+});
+
+test('renamed leftovers are still leftovers', () => {
+  expect(edited(stored({ name: 'Leftovers' }), { name: 'Lentils' })).toMatchObject({
+    ingredientCode: 'leftovers',
+    expiresOn: '2027-03-12',
+  });
+});
+
+test('a rename works a plain estimate out again, and only brings any other closer', () => {
+  expect(edited(stored({ name: 'Chicken' }), { name: 'Carrots' }).expiresOn).toBe('2027-03-27');
+  const thawed = stored(
+    { name: 'Chicken' },
+    { createdAt: '2026-11-01T12:00:00.000Z', expiresOn: '2027-03-11' },
+  );
+  expect(edited(thawed, { name: 'Chicken thighs' }).expiresOn).toBe('2027-03-10');
+  expect(edited(thawed, { name: 'Carrots' }).expiresOn).toBe('2027-03-11');
+});
+
+test('food in cans is canned, typed, picked or renamed, and teaches nothing of the fresh', async () => {
+  const cans = stored({ name: '2 cans tomatoes' });
+  const drafts = [
+    cans,
+    edited(cans, { name: 'Tomatoes' }),
+    typed({ name: 'トマト 2缶' }, 'ja'),
+    draftOfLine('2 cans toma', 'en', { name: 'Tomatoes', code: 'tomato' }),
+  ];
+  for (const draft of drafts) {
+    expect(draft).toMatchObject({ ingredientCode: 'canned_tomato', quantity: 2, unit: 'can' });
+  }
+  expect(foodOfLine('1 can salmon', 'en').code).toBe('canned_salmon');
+  await addItems([cans]);
+  expect(typed({ name: 'tomatoes' }).ingredientCode).toBe('tomato');
+  expect(offerFoods('tomatoes', 'en', 4)[0].code).toBe('tomato');
+});
+
+test('two cooked dishes on the list stay two rows, and keep for days once bought', async () => {
+  const lines = ['cooked quinoa', 'roast potatoes'];
+  await listPurchases(lines.map((line) => ownPurchaseOf(foodOfLine(line, 'en'))));
+  for (const { id } of recordsOf('shopping')) await markBought(id, true);
+  await stockBought();
+  expect(recordsOf('inventory').map(({ expiresOn }) => expiresOn)).toEqual([
+    '2027-03-12',
+    '2027-03-12',
+  ]);
 });

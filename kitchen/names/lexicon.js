@@ -17,7 +17,7 @@ export const allNamesOf = (language) => {
   return ingredientCodes.map((code) => foods[code][key]).join('||');
 };
 
-const keysOf = (list, language) => keyOfStems(stemText(foldText(list), language)).split('|');
+export const keysOf = (list, language) => keyOfStems(stemText(foldText(list), language)).split('|');
 
 // A phone has no JIT, so names are folded as one string, and the loop does as little as it can.
 const buildLexicon = (language) => {

@@ -66,7 +66,7 @@ const suits = (food, { lacks }) =>
   ![...food.allergens, ...food.notFor].includes(lacks) && lacks !== undefined;
 
 /** The food as canned, dried, vegan and so on; null where that is a food that we don't know. */
-const inForm = (code, name) => {
+export const inForm = (code, name) => {
   const form = FORMS[name];
   if (!code || suits(describeIngredient(code), form)) return code;
   if (Object.values(form.becomes).includes(code)) return code;

@@ -1,6 +1,7 @@
 import { addDays, daysBetween } from '../dates.js';
+import { stateOf } from '../names/foodState.js';
 import { describeIngredient } from '../vocabulary.js';
-import { estimateExpiry, receiptDays } from './shelfLife.js';
+import { estimateExpiry, receiptDays, soonerOf, usualPlaceOf } from './shelfLife.js';
 
 const RECENT_DAYS = 14;
 
@@ -12,13 +13,17 @@ export const purchaseDayOf = (purchasedOn, today) => {
 
 /**
  * When a scanned line `{ code, category }` is due, once the cook has made an item of it. The
- * section's default holds, unless the item goes into the freezer or stays out of it against type.
+ * section's default holds where the food belongs. In another place, or under a name that gives it
+ * a state, it is due no later than the food's own days allow.
  */
-export const receiptExpiry = (line, { ingredientCode: code, location }, boughtOn) => {
+export const receiptExpiry = (line, { ingredientCode: code, location, name }, boughtOn) => {
   const section = code === line.code ? line.category : describeIngredient(code)?.section;
-  if ((location === 'freezer') !== (section === 'frozen')) {
-    return estimateExpiry(code, location, boughtOn);
-  }
+  const usualPlace = section === 'frozen' ? 'freezer' : usualPlaceOf(code);
+  const own = estimateExpiry(code, location, boughtOn, name);
+  // Only the food says how it keeps frozen, thawed or unchilled: milk in a pantry is long-life.
+  const isAgainstType = (location === 'freezer') !== (section === 'frozen');
+  if (isAgainstType || (location === 'pantry' && usualPlace === 'fridge')) return own;
   const days = receiptDays(section, code);
-  return days === null ? null : addDays(boughtOn, days);
+  const usual = days === null ? null : addDays(boughtOn, days);
+  return location === usualPlace && !stateOf(name, code) ? usual : soonerOf(usual, own);
 };

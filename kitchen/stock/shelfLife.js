@@ -1,24 +1,21 @@
+import { FREEZE_WELL } from '../data/words/states.js';
 import { addDays } from '../dates.js';
+import { among } from '../names/foodGroups.js';
 import { describeIngredient } from '../vocabulary.js';
 import { daysLeftOf } from './bands.js';
+import { FROZEN_DAYS, isLasting, keepingOf } from './keeping.js';
 
-const FROZEN_DAYS = 90;
 const THAWED_MEAT_DAYS = 2;
 const THAWED_DAYS_AT_MOST = 5;
-const UNCHILLED_DAYS = { produce: 3, meat_fish: 0, frozen: 0 };
 const SECTION_DAYS = { produce: 5, dairy: 7, meat_fish: 2, frozen: FROZEN_DAYS, pantry: 180 };
 
-export const usualPlaceOf = (code) => describeIngredient(code)?.place ?? 'fridge';
+const freezesWell = among(FREEZE_WELL);
+
+// `name` is the cook's own for the food, which may say that it is cooked, open, fresh or homemade.
+export const usualPlaceOf = (code, name) => keepingOf(code, name).place;
 
 /** Days that a food keeps from purchase in a place, or null where we can't say. */
-export const keepingDays = (code, place) => {
-  const food = describeIngredient(code);
-  if (food?.section === 'household') return null;
-  if (place === 'freezer') return food?.days.freezer ?? FROZEN_DAYS;
-  if (!food) return null;
-  if (place === 'fridge') return food.days.fridge ?? food.days.pantry ?? THAWED_MEAT_DAYS;
-  return food.days.pantry ?? UNCHILLED_DAYS[food.section] ?? null;
-};
+export const keepingDays = (code, place, name) => keepingOf(code, name)[place];
 
 /** A receipt line keeps for its section's default, or the food's own days where there is none. */
 export const receiptDays = (section, code) => {
@@ -29,36 +26,59 @@ export const receiptDays = (section, code) => {
     : SECTION_DAYS[section];
 };
 
-export const estimateExpiry = (code, place, boughtOn) => {
-  const days = keepingDays(code, place);
+export const estimateExpiry = (code, place, boughtOn, name) => {
+  const days = keepingDays(code, place, name);
   return days === null ? null : addDays(boughtOn, days);
 };
 
-const thawedDays = (code, place) => {
+/** The earlier of two dates, either of which may be null. */
+export const soonerOf = (day, other) => (day && !(other && other < day) ? day : other);
+
+// What comes out of a freezer is seldom still sealed.
+const thawedDays = ({ ingredientCode: code, name }, place) => {
   const food = describeIngredient(code);
-  const isMeat = !food || food.section === 'meat_fish';
-  if (place === 'fridge' && isMeat) return THAWED_MEAT_DAYS;
-  return Math.min(keepingDays(code, place) ?? 0, THAWED_DAYS_AT_MOST);
+  if (place === 'fridge' && (!food || food.section === 'meat_fish')) return THAWED_MEAT_DAYS;
+  const keeping = keepingOf(code, name, { isOpened: true });
+  const days = keeping[place] ?? 0;
+  return keeping.isShelved || freezesWell(code) ? days : Math.min(days, THAWED_DAYS_AT_MOST);
+};
+
+/** Milk or stock keeps longer on a shelf only if it is not the chilled, open or cooked kind. */
+const isChilledKind = (code, { isShelved, pantry, fridge }, daysLeft) =>
+  fridge < pantry &&
+  !isLasting(code) &&
+  describeIngredient(code).section !== 'produce' &&
+  (!isShelved || (daysLeft !== null && daysLeft <= fridge));
+
+const expiryBetweenPantryAndFridge = (item, place, today) => {
+  const { ingredientCode: code, name, location, expiresOn, openedOn } = item;
+  const daysLeft = daysLeftOf(item, today);
+  const keeping = keepingOf(code, name, { isOpened: Boolean(openedOn) });
+  const [before, after] = [keeping[location], keeping[place]];
+  if (place === 'pantry' && (after === 0 || isChilledKind(code, keeping, daysLeft))) return today;
+  if (before === after || (keeping.isShelved && place === 'fridge')) return expiresOn;
+  if (keeping.isShelved && after < before) return soonerOf(expiresOn, addDays(today, after));
+  // Food that was opened, or left out where it doesn't keep, gains nothing.
+  const gainsNothing = openedOn || place === 'pantry' || (before === 0 && expiresOn);
+  if (after > before && gainsNothing) return expiresOn;
+  // The share of its life that is left carries over.
+  const shareLeft = daysLeft === null || !before ? 1 : Math.min(1, daysLeft / before);
+  return addDays(today, Math.floor(shareLeft * after));
 };
 
 /** The date that fits an item once it is moved. Nothing brings expired food back. */
 export const expiryAfterMove = (item, place, today) => {
-  const { ingredientCode: code, location, expiresOn, openedOn } = item;
+  const { ingredientCode: code, name, location, expiresOn } = item;
   const daysLeft = daysLeftOf(item, today);
   if (place === location || (daysLeft !== null && daysLeft < 0)) return expiresOn;
   if (describeIngredient(code)?.section === 'household') return expiresOn;
   if (place === 'freezer') {
-    const frozen = estimateExpiry(code, place, today);
+    const frozen = estimateExpiry(code, place, today, name);
     return expiresOn && expiresOn > frozen ? expiresOn : frozen;
   }
-  if (location === 'freezer')
-    return addDays(today, Math.min(thawedDays(code, place), daysLeft ?? Infinity));
-
-  // Between pantry and fridge, the share of its life that is left carries over.
-  const [before, after] = [keepingDays(code, location), keepingDays(code, place)];
-  if (after === null || (after > before && (openedOn || place === 'pantry'))) return expiresOn;
-  const shareLeft = daysLeft === null || !before ? 1 : Math.min(1, daysLeft / before);
-  return before === after ? expiresOn : addDays(today, Math.floor(shareLeft * after));
+  return location === 'freezer'
+    ? soonerOf(expiresOn, addDays(today, thawedDays(item, place)))
+    : expiryBetweenPantryAndFridge(item, place, today);
 };
 
 /** Where an item belongs and when it is due once opened. Opening never lengthens a date. */
@@ -67,9 +87,8 @@ export const afterOpening = (item, today) => {
   const opened = describeIngredient(item.ingredientCode)?.opened ?? {};
   const place = location in opened ? location : Object.keys(opened)[0];
   if (location === 'freezer' || !place) return { location, expiresOn };
-  const due = addDays(today, opened[place]);
   return {
     location: place === 'fridge' ? place : location,
-    expiresOn: expiresOn && expiresOn < due ? expiresOn : due,
+    expiresOn: soonerOf(expiresOn, addDays(today, opened[place])),
   };
 };

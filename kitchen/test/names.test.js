@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { BLENDS, FORMS } from '../data/words/foodRules.js';
+import * as states from '../data/words/states.js';
 import {
   LANGUAGES,
   commonFoodsOf,
@@ -83,9 +84,19 @@ matches(
   `
   canned tomatoes = canned_tomato; tomatoes, diced = canned_tomato; salmon (tinned) = canned_salmon
   gluten-free penne = gluten_free_pasta; vegan feta = vegan_cheese; vegan shrimp = -
-  dried strawberries = dried_fruit; dried thyme = thyme; dried zucchini = -; smoked swordfish = -
+  dried strawberries = dried_fruit; dried thyme = dried_thyme; dried zucchini = -; smoked swordfish = -
   tomato powder = -; garlic, powdered = garlic_powder; dairy-free Greek yogurt = plant_yogurt
   Vegan Cheddar Cheese Slices = vegan_cheese; chocolate covered raisins = chocolates`,
+);
+
+matches(
+  'a dried herb or a fresh kind has its own code, and a gluten-free food keeps its mark or is unknown',
+  'en',
+  `
+  dried parsley = dried_parsley; basilic séché = dried_basil; 乾燥パセリ = dried_parsley
+  ドライバジル = dried_basil; tomillo seco = dried_thyme; ground sage = dried_sage; 鲜面条 = fresh_noodles
+  fresh anchovies = fresh_anchovy; fresh beans = green_beans; 八丁味噌 = miso
+  gluten free crackers = crackers; gluten free couscous = -; gluten free noodles = -`,
 );
 
 matches(
@@ -139,6 +150,8 @@ matches(
 
 test('the rules name only known foods', () => {
   const named = [
+    ...Object.values(states).filter((list) => typeof list === 'string'),
+    ...Object.values(states.MEALS),
     ...Object.entries(BLENDS).flatMap(([code, rows]) => [code, ...rows.flat()]),
     ...Object.values(FORMS).flatMap(({ becomes, stays, spoils }) => [
       ...Object.entries(becomes).flat(),

@@ -37,3 +37,10 @@ test('the date follows a line into the freezer, out of it, and to another food',
   assert.ok(daysOf('chicken', 'frozen', 'fridge') <= 2);
   assert.equal(daysOf('rice', 'pantry', 'fridge', 'milk'), 7);
 });
+
+test('a line that is put in another place keeps no longer than the food does there', () => {
+  assert.equal(daysOf('chicken', 'meat_fish', 'pantry'), 0);
+  assert.equal(daysOf('canned_tuna', 'pantry', 'fridge'), 3);
+  assert.equal(daysOf('onion', 'produce', 'fridge'), 5);
+  assert.equal(daysOf('milk', 'dairy', 'pantry'), keepingDays('milk', 'pantry'));
+});

@@ -89,6 +89,12 @@ test('spoons come off millilitres, and a bottle is left alone', () => {
   }
 });
 
+test('one chicken may be a piece or a bird, so it is not weighed', () => {
+  assert.deepEqual(cook([itemOf('chicken', { amount: '1 piece' })], 'chicken 500 g'), [
+    'left alone',
+  ]);
+});
+
 test('ten tenths of a kilo leave exactly nothing', () => {
   const rice = itemOf('rice', { amount: '1 kg' });
   for (let meal = 0; meal < 10; meal += 1) [rice.quantity] = cook([rice], 'rice 0.1 kg');

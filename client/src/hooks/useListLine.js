@@ -1,5 +1,5 @@
 import { readEntry } from '@meal-planner/kitchen';
-import { offerFoods, recogniseFood } from '../store/habits';
+import { foodOfLine, offerFoods } from '../store/habits';
 import { listLineSchema } from '../store/shopping';
 import { useCheckedForm } from './useCheckedForm';
 import { useWords } from './useWords';
@@ -14,9 +14,7 @@ export const useListLine = (save) => {
     defaultValues: BLANK,
     schema: listLineSchema(language),
     onSubmit: async ({ value, meta: { offer } }) => {
-      const { name, quantity, unit } = readEntry(value.line, language);
-      const food = offer ?? { name, code: recogniseFood(name, language) };
-      const saved = await save({ ...food, quantity, unit });
+      const saved = await save(foodOfLine(value.line, language, offer));
       // The cook may be typing the next line already.
       if (saved && form.getFieldValue('line') === value.line) form.reset();
     },

@@ -1,7 +1,7 @@
-import { UNMEASURED, estimateExpiry, expiryAfterMove, readEntry } from '@meal-planner/kitchen';
+import { UNMEASURED, estimateExpiry, expiryAfterMove, stateOf } from '@meal-planner/kitchen';
 import { capitalised } from '../utils/wording';
 import { currentDay } from './clock';
-import { placeFor, recogniseFood } from './habits';
+import { foodOfLine, placeFor, recogniseFood } from './habits';
 
 /**
  * A draft is an inventory item that isn't stored yet. Whatever `food` leaves out (`code`,
@@ -17,9 +17,9 @@ export const draftOf = (food, language, boughtOn = currentDay()) => {
     quantity: quantity ?? 1,
     initialQuantity: quantity ?? 1,
     unit: quantity === null ? UNMEASURED : (unit ?? 'piece'),
-    expiresOn: estimateExpiry(code, location, boughtOn),
+    expiresOn: estimateExpiry(code, location, boughtOn, name),
     expiryEstimated: true,
-    openedOn: null,
+    openedOn: stateOf(name, code) === 'opened' ? boughtOn : null,
     remind: true,
   };
 };
@@ -28,11 +28,9 @@ export const draftOf = (food, language, boughtOn = currentDay()) => {
 export const draftOfOffer = ({ name, code }, language) =>
   draftOf({ name: capitalised(name), code }, language);
 
-/** A draft from a typed line, such as "2 lbs ground beef". */
-export const draftOfLine = (line, language) => {
-  const { name, quantity, unit } = readEntry(line, language);
-  return draftOf({ name: name ?? line.trim(), quantity, unit }, language);
-};
+/** A draft from a typed line, such as "2 lbs ground beef", or from its amount of a `picked` food. */
+export const draftOfLine = (line, language, picked) =>
+  draftOf(foodOfLine(line, language, picked), language);
 
 /** The fields that a move changes. Only an estimated date follows it unasked. */
 export const fieldsAfterMove = (item, location) => ({

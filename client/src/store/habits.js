@@ -1,8 +1,12 @@
 import {
+  UNMEASURED,
+  cannedFormOf,
   completeFood,
   foldText,
   matchIngredient,
   placeHintOf,
+  readEntry,
+  stockCodeOf,
   usualPlaceOf,
 } from '@meal-planner/kitchen';
 import { rememberLast } from '../utils/rememberLast';
@@ -13,35 +17,60 @@ const habitsById = rememberLast((records) => new Map(records.map((habit) => [hab
 const habitsByUse = rememberLast((records) => [...records].sort((a, b) => b.uses - a.uses));
 const habitOf = (name) => habitsById(recordsOf('habits')).get(foldText(name));
 
-/** The food that a name stands for. The cook's own correction comes before the vocabulary. */
-export const recogniseFood = (name, language) => {
+const plainCodeOf = (name, language) => stockCodeOf(name, matchIngredient(name, language));
+
+const correctedOr = (name, code) => {
   const habit = habitOf(name);
-  return habit?.corrected ? habit.ingredientCode : matchIngredient(name, language);
+  return habit?.corrected ? habit.ingredientCode : stockCodeOf(name, code);
+};
+
+/** The food that a name stands for. The cook's own correction comes before the vocabulary. */
+export const recogniseFood = (name, language) => correctedOr(name, matchIngredient(name, language));
+
+/**
+ * A typed line as `{ name, code, quantity, unit }`. `picked`, a `{ code, name }` that the cook
+ * chose, takes the place of the line's own food; its name may be left out.
+ */
+export const foodOfLine = (line, language, picked) => {
+  const { name: read, code, quantity, unit } = readEntry(line, language);
+  const name = picked?.name ?? read ?? line.trim();
+  if (!picked) return { name, code: correctedOr(name, code), quantity, unit };
+  return { name, code: unit === 'can' ? cannedFormOf(picked.code) : picked.code, quantity, unit };
 };
 
 export const placeFor = (name, code) => {
   const habit = habitOf(name);
   return (
-    placeHintOf(name) ?? (habit?.ingredientCode === code ? habit.location : usualPlaceOf(code))
+    placeHintOf(name) ??
+    (habit?.ingredientCode === code ? habit.location : usualPlaceOf(code, name))
   );
+};
+
+// "2 cans tomatoes" says nothing of what "tomatoes" are, or of where they go.
+const isCannedByAmount = ({ name, ingredientCode: code, unit }, language) => {
+  const named = recogniseFood(name, language);
+  return unit !== UNMEASURED && code !== named && code === cannedFormOf(named);
 };
 
 /** The habits that new items teach. `isNew` is false for an edit, which only teaches corrections. */
 export const habitChanges = (items, language, { isNew }) => {
   const taught = new Map();
-  for (const { name, ingredientCode, location } of items) {
+  for (const item of items) {
+    const { name, ingredientCode, location } = item;
+    const corrected = ingredientCode !== plainCodeOf(name, language);
+    if (isNew && corrected && isCannedByAmount(item, language)) continue;
     const id = foldText(name);
     const known = taught.get(id) ?? habitOf(name);
     taught.set(id, {
       id,
       name,
       ingredientCode,
-      corrected: ingredientCode !== matchIngredient(name, language),
+      corrected,
       // One batch put by in the freezer says little about where the next one goes.
       location:
         isNew && location !== 'freezer'
           ? location
-          : (known?.location ?? usualPlaceOf(ingredientCode)),
+          : (known?.location ?? usualPlaceOf(ingredientCode, name)),
       uses: (known?.uses ?? 0) + Number(isNew),
     });
   }

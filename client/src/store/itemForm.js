@@ -7,15 +7,19 @@ import {
   estimateExpiry,
   formatNumber,
   isDay,
+  keepingDays,
   rateBetween,
-  readEntry,
   readNumber,
   shareLeftOf,
+  soonerOf,
+  stateOf,
   tidyAmount,
+  usualPlaceOf,
 } from '@meal-planner/kitchen';
 import { z } from 'zod';
+import { currentDay } from './clock';
 import { draftOf, fieldsAfterMove } from './drafts';
-import { recogniseFood } from './habits';
+import { foodOfLine, recogniseFood } from './habits';
 
 // A field that is undefined is the app's to fill in: it follows the name and the place.
 export const BLANK_FORM = {
@@ -60,16 +64,12 @@ export const itemFormSchema = (language, { isNew = true } = {}) =>
 const usualUnitOf = (code) => describeIngredient(code)?.unit ?? 'piece';
 
 const newDraftOf = (values, language) => {
-  const line = readEntry(values.name, language);
-  const name = line.name ?? values.name.trim();
-  const code = values.code === undefined ? recogniseFood(name, language) : values.code;
-  const typed = readNumber(values.amount, language);
-  const unit = values.unit ?? line.unit ?? usualUnitOf(code);
+  const picked = values.code === undefined ? undefined : { code: values.code };
+  const line = foodOfLine(values.name, language, picked);
+  const quantity = readNumber(values.amount, language) ?? line.quantity;
+  const unit = values.unit ?? line.unit ?? usualUnitOf(line.code);
   return {
-    ...draftOf(
-      { name, code, location: values.location, quantity: typed ?? line.quantity, unit },
-      language,
-    ),
+    ...draftOf({ ...line, location: values.location, quantity, unit }, language),
     shownUnit: unit,
   };
 };
@@ -99,31 +99,51 @@ const amountsOf = (item, values, language) => {
   };
 };
 
-// An estimate belongs to the food: what turns out to be chicken doesn't keep like rice.
-const estimateAsOtherFood = (draft) => {
-  const { ingredientCode, location, createdAt, openedOn } = draft;
-  const expiresOn =
-    estimateExpiry(ingredientCode, location, dayOf(new Date(createdAt))) ?? draft.expiresOn;
-  return openedOn ? afterOpening({ ...draft, expiresOn }, openedOn).expiresOn : expiresOn;
+const estimateFrom = (day, item) => {
+  const { ingredientCode, location, name, openedOn } = item;
+  const expiresOn = estimateExpiry(ingredientCode, location, day, name);
+  return openedOn ? afterOpening({ ...item, expiresOn }, openedOn).expiresOn : expiresOn;
+};
+
+const stateOfItem = ({ name, ingredientCode }) => stateOf(name, ingredientCode);
+
+// An estimate belongs to the food: what turns out to be chicken doesn't keep like rice. A date
+// with a history, such as a thaw, can't be worked out again, so it only ever comes closer.
+const estimateAsOtherFood = (draft, item) => {
+  const addedOn = dayOf(new Date(item.createdAt));
+  const isPlain =
+    draft.location === item.location &&
+    stateOfItem(draft) === stateOfItem(item) &&
+    item.expiresOn === estimateFrom(addedOn, item);
+  return isPlain
+    ? (estimateFrom(addedOn, draft) ?? draft.expiresOn)
+    : soonerOf(draft.expiresOn, estimateFrom(currentDay(), draft));
+};
+
+// Leftovers go by the name of their dish, and canned tomatoes may go by "tomatoes".
+const codeOnceRenamed = (item, name, language) => {
+  if (name === item.name || item.ingredientCode === 'leftovers') return item.ingredientCode;
+  const code = recogniseFood(name, language);
+  return code && code !== recogniseFood(item.name, language) ? code : item.ingredientCode;
 };
 
 const editedDraftOf = (values, item, language) => {
   const name = values.name.trim();
-  const renamedCode =
-    name === item.name
-      ? item.ingredientCode
-      : (recogniseFood(name, language) ?? item.ingredientCode);
-  const ingredientCode = values.code === undefined ? renamedCode : values.code;
-  const place = values.location ?? item.location;
+  const code = values.code === undefined ? codeOnceRenamed(item, name, language) : values.code;
+  const food = { name, ingredientCode: code };
+  const isOtherFood =
+    code !== item.ingredientCode || (name !== item.name && stateOfItem(food) !== stateOfItem(item));
+  const isOutOfPlace = isOtherFood && keepingDays(code, item.location, name) === 0;
+  const place = values.location ?? (isOutOfPlace ? usualPlaceOf(code, name) : item.location);
   const draft = {
     ...item,
-    name,
-    ingredientCode,
+    ...food,
     ...amountsOf(item, values, language),
     ...fieldsAfterMove(item, place),
   };
-  const isEstimatedAnew = item.expiryEstimated && ingredientCode !== item.ingredientCode;
-  return isEstimatedAnew ? { ...draft, expiresOn: estimateAsOtherFood(draft) } : draft;
+  return item.expiryEstimated && isOtherFood
+    ? { ...draft, expiresOn: estimateAsOtherFood(draft, item) }
+    : draft;
 };
 
 /**

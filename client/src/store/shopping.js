@@ -38,7 +38,8 @@ export const listPurchases = (purchases) => commit(() => listingChanges(purchase
 
 /** A purchase that is the cook's own wish, for no recipe. */
 export const ownPurchaseOf = ({ code, name, quantity, unit }) => ({
-  code,
+  // Rows merge by code, and two cooked dishes are not one food.
+  code: code === 'leftovers' ? null : code,
   name,
   needs: [{ recipeId: null, title: null, amount: quantity || null, unit: unit ?? 'piece' }],
 });

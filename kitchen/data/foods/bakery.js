@@ -171,7 +171,7 @@ export default {
     en: 'panko|panko breadcrumbs|panko bread crumbs',
     fr: 'panko|chapelure panko|chapelure japonaise',
     es: 'panko|pan rallado japonés',
-    ja: '生パン粉|なまぱんこ', ko: '습식 빵가루|판코', zh: '日式面包糠',
+    ja: 'なまぱんこ', ko: '습식 빵가루|판코', zh: '日式面包糠',
     parent: 'breadcrumbs', standIns: ['breadcrumbs'], grams: { cup: 55 },
   },
   puff_pastry: {

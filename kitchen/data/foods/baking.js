@@ -213,7 +213,7 @@ export default {
   yeast: {
     en: 'yeast|active dry yeast|instant yeast|dry yeast|fast action yeast',
     fr: 'levure de boulanger|levure boulangère|levure|levure sèche',
-    es: 'levadura|levadura de panadería|levadura seca|levadura fresca',
+    es: 'levadura|levadura de panadería|levadura seca',
     ja: 'ドライイースト|イースト|酵母', ko: '이스트|드라이이스트|효모', zh: '酵母|干酵母|酵母粉|发酵粉',
     section: 'pantry', place: 'pantry', unit: 'g', art: 'flour',
     days: { pantry: 730, freezer: 180 }, opened: { fridge: 120 }, kcal: 325, grams: { piece: 7, cup: 192 }, // SR 18375, FoodKeeper 561

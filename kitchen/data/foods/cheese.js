@@ -9,7 +9,7 @@ export default {
     en: 'cheddar|cheddar cheese|sharp cheddar|mature cheddar|red leicester|colby|double gloucester|wensleydale', fr: 'cheddar', es: 'queso cheddar|cheddar',
     ja: 'チェダーチーズ|チェダー', ko: '체다치즈|체더치즈|체다', zh: '切达奶酪|车达芝士|车打芝士|切达',
     parent: 'cheese', standIns: ['cheese', 'monterey_jack', 'gouda', 'emmental', 'gruyere'],
-    days: { fridge: 180, freezer: 180 }, opened: { fridge: 24 }, // FoodKeeper 3
+    days: { pantry: 14, fridge: 180, freezer: 180 }, opened: { fridge: 24 }, // FoodKeeper 3
   },
   mozzarella: {
     en: 'mozzarella|mozzarella cheese|bocconcini|buffalo mozzarella|pizza cheese|mozz', fr: 'mozzarella|mozza|bocconcini', es: 'mozzarella|queso mozzarella|muzzarella|mozarela',
@@ -33,7 +33,7 @@ export default {
     en: 'parmesan|parmesan cheese|parmigiano reggiano|parmigiano|parm', fr: 'parmesan|parmigiano reggiano', es: 'parmesano|queso parmesano|reggianito',
     ja: 'パルメザンチーズ|パルメザン|粉チーズ|こなチーズ|パルミジャーノ', ko: '파르메산 치즈|파마산 치즈|파마산|파르미지아노|치즈가루', zh: '帕玛森奶酪|帕玛森|帕尔马干酪|巴马臣|芝士粉',
     parent: 'cheese', standIns: ['pecorino', 'asiago'], notFor: ['vegetarian'],
-    days: { fridge: 180, freezer: 180 }, opened: { fridge: 28 }, kcal: 392, grams: { cup: 100, piece: 200, slice: 10 }, // SR 01033, FoodKeeper 3
+    days: { pantry: 14, fridge: 180, freezer: 180 }, opened: { fridge: 28 }, kcal: 392, grams: { cup: 100, piece: 200, slice: 10 }, // SR 01033, FoodKeeper 3
   },
   grana_padano: {
     en: 'Grana Padano', fr: 'grana padano', es: 'grana padano',
@@ -44,43 +44,43 @@ export default {
     en: 'pecorino|pecorino romano|romano cheese|pecorino romano cheese', fr: 'pecorino', es: 'pecorino|queso pecorino',
     ja: 'ペコリーノ|ペコリーノロマーノ', ko: '페코리노', zh: '佩科里诺奶酪|佩科里诺',
     parent: 'cheese', standIns: ['parmesan', 'manchego'], notFor: ['vegetarian'],
-    days: { fridge: 180, freezer: 180 }, opened: { fridge: 28 }, kcal: 387, grams: { cup: 100, piece: 200, slice: 10 }, // SR 01038, FoodKeeper 3
+    days: { pantry: 14, fridge: 180, freezer: 180 }, opened: { fridge: 28 }, kcal: 387, grams: { cup: 100, piece: 200, slice: 10 }, // SR 01038, FoodKeeper 3
   },
   asiago: {
     en: 'asiago|asiago cheese', fr: 'asiago', es: 'queso asiago',
     ja: 'アジアーゴ', ko: '아시아고', zh: '阿齐亚戈奶酪',
     parent: 'cheese', standIns: ['parmesan'], notFor: ['vegetarian'],
-    days: { fridge: 180, freezer: 180 }, kcal: 390,
+    days: { pantry: 14, fridge: 180, freezer: 180 }, kcal: 390,
   },
   gruyere: {
     en: 'Gruyère|gruyere cheese|appenzeller', fr: 'gruyère|gruyère râpé|appenzeller', es: 'gruyer|queso gruyère',
     ja: 'グリュイエール|グリュイエールチーズ', ko: '그뤼에르|그뤼에르 치즈', zh: '格鲁耶尔奶酪|格吕耶尔',
     parent: 'cheese', standIns: ['comte', 'emmental', 'cheddar', 'cheese'], notFor: ['vegetarian'],
-    days: { fridge: 180, freezer: 180 }, opened: { fridge: 24 }, kcal: 413, // SR 01023, FoodKeeper 3
+    days: { pantry: 14, fridge: 180, freezer: 180 }, opened: { fridge: 24 }, kcal: 413, // SR 01023, FoodKeeper 3
   },
   emmental: {
     en: 'Emmental|swiss cheese|emmenthal|jarlsberg|maasdam|Leerdammer|emmentaler|swiss', fr: 'emmental|emmental râpé|fromage suisse|Leerdammer|maasdam', es: 'emmental|queso emmental|queso suizo',
     ja: 'エメンタール|エメンタールチーズ', ko: '에멘탈|에멘탈 치즈', zh: '埃门塔尔奶酪|大孔奶酪|瑞士奶酪',
     parent: 'cheese', standIns: ['gruyere', 'comte', 'gouda', 'cheddar', 'cheese'],
-    days: { fridge: 180, freezer: 180 }, opened: { fridge: 24 }, kcal: 393, // SR 01040, FoodKeeper 3
+    days: { pantry: 14, fridge: 180, freezer: 180 }, opened: { fridge: 24 }, kcal: 393, // SR 01040, FoodKeeper 3
   },
   comte: {
     en: 'Comté|beaufort', fr: 'comté|beaufort|abondance', es: 'comté|queso comté',
     ja: 'コンテチーズ|コンテ', ko: '콩테 치즈|콩테', zh: '孔泰奶酪',
     parent: 'cheese', standIns: ['gruyere', 'emmental', 'cheddar', 'cheese'], notFor: ['vegetarian'],
-    days: { fridge: 90, freezer: 180 }, kcal: 415,
+    days: { pantry: 14, fridge: 90, freezer: 180 }, kcal: 415,
   },
   gouda: {
     en: 'Gouda|gouda cheese|smoked gouda', fr: 'gouda', es: 'gouda|queso gouda',
     ja: 'ゴーダチーズ|ゴーダ', ko: '고다치즈|고다', zh: '高达奶酪|豪达奶酪',
     parent: 'cheese', standIns: ['edam', 'cheddar', 'emmental', 'cheese'],
-    days: { fridge: 180, freezer: 180 }, kcal: 356, // SR 01022, FoodKeeper 3
+    days: { pantry: 14, fridge: 180, freezer: 180 }, kcal: 356, // SR 01022, FoodKeeper 3
   },
   edam: {
     en: 'Edam', fr: 'édam|mimolette', es: 'queso edam|edam|queso de bola',
     ja: 'エダムチーズ|ミモレット', ko: '에담치즈', zh: '艾登奶酪|红波奶酪',
     parent: 'cheese', standIns: ['gouda', 'cheddar', 'cheese'],
-    days: { fridge: 180, freezer: 180 }, kcal: 357, // SR 01018, FoodKeeper 3
+    days: { pantry: 14, fridge: 180, freezer: 180 }, kcal: 357, // SR 01018, FoodKeeper 3
   },
   monterey_jack: {
     en: 'Monterey Jack|monterey jack cheese|jack cheese|pepper jack|colby jack', fr: 'Monterey Jack', es: 'Monterey Jack|queso Monterey',
@@ -108,7 +108,7 @@ export default {
     en: 'Manchego|manchego cheese|idiazabal', fr: 'manchego|ossau-iraty|fromage de brebis', es: 'queso manchego|manchego|queso curado|queso semicurado|queso de oveja|idiazábal|queso viejo',
     ja: 'マンチェゴ', ko: '만체고', zh: '曼彻格奶酪',
     parent: 'cheese', standIns: ['pecorino', 'comte', 'cheddar', 'cheese'], notFor: ['vegetarian'],
-    days: { fridge: 180, freezer: 180 }, kcal: 420, // FoodKeeper 3
+    days: { pantry: 14, fridge: 180, freezer: 180 }, kcal: 420, // FoodKeeper 3
   },
   tomme: {
     en: 'tomme|cantal', fr: 'tomme|tomme de Savoie|cantal|saint-nectaire|morbier|fromage Oka|saint-paulin', es: 'queso tomme|queso cantal',

@@ -3,7 +3,7 @@ export default {
     en: 'eggs|hen’s eggs|egg yolks|yolks|free range eggs|egg wash', fr: 'œufs|oeufs|jaunes d’œufs|jaune d’œuf', es: 'huevos|yemas|yemas de huevo|blanquillos|huevos camperos',
     ja: '卵|たまご|玉子|鶏卵|生卵|卵黄|溶き卵|全卵', ko: '달걀|계란|유정란|특란|대란|왕란|노른자|달걀노른자', zh: '鸡蛋|蛋|土鸡蛋|鲜鸡蛋|蛋黄|蛋液|草鸡蛋|柴鸡蛋',
     allergens: ['egg'], section: 'dairy', place: 'fridge', unit: 'piece', art: 'egg',
-    days: { fridge: 28 }, kcal: 143, grams: { piece: 50, cup: 243 }, // SR 01123, FoodKeeper 21
+    days: { pantry: 14, fridge: 28 }, kcal: 143, grams: { piece: 50, cup: 243 }, // SR 01123, FoodKeeper 21
   },
   egg_white: {
     en: 'egg whites|liquid egg whites', fr: 'blancs d’œufs|blanc d’œuf', es: 'claras de huevo|claras',
@@ -48,9 +48,9 @@ export default {
   },
   milk: {
     en: 'milk|semi-skimmed milk|semi skimmed|2% milk|1% milk|low-fat milk|reduced fat milk|cow’s milk|mlk', fr: 'lait|lait demi-écrémé|lait de vache|lait 1/2 écrémé|lait partiellement écrémé', es: 'leche|leche semidesnatada|leche semidescremada|leche de vaca|leche semi',
-    ja: '牛乳|ぎゅうにゅう|ミルク|低脂肪乳|低脂肪牛乳', ko: '우유|흰우유|저지방 우유|멸균우유', zh: '牛奶|纯牛奶|鲜奶|鲜牛奶|低脂牛奶|牛乳|纯奶',
+    ja: '牛乳|ぎゅうにゅう|ミルク|低脂肪乳|低脂肪牛乳', ko: '우유|흰우유|저지방 우유', zh: '牛奶|纯牛奶|鲜奶|鲜牛奶|低脂牛奶|牛乳|纯奶',
     standIns: ['plant_milk'], allergens: ['milk'], section: 'dairy', place: 'fridge', unit: 'ml', art: 'glass-of-milk',
-    days: { fridge: 7, freezer: 90 }, opened: { fridge: 7 }, kcal: 50, grams: { cup: 244 }, // SR 01079, FoodKeeper 27
+    days: { pantry: 90, fridge: 7, freezer: 90 }, opened: { fridge: 7 }, kcal: 50, grams: { cup: 244 }, // SR 01079, FoodKeeper 27
   },
   whole_milk: {
     en: 'whole milk|full-fat milk|full cream milk|homogenized milk|vitamin d milk', fr: 'lait entier|lait homogénéisé', es: 'leche entera',
@@ -65,7 +65,7 @@ export default {
   lactose_free_milk: {
     en: 'lactose-free milk|Lactaid|lactofree milk', fr: 'lait sans lactose|lait délactosé', es: 'leche sin lactosa|leche deslactosada',
     ja: '乳糖ゼロ牛乳|アカディ', ko: '락토프리 우유|소화가 잘되는 우유', zh: '无乳糖牛奶|舒化奶|零乳糖牛奶',
-    parent: 'milk', standIns: ['milk'], days: { fridge: 21, freezer: 90 },
+    parent: 'milk', standIns: ['milk'], days: { pantry: 90, fridge: 21, freezer: 90 },
   },
   goat_milk: {
     en: 'goat’s milk|goat milk|sheep’s milk', fr: 'lait de chèvre|lait de brebis', es: 'leche de cabra|leche de oveja',
@@ -94,7 +94,7 @@ export default {
     en: 'butter|unsalted butter|salted butter|sweet cream butter|spreadable butter|Lurpak|bttr', fr: 'beurre|beurre doux|beurre demi-sel|beurre salé|noisette de beurre|noix de beurre', es: 'mantequilla|mantequilla sin sal|mantequilla con sal',
     ja: 'バター|無塩バター|有塩バター|発酵バター', ko: '버터|무염버터|가염버터', zh: '黄油|无盐黄油|白脱',
     contains: ['milk'], standIns: ['margarine', 'ghee', 'vegan_butter'], section: 'dairy', place: 'fridge', unit: 'g', art: 'butter',
-    days: { fridge: 45, freezer: 225 }, kcal: 717, grams: { cup: 227, slice: 10 }, // SR 01001, FoodKeeper 1
+    days: { pantry: 7, fridge: 45, freezer: 225 }, kcal: 717, grams: { cup: 227, slice: 10 }, // SR 01001, FoodKeeper 1
   },
   ghee: {
     en: 'ghee|clarified butter', fr: 'ghee|beurre clarifié', es: 'ghee|mantequilla clarificada',
@@ -106,7 +106,7 @@ export default {
     en: 'margarine|buttery spread|vegetable spread|Flora', fr: 'margarine', es: 'margarina',
     ja: 'マーガリン|ファットスプレッド|ネオソフト', ko: '마가린', zh: '人造黄油|麦淇淋|植物黄油',
     standIns: ['butter', 'vegan_butter'], allergens: ['milk', 'soy'], section: 'dairy', place: 'fridge', unit: 'g', art: 'butter',
-    days: { fridge: 180, freezer: 360 }, kcal: 717, grams: { cup: 227 }, // SR 04610, FoodKeeper 26
+    days: { pantry: 7, fridge: 180, freezer: 360 }, kcal: 717, grams: { cup: 227 }, // SR 04610, FoodKeeper 26
   },
   vegan_butter: {
     en: 'vegan butter|plant butter|dairy-free butter|dairy-free spread|plant-based butter', fr: 'beurre végétal|margarine végétale', es: 'mantequilla vegana|mantequilla vegetal',

@@ -44,13 +44,13 @@ export default {
     en: 'cured ham|prosciutto|parma ham|serrano ham|iberico ham|prosciutto crudo|speck|country ham', fr: 'jambon cru|jambon sec|jambon de Bayonne|jambon de Parme|jambon serrano|prosciutto|speck', es: 'jamón serrano|jamón ibérico|jamón curado|jamón crudo|taquitos de jamón|paleta ibérica|prosciutto',
     ja: '生ハム|なまハム|プロシュート|ハモンセラーノ', ko: '생햄|프로슈토|하몽', zh: '生火腿|金华火腿|帕尔马火腿|西班牙火腿|宣威火腿',
     contains: ['pork'], standIns: ['ham'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
-    days: { fridge: 60, freezer: 30 }, opened: { fridge: 5 }, kcal: 250, grams: { piece: 15, slice: 15, cup: 140 }, // FoodKeeper 675
+    days: { pantry: 2, fridge: 60, freezer: 30 }, opened: { fridge: 5 }, kcal: 250, grams: { piece: 15, slice: 15, cup: 140 }, // FoodKeeper 675
   },
   cured_pork_loin: {
     en: 'cured pork loin|coppa|capicola|lonza', fr: 'coppa|lonzo|filet de porc séché', es: 'lomo embuchado|caña de lomo|lomo curado',
     ja: 'コッパ', ko: '코파', zh: '风干猪里脊',
     contains: ['pork', 'garlic'], standIns: ['cured_ham'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'ham',
-    days: { fridge: 60 }, opened: { fridge: 7 }, kcal: 300, grams: { slice: 8 },
+    days: { pantry: 2, fridge: 60 }, opened: { fridge: 7 }, kcal: 300, grams: { slice: 8 },
   },
   deli_turkey: {
     en: 'deli turkey|sliced turkey|turkey slices|smoked turkey|turkey ham|turkey lunch meat|oven roasted turkey|roasted turkey breast', fr: 'blanc de dinde|jambon de dinde|dinde fumée', es: 'fiambre de pavo|pechuga de pavo|jamón de pavo|pavo en lonchas',
@@ -92,7 +92,7 @@ export default {
     en: 'salami|genoa salami|hard salami|soppressata|summer sausage|cured sausage', fr: 'saucisson|saucisson sec|salami|rosette|saucisse sèche', es: 'salami|salchichón|fuet|salame|espetec',
     ja: 'サラミ|カルパス', ko: '살라미', zh: '萨拉米|莎乐美肠|意式香肠',
     contains: ['pork', 'beef', 'garlic', 'milk'], allergens: ['milk'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
-    days: { fridge: 21, freezer: 30 }, opened: { fridge: 14 }, kcal: 407, grams: { piece: 200, slice: 10, cup: 140 }, // SR 07071, FoodKeeper 104
+    days: { pantry: 14, fridge: 21, freezer: 30 }, opened: { fridge: 14 }, kcal: 407, grams: { piece: 200, slice: 10, cup: 140 }, // SR 07071, FoodKeeper 104
   },
   pepperoni: {
     en: 'pepperoni', fr: 'pepperoni', es: 'pepperoni|peperoni',
@@ -110,7 +110,7 @@ export default {
     en: 'sobrasada|nduja', fr: 'soubressade|nduja', es: 'sobrasada',
     ja: 'ソブラサーダ|ンドゥイヤ', ko: '소브라사다|은두야', zh: '西班牙辣肉酱',
     contains: ['pork', 'paprika', 'chili'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
-    days: { fridge: 60 }, opened: { fridge: 21 }, kcal: 590, grams: { cup: 230 },
+    days: { pantry: 2, fridge: 60 }, opened: { fridge: 21 }, kcal: 590, grams: { cup: 230 },
   },
   mortadella: {
     en: 'mortadella|bologna|baloney', fr: 'mortadelle|saucisson de Bologne|cervelas|saucisson à l’ail', es: 'mortadela|chopped|bolonia',
@@ -181,13 +181,13 @@ export default {
     en: 'Chinese sausage|lap cheong|lap chong', fr: 'saucisse chinoise|saucisses chinoises|lap cheong', es: 'salchicha china|lap cheong',
     ja: '中華ソーセージ|腸詰|ちょうづめ', ko: '중국 소시지|라창', zh: '腊肠|广式腊肠|川味香肠|广味香肠',
     contains: ['pork', 'soy_sauce', 'sugar'], standIns: ['bacon', 'chinese_bacon'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'sausage',
-    days: { fridge: 90, freezer: 180 }, opened: { fridge: 21 }, kcal: 500, grams: { piece: 40, cup: 140 },
+    days: { pantry: 14, fridge: 90, freezer: 180 }, opened: { fridge: 21 }, kcal: 500, grams: { piece: 40, cup: 140 },
   },
   chinese_bacon: {
     en: 'Chinese cured pork|chinese bacon|lap yuk', fr: 'lard chinois', es: 'tocino chino',
     ja: '中華ベーコン|ラーロウ', ko: '중국식 베이컨|라러우', zh: '腊肉|湖南腊肉|四川腊肉',
     contains: ['pork', 'soy_sauce'], standIns: ['bacon', 'chinese_sausage'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'bacon',
-    days: { fridge: 90, freezer: 180 }, opened: { fridge: 21 }, kcal: 500, grams: { piece: 250, slice: 12 },
+    days: { pantry: 14, fridge: 90, freezer: 180 }, opened: { fridge: 21 }, kcal: 500, grams: { piece: 250, slice: 12 },
   },
   char_siu: {
     en: 'char siu|chashu|chinese bbq pork', fr: 'porc laqué|char siu', es: 'cerdo char siu|chashu',
@@ -211,7 +211,7 @@ export default {
     en: 'corned beef|salt beef|bully beef', fr: 'corned-beef|bœuf salé', es: 'carne en conserva|corned beef',
     ja: 'コンビーフ|コーンビーフ', ko: '콘비프', zh: '咸牛肉|咸牛肉罐头',
     contains: ['beef'], standIns: ['pastrami'], section: 'pantry', place: 'pantry', unit: 'can', art: 'meat-tin',
-    days: { pantry: 730, fridge: 5 }, opened: { fridge: 3 }, kcal: 250, grams: { can: 340, slice: 28, cup: 140 }, // SR 13348, FoodKeeper 372
+    days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 250, grams: { can: 340, slice: 28, cup: 140 }, // SR 13348, FoodKeeper 372
   },
   canned_chicken: {
     en: 'canned chicken|tinned chicken|chunk chicken', fr: 'poulet en conserve', es: 'pollo en lata|pollo enlatado',

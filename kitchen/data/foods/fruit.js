@@ -386,7 +386,7 @@ export default {
     en: 'fruit salad|mixed fruit|fruit cup|cut fruit', fr: 'salade de fruits|mélange de fruits', es: 'macedonia de frutas|macedonia|ensalada de frutas',
     ja: 'カットフルーツ|ミックスフルーツ', ko: '과일샐러드|컵과일', zh: '水果沙拉|水果拼盘|果切',
     contains: ['melon', 'pineapple', 'grape', 'apple', 'orange', 'kiwi', 'strawberry'], section: 'produce', place: 'fridge', unit: 'g', art: 'melon',
-    days: { fridge: 4 }, kcal: 50, grams: { cup: 165 },
+    days: { pantry: 0, fridge: 4 }, kcal: 50, grams: { cup: 165 },
   },
   applesauce: {
     en: 'applesauce|apple sauce|apple puree', fr: 'compote de pommes|compote|purée de pommes', es: 'compota de manzana|puré de manzana',

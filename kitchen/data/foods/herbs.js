@@ -1,7 +1,12 @@
+const DRIED = {
+  diluted: true, section: 'pantry', place: 'pantry', unit: 'g',
+  days: { pantry: 365 }, // FoodKeeper 236
+};
+
 export default {
   parsley: {
-    en: 'parsley|flat leaf parsley|italian parsley|curly parsley|dried parsley|parsley flakes', fr: 'persil|persil plat|persil frisé', es: 'perejil',
-    ja: 'パセリ|イタリアンパセリ|乾燥パセリ', ko: '파슬리|파슬리가루', zh: '欧芹|法香|洋香菜|欧芹碎',
+    en: 'parsley|flat leaf parsley|italian parsley|curly parsley', fr: 'persil|persil plat|persil frisé', es: 'perejil',
+    ja: 'パセリ|イタリアンパセリ', ko: '파슬리', zh: '欧芹|法香|洋香菜|欧芹碎',
     standIns: ['chives', 'chervil'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'herb',
     days: { fridge: 9, freezer: 105 }, kcal: 36, grams: { cup: 60, bunch: 60, sprig: 1 }, // SR 11297, FoodKeeper 288
   },
@@ -14,7 +19,7 @@ export default {
     days: { fridge: 9, freezer: 45 }, kcal: 23, grams: { cup: 16, bunch: 60, sprig: 2 }, // SR 11165, FoodKeeper 288
   },
   basil: {
-    en: 'basil|basil leaves|sweet basil|dried basil', fr: 'basilic|feuilles de basilic', es: 'albahaca',
+    en: 'basil|basil leaves|sweet basil', fr: 'basilic|feuilles de basilic', es: 'albahaca',
     ja: 'バジル|バジリコ|スイートバジル', ko: '바질|바질잎|생바질', zh: '罗勒|罗勒叶|甜罗勒',
     section: 'produce', place: 'fridge', unit: 'bunch', art: 'herb',
     days: { pantry: 5, fridge: 10, freezer: 45 }, kcal: 23, grams: { cup: 42, bunch: 30, sprig: 2, piece: 0.5 }, // SR 02044, FoodKeeper 509
@@ -25,13 +30,13 @@ export default {
     parent: 'basil', standIns: ['basil'],
   },
   mint: {
-    en: 'mint|mint leaves|spearmint|dried mint', fr: 'menthe|feuilles de menthe', es: 'menta|hierbabuena|yerbabuena',
+    en: 'mint|mint leaves|spearmint', fr: 'menthe|feuilles de menthe', es: 'menta|hierbabuena|yerbabuena',
     ja: 'ミント|スペアミント', ko: '민트|애플민트|박하', zh: '薄荷|薄荷叶',
     section: 'produce', place: 'fridge', unit: 'bunch', art: 'herb',
     days: { fridge: 9, freezer: 45 }, kcal: 44, grams: { cup: 45, bunch: 30, sprig: 2 }, // SR 02065, FoodKeeper 288
   },
   dill: {
-    en: 'dill|dill weed|dried dill', fr: 'aneth', es: 'eneldo',
+    en: 'dill|dill weed', fr: 'aneth', es: 'eneldo',
     ja: 'ディル', ko: '딜', zh: '莳萝|刁草',
     standIns: ['parsley', 'chives'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'herb',
     days: { fridge: 9, freezer: 45 }, kcal: 43, grams: { cup: 45, bunch: 25, sprig: 1 }, // SR 02045, FoodKeeper 288
@@ -49,19 +54,19 @@ export default {
     days: { fridge: 5, freezer: 45 }, kcal: 25, grams: { cup: 48, bunch: 100 },
   },
   thyme: {
-    en: 'thyme|thyme leaves|dried thyme|lemon thyme', fr: 'thym|thym citron', es: 'tomillo',
+    en: 'thyme|thyme leaves|lemon thyme', fr: 'thym|thym citron', es: 'tomillo',
     ja: 'タイム', ko: '타임', zh: '百里香',
     standIns: ['mixed_herbs', 'oregano', 'rosemary'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'herb',
     days: { pantry: 11, fridge: 18, freezer: 180 }, kcal: 101, grams: { cup: 38, bunch: 20, sprig: 1 }, // SR 02049, FoodKeeper 513
   },
   rosemary: {
-    en: 'rosemary|dried rosemary', fr: 'romarin', es: 'romero',
+    en: 'rosemary', fr: 'romarin', es: 'romero',
     ja: 'ローズマリー', ko: '로즈마리|로즈메리', zh: '迷迭香',
     standIns: ['thyme', 'mixed_herbs'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'herb',
     days: { pantry: 11, fridge: 18, freezer: 180 }, kcal: 131, grams: { cup: 27, bunch: 20, sprig: 2 }, // SR 02063, FoodKeeper 511
   },
   sage: {
-    en: 'sage|sage leaves|dried sage', fr: 'sauge', es: 'salvia',
+    en: 'sage|sage leaves', fr: 'sauge', es: 'salvia',
     ja: 'セージ', ko: '세이지', zh: '鼠尾草',
     standIns: ['thyme', 'rosemary'], section: 'produce', place: 'fridge', unit: 'bunch', art: 'herb',
     days: { fridge: 9, freezer: 45 }, kcal: 60, grams: { cup: 32, bunch: 20, sprig: 2, piece: 0.5 }, // FoodKeeper 288
@@ -157,5 +162,55 @@ export default {
     ja: 'カレーリーフ', ko: '커리잎|카레잎', zh: '咖喱叶',
     section: 'produce', place: 'fridge', unit: 'pack', art: 'herb',
     days: { fridge: 14, freezer: 180 }, kcal: 100, grams: { piece: 0.2, cup: 20, sprig: 2 },
+  },
+  dried_parsley: {
+    en: 'dried parsley|parsley flakes', fr: 'persil séché', es: 'perejil seco',
+    ja: '乾燥パセリ', ko: '말린 파슬리|파슬리가루', zh: '干欧芹',
+    ...DRIED, parent: 'parsley', kcal: 292,
+  },
+  dried_basil: {
+    en: 'dried basil', fr: 'basilic séché', es: 'albahaca seca',
+    ja: '乾燥バジル', ko: '말린 바질', zh: '干罗勒',
+    ...DRIED, parent: 'basil', kcal: 233,
+  },
+  dried_cilantro: {
+    en: 'dried cilantro', fr: 'coriandre séchée', es: 'cilantro seco',
+    ja: '乾燥パクチー', ko: '말린 고수', zh: '干香菜',
+    ...DRIED, parent: 'cilantro', kcal: 279,
+  },
+  dried_mint: {
+    en: 'dried mint', fr: 'menthe séchée', es: 'menta seca',
+    ja: '乾燥ミント', ko: '말린 민트', zh: '干薄荷',
+    ...DRIED, parent: 'mint', kcal: 285,
+  },
+  dried_dill: {
+    en: 'dried dill', fr: 'aneth séché', es: 'eneldo seco',
+    ja: '乾燥ディル', ko: '말린 딜', zh: '干莳萝',
+    ...DRIED, parent: 'dill', kcal: 253,
+  },
+  dried_chives: {
+    en: 'dried chives', fr: 'ciboulette séchée', es: 'cebollino seco',
+    ja: '乾燥チャイブ', ko: '말린 차이브', zh: '干细香葱',
+    ...DRIED, parent: 'chives', kcal: 311,
+  },
+  dried_thyme: {
+    en: 'dried thyme', fr: 'thym séché', es: 'tomillo seco',
+    ja: '乾燥タイム', ko: '말린 타임', zh: '干百里香',
+    ...DRIED, parent: 'thyme', kcal: 276,
+  },
+  dried_rosemary: {
+    en: 'dried rosemary', fr: 'romarin séché', es: 'romero seco',
+    ja: '乾燥ローズマリー', ko: '말린 로즈마리', zh: '干迷迭香',
+    ...DRIED, parent: 'rosemary', kcal: 331,
+  },
+  dried_sage: {
+    en: 'dried sage', fr: 'sauge séchée', es: 'salvia seca',
+    ja: '乾燥セージ', ko: '말린 세이지', zh: '干鼠尾草',
+    ...DRIED, parent: 'sage', kcal: 315,
+  },
+  dried_tarragon: {
+    en: 'dried tarragon', fr: 'estragon séché', es: 'estragón seco',
+    ja: '乾燥タラゴン', ko: '말린 타라곤', zh: '干龙蒿',
+    ...DRIED, parent: 'tarragon', kcal: 295,
   },
 };

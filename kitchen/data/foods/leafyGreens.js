@@ -21,7 +21,7 @@ export default {
     en: 'coleslaw mix|slaw mix|broccoli slaw', fr: 'mélange pour salade de chou', es: 'mezcla para ensalada de col',
     ja: 'コールスローミックス', ko: '코울슬로믹스', zh: '卷心菜沙拉丝',
     contains: ['cabbage', 'carrot'], standIns: ['cabbage'], section: 'produce', place: 'fridge', unit: 'pack', art: 'cabbage',
-    days: { fridge: 4 }, opened: { fridge: 2 }, kcal: 28, grams: { cup: 75 }, // FoodKeeper 415
+    days: { pantry: 0, fridge: 4 }, opened: { fridge: 2 }, kcal: 28, grams: { cup: 75 }, // FoodKeeper 415
   },
   napa_cabbage: {
     en: 'napa cabbage|chinese cabbage|chinese leaf|chinese leaves|wombok|nappa cabbage',

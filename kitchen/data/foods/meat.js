@@ -21,7 +21,7 @@ export default {
     en: 'chicken|chicken pieces|chicken parts|chicken meat|diced chicken|chkn|chix|ckn', fr: 'poulet|morceaux de poulet|volaille|sauté de poulet|plt', es: 'pollo|pollo troceado|carne de pollo|piezas de pollo|presas de pollo',
     ja: '鶏肉|とりにく|とり肉|鳥肉|鶏|チキン|若鶏|若どり|かしわ|鶏こま', ko: '닭고기|닭|닭볶음탕용|볶음탕용 닭|닭도리탕용|절단육|계육|닭살', zh: '鸡肉|鸡|鸡块|鸡丁|鸡肉块|鸡肉丁',
     contains: ['meat'], standIns: ['turkey_breast'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'poultry-leg',
-    days: { fridge: 1, freezer: 270 }, kcal: 215, grams: { piece: 150, cup: 140 }, // SR 05006, FoodKeeper 116
+    days: { fridge: 1, freezer: 270 }, kcal: 215, grams: { cup: 140 }, // SR 05006, FoodKeeper 116
   },
   chicken_breast: {
     en: 'chicken breast|chicken breast fillets|chicken fillets|chicken breast halves|chicken tenders|chicken tenderloins|chicken cutlets|chicken mini fillets|chicken strips|chkn brst|chicken brst|chkn breast', fr: 'blancs de poulet|filets de poulet|escalopes de poulet|poitrines de poulet|aiguillettes de poulet|suprêmes de poulet|émincé de poulet|filet plt', es: 'pechuga de pollo|pechugas de pollo|pechuga|filetes de pollo|solomillos de pollo|suprema de pollo|pechuga pollo|pechuga de ave',
@@ -78,7 +78,7 @@ export default {
     en: 'duck|whole duck|duckling|duck legs', fr: 'canard|canette|cuisses de canard', es: 'pato|muslos de pato',
     ja: '鴨肉|かもにく|鴨|かも肉|合鴨|あいがも', ko: '오리고기|오리|생오리|오리로스', zh: '鸭肉|鸭|鸭子|鸭腿|老鸭|鸭翅',
     contains: ['meat'], notFor: ['pescatarian'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'poultry-leg',
-    days: { fridge: 1, freezer: 180 }, kcal: 404, grams: { piece: 200 }, // SR 05139, FoodKeeper 123
+    days: { fridge: 1, freezer: 180 }, kcal: 404, // SR 05139, FoodKeeper 123
   },
   duck_breast: {
     en: 'duck breast|duck fillets', fr: 'magret de canard|magret|filet de canard|aiguillettes de canard|poitrine de canard', es: 'magret de pato|pechuga de pato',

@@ -5,7 +5,7 @@ export default {
     es: 'pasta|pasta seca|pasta integral|pasta corta',
     ja: 'パスタ|ショートパスタ', ko: '파스타|파스타면', zh: '意大利面|意面|意粉',
     contains: ['flour'], section: 'pantry', place: 'pantry', unit: 'g', art: 'pasta',
-    days: { pantry: 730, fridge: 4 }, opened: { pantry: 365 }, kcal: 371, grams: { cup: 100 }, // SR 20120, FoodKeeper 335
+    days: { pantry: 730 }, opened: { pantry: 365 }, kcal: 371, grams: { cup: 100 }, // SR 20120, FoodKeeper 335
   },
   spaghetti: {
     en: 'spaghetti|linguine|linguini|bucatini|angel hair|angel hair pasta|capellini|spaghettini|spaghetti pasta|spaghetti noodles',
@@ -83,7 +83,7 @@ export default {
     es: 'placas de lasaña|láminas de lasaña|lasaña|canelones',
     ja: 'ラザニアシート|ラザニア', ko: '라자냐 면|라자냐', zh: '千层面皮|千层面',
     contains: ['pasta', 'egg'], allergens: ['egg'], section: 'pantry', place: 'pantry', unit: 'g', art: 'pasta',
-    days: { pantry: 730, fridge: 5 }, kcal: 371, grams: { piece: 20, sheet: 20 }, // SR 20120, FoodKeeper 335
+    days: { pantry: 730 }, kcal: 371, grams: { piece: 20, sheet: 20 }, // SR 20120, FoodKeeper 335
   },
   gnocchi: {
     en: 'gnocchi|potato gnocchi', fr: 'gnocchis|gnocchis de pomme de terre|gnocchis à poêler', es: 'ñoquis|gnocchi|ñoquis de patata',
@@ -111,9 +111,15 @@ export default {
     en: 'noodles|wheat noodles|chinese noodles|stir fry noodles',
     fr: 'nouilles|nouilles de blé|nouilles chinoises',
     es: 'fideos de trigo|fideos chinos|noodles|fideos orientales',
-    ja: '麺|めん', ko: '국수|면|칼국수면|칼국수|생면|중면', zh: '面条|挂面|面|鲜面条|手擀面|刀削面|切面',
+    ja: '麺|めん', ko: '국수|면|칼국수면|칼국수|중면', zh: '面条|挂面|面',
     contains: ['flour'], standIns: ['spaghetti'], section: 'pantry', place: 'pantry', unit: 'g', art: 'noodles',
-    days: { pantry: 365, fridge: 5 }, kcal: 356, grams: { piece: 90, cup: 80 }, // SR 20116
+    days: { pantry: 365 }, kcal: 356, grams: { piece: 90, cup: 80 }, // SR 20116
+  },
+  fresh_noodles: {
+    en: 'fresh wheat noodles', fr: 'nouilles fraîches', es: 'fideos frescos',
+    ja: '生麺|生めん', ko: '생면', zh: '鲜面条|手擀面|刀削面|切面',
+    parent: 'wheat_noodles', standIns: ['wheat_noodles'], place: 'fridge',
+    days: { fridge: 3, freezer: 60 }, kcal: 280, grams: { piece: 130 },
   },
   egg_noodles: {
     en: 'egg noodles|chow mein noodles|lo mein noodles|wonton noodles|spaetzle',
@@ -121,7 +127,7 @@ export default {
     es: 'fideos de huevo|fideos al huevo',
     ja: '卵麺|たまごめん|玉子麺', ko: '에그누들|계란면', zh: '鸡蛋面|鸡蛋挂面|全蛋面|伊面',
     parent: 'wheat_noodles', contains: ['flour', 'egg'], standIns: ['wheat_noodles', 'ramen_noodles'], place: 'pantry',
-    days: { pantry: 730, fridge: 5 }, opened: { pantry: 45 }, kcal: 384, grams: { piece: 65, cup: 38 }, // SR 20109, FoodKeeper 336
+    days: { pantry: 730 }, opened: { pantry: 45 }, kcal: 384, grams: { piece: 65, cup: 38 }, // SR 20109, FoodKeeper 336
   },
   udon: {
     en: 'udon|udon noodles', fr: 'udon|nouilles udon', es: 'udon|fideos udon',
@@ -154,9 +160,9 @@ export default {
   },
   soba: {
     en: 'soba|soba noodles|buckwheat noodles', fr: 'soba|nouilles soba|nouilles de sarrasin', es: 'soba|fideos soba',
-    ja: 'そば|蕎麦|ゆでそば|日本そば', ko: '메밀면|메밀국수|소바|막국수', zh: '荞麦面|荞麦面条|荞麦挂面',
+    ja: 'そば|蕎麦|日本そば', ko: '메밀면|메밀국수|소바|막국수', zh: '荞麦面|荞麦面条|荞麦挂面',
     contains: ['buckwheat', 'flour'], alsoMeans: ['buckwheat'], section: 'pantry', place: 'pantry', unit: 'g', art: 'noodles',
-    days: { pantry: 365, fridge: 5 }, kcal: 336, grams: { piece: 90 }, // SR 20114
+    days: { pantry: 365 }, kcal: 336, grams: { piece: 90 }, // SR 20114
   },
   naengmyeon: {
     en: 'naengmyeon|korean cold noodles', fr: 'naengmyeon', es: 'naengmyeon',
@@ -171,7 +177,7 @@ export default {
     es: 'fideos de arroz|tallarines de arroz',
     ja: 'ビーフン|フォー|米粉麺|ライスヌードル', ko: '쌀국수|쌀국수면|버미셀리', zh: '米粉|米线|河粉|粿条',
     contains: ['rice'], standIns: ['glass_noodles'], section: 'pantry', place: 'pantry', unit: 'g', art: 'noodles',
-    days: { pantry: 365, fridge: 5 }, kcal: 364, grams: { cup: 90 }, // SR 20133
+    days: { pantry: 365 }, kcal: 364, grams: { cup: 90 }, // SR 20133
   },
   glass_noodles: {
     en: 'glass noodles|cellophane noodles|bean thread noodles|sweet potato noodles|mung bean noodles|dangmyeon',

@@ -126,7 +126,7 @@ export default {
     ja: 'ラード|豚脂|背脂', ko: '라드|돼지기름', zh: '猪油|猪板油',
     contains: ['pork'], standIns: ['butter', 'vegetable_oil', 'shortening'], notFor: ['pescatarian'],
     section: 'pantry', place: 'fridge', unit: 'g', art: 'butter',
-    days: { fridge: 180, freezer: 360 }, kcal: 902, grams: { cup: 205 }, // SR 04002
+    days: { pantry: 30, fridge: 180, freezer: 360 }, kcal: 902, grams: { cup: 205 }, // SR 04002
   },
   duck_fat: {
     en: 'duck fat|goose fat', fr: 'graisse de canard|graisse d’oie', es: 'grasa de pato',
@@ -139,7 +139,7 @@ export default {
     ja: '牛脂|ぎゅうし', ko: '우지|소기름', zh: '牛脂|牛板油',
     contains: ['beef'], standIns: ['lard'], notFor: ['pescatarian'],
     section: 'pantry', place: 'fridge', unit: 'g', art: 'butter',
-    days: { fridge: 180, freezer: 360 }, kcal: 902, grams: { cup: 205 }, // SR 04001
+    days: { pantry: 30, fridge: 180, freezer: 360 }, kcal: 902, grams: { cup: 205 }, // SR 04001
   },
   shortening: {
     en: 'shortening|vegetable shortening|crisco', fr: 'graisse végétale|végétaline', es: 'manteca vegetal',

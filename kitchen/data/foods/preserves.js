@@ -27,7 +27,7 @@ export default {
     en: 'tomato sauce|canned tomato sauce', fr: 'sauce tomate', es: 'tomate frito|salsa de tomate',
     ja: 'トマトソース', ko: '토마토소스', zh: '番茄调味汁',
     parent: 'passata', contains: ['tomato', 'onion', 'garlic'], standIns: ['passata', 'canned_tomato', 'pasta_sauce'], section: 'pantry', place: 'pantry', unit: 'can',
-    days: { pantry: 450, fridge: 5, freezer: 60 }, kcal: 24, grams: { cup: 245, can: 425 }, // SR 11549
+    days: { pantry: 450, freezer: 60 }, kcal: 24, grams: { cup: 245, can: 425 }, // SR 11549
   },
   sun_dried_tomato: {
     en: 'sun-dried tomatoes|sundried tomatoes|dried tomatoes|semi-dried tomatoes',
@@ -120,7 +120,7 @@ export default {
     en: 'kimchi|kimchee|cabbage kimchi', fr: 'kimchi', es: 'kimchi',
     ja: 'キムチ|白菜キムチ', ko: '김치|배추김치|신김치|묵은지|포기김치|익은김치|맛김치|김장김치|김칫국물', zh: '韩式泡菜|辣白菜|泡菜|辛奇',
     contains: ['napa_cabbage', 'daikon', 'garlic', 'ginger', 'spring_onion', 'onion', 'gochugaru', 'fish_sauce', 'shrimp'], allergens: ['fish', 'crustaceans'], section: 'pantry', place: 'fridge', unit: 'g', art: 'jar',
-    days: { fridge: 270 }, opened: { fridge: 90 }, kcal: 15, grams: { cup: 150 }, // SR 11118
+    days: { pantry: 2, fridge: 270 }, opened: { fridge: 90 }, kcal: 15, grams: { cup: 150 }, // SR 11118
   },
   vegan_kimchi: {
     en: 'vegan kimchi', fr: 'kimchi végétalien|kimchi vegan', es: 'kimchi vegano',
@@ -131,7 +131,7 @@ export default {
     en: 'radish kimchi|kkakdugi', fr: 'kimchi de radis', es: 'kimchi de rábano',
     ja: 'カクテキ', ko: '깍두기|총각김치|열무김치|알타리김치|석박지', zh: '萝卜泡菜|辣萝卜块',
     contains: ['daikon', 'garlic', 'ginger', 'spring_onion', 'gochugaru', 'fish_sauce', 'shrimp'], standIns: ['kimchi'], allergens: ['fish', 'crustaceans'], section: 'pantry', place: 'fridge', unit: 'g', art: 'jar',
-    days: { fridge: 120 }, opened: { fridge: 60 }, kcal: 33, grams: { cup: 150 },
+    days: { pantry: 2, fridge: 120 }, opened: { fridge: 60 }, kcal: 33, grams: { cup: 150 },
   },
   cucumber_kimchi: {
     en: 'cucumber kimchi', fr: 'kimchi de concombre', es: 'kimchi de pepino',
@@ -309,7 +309,7 @@ export default {
     en: 'sea vegetables|edible seaweed', fr: 'algues marines|algues comestibles', es: 'algas marinas|algas comestibles',
     ja: '海藻|海草|かいそう|海藻類', ko: '해조류|해초', zh: '海藻|藻类',
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'seaweed',
-    days: { pantry: 270, fridge: 5 }, kcal: 45,
+    days: { pantry: 270 }, opened: { fridge: 5 }, kcal: 45,
   },
   nori: {
     en: 'nori|nori sheets|seaweed|roasted seaweed|dried seaweed|laver|sushi nori',

@@ -4,13 +4,13 @@ export default {
     ja: '豆類|まめるい', ko: '콩류|두류', zh: '豆类',
     alsoMeans: ['beans', 'chickpeas', 'lentils', 'peas', 'green_beans', 'fava_beans', 'mung_beans', 'adzuki_beans', 'urad_dal', 'soybeans', 'lupini_beans', 'lupin_flour', 'peanut'],
     section: 'pantry', place: 'pantry', unit: 'g', art: 'beans',
-    days: { pantry: 365, fridge: 4 }, kcal: 340,
+    days: { pantry: 365 }, kcal: 340,
   },
   beans: {
     en: 'beans|mixed beans|canned beans', fr: 'haricots|haricots en conserve', es: 'alubias|frijoles|judías|porotos|habichuelas|fríjol|frejoles',
-    ja: '豆の水煮|ミックスビーンズ|ビーンズ', ko: '삶은 콩|믹스빈|콩통조림|혼합콩', zh: '豆子|杂豆|豆罐头',
+    ja: '豆の水煮|ミックスビーンズ|ビーンズ', ko: '믹스빈|콩통조림|혼합콩', zh: '豆子|杂豆|豆罐头',
     standIns: ['chickpeas'], alsoMeans: ['green_beans', 'fava_beans', 'adzuki_beans', 'mung_beans'], section: 'pantry', place: 'pantry', unit: 'can', art: 'beans',
-    days: { pantry: 1278, fridge: 4, freezer: 90 }, opened: { fridge: 4 }, kcal: 114, grams: { cup: 172, can: 250 }, // FoodKeeper 372
+    days: { pantry: 1278, freezer: 90 }, opened: { fridge: 4 }, kcal: 114, grams: { cup: 172, can: 250 }, // FoodKeeper 372
   },
   black_beans: {
     en: 'black beans|black turtle beans', fr: 'haricots noirs', es: 'frijoles negros|alubias negras|caraotas|porotos negros|judías negras',
@@ -69,10 +69,10 @@ export default {
     days: { pantry: 548 }, kcal: 333, grams: { cup: 184 }, // SR 16027, FoodKeeper 333
   },
   chickpeas: {
-    en: 'chickpeas|chick peas|garbanzo beans|garbanzos|chana', fr: 'pois chiches', es: 'garbanzos|garbanzo cocido',
+    en: 'chickpeas|chick peas|garbanzo beans|garbanzos|chana', fr: 'pois chiches', es: 'garbanzos',
     ja: 'ひよこ豆|ひよこまめ|ガルバンゾ', ko: '병아리콩|칙피', zh: '鹰嘴豆',
     standIns: ['white_beans'], section: 'pantry', place: 'pantry', unit: 'can', art: 'chickpeas',
-    days: { pantry: 1278, fridge: 4, freezer: 90 }, opened: { fridge: 4 }, kcal: 139, grams: { cup: 164, can: 250 }, // SR 16358, FoodKeeper 372
+    days: { pantry: 1278, freezer: 90 }, opened: { fridge: 4 }, kcal: 139, grams: { cup: 164, can: 250 }, // SR 16358, FoodKeeper 372
   },
   dried_chickpeas: {
     en: 'dried chickpeas|dry chickpeas|dried garbanzo beans', fr: 'pois chiches secs', es: 'garbanzos secos',
@@ -94,10 +94,10 @@ export default {
     contains: ['lentils'], section: 'pantry', place: 'pantry', unit: 'g', art: 'lentils', days: { pantry: 365 }, kcal: 358, grams: { cup: 192 }, // SR 16144
   },
   cooked_lentils: {
-    en: 'cooked lentils|canned lentils|tinned lentils', fr: 'lentilles cuites|lentilles en conserve', es: 'lentejas cocidas|lentejas de bote',
-    ja: 'レンズ豆水煮|れんずまめみずに', ko: '삶은 렌틸콩|렌틸콩통조림', zh: '小扁豆罐头|熟小扁豆',
+    en: 'canned lentils|tinned lentils', fr: 'lentilles en conserve', es: 'lentejas en conserva|lentejas de bote',
+    ja: 'レンズ豆水煮|れんずまめみずに', ko: '렌틸콩 통조림', zh: '小扁豆罐头',
     contains: ['lentils'], section: 'pantry', place: 'pantry', unit: 'can', art: 'lentils',
-    days: { pantry: 1278, fridge: 4, freezer: 90 }, opened: { fridge: 4 }, kcal: 116, grams: { cup: 198, can: 250 }, // FoodKeeper 372
+    days: { pantry: 1278, freezer: 90 }, opened: { fridge: 4 }, kcal: 116, grams: { cup: 198, can: 250 }, // FoodKeeper 372
   },
   split_peas: {
     en: 'split peas|yellow split peas|green split peas|dried peas',
@@ -129,7 +129,7 @@ export default {
     en: 'mung beans|moong dal|mung dal|green gram', fr: 'haricots mungo|soja vert', es: 'judías mungo|soja verde|frijol mungo',
     ja: '緑豆|りょくとう|ムング豆', ko: '녹두|깐녹두', zh: '绿豆',
     section: 'pantry', place: 'pantry', unit: 'g', art: 'beans',
-    days: { pantry: 365, fridge: 365, freezer: 365 }, kcal: 347, grams: { cup: 207 }, // SR 16080, FoodKeeper 680
+    days: { pantry: 365, freezer: 365 }, kcal: 347, grams: { cup: 207 }, // SR 16080, FoodKeeper 680
   },
   adzuki_beans: {
     en: 'adzuki beans|azuki beans|aduki beans|adzuki', fr: 'haricots azuki|azukis', es: 'judías azuki|azukis|frijol adzuki',
@@ -172,7 +172,7 @@ export default {
     en: 'refried beans', fr: 'haricots frits|purée de haricots', es: 'frijoles refritos|frijoles molidos|frijoles volteados',
     ja: 'リフライドビーンズ', ko: '리프라이드빈', zh: '墨西哥豆泥',
     contains: ['pinto_beans', 'onion', 'lard'], standIns: ['pinto_beans', 'black_beans'], notFor: ['pescatarian'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
-    days: { pantry: 1095, fridge: 4 }, opened: { fridge: 3 }, kcal: 90, grams: { cup: 238, can: 450 }, // SR 16103, FoodKeeper 499
+    days: { pantry: 1095 }, opened: { fridge: 3 }, kcal: 90, grams: { cup: 238, can: 450 }, // SR 16103, FoodKeeper 499
   },
   vegetarian_refried_beans: {
     en: 'vegetarian refried beans|vegan refried beans',

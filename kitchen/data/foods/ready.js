@@ -13,7 +13,7 @@ export default {
   },
   dumplings: {
     en: 'dumplings|gyoza|potstickers|pot stickers|mandu|dim sum|pork dumplings', fr: 'raviolis chinois|gyozas|dumplings|raviolis japonais', es: 'gyozas|empanadillas chinas|dumplings|empanadillas japonesas',
-    ja: '餃子|ぎょうざ|ギョーザ|水餃子|生餃子', ko: '만두|교자|왕교자|물만두|군만두|고기만두|김치만두|왕만두', zh: '饺子|水饺|锅贴|煎饺|蒸饺|猪肉水饺',
+    ja: '餃子|ぎょうざ|ギョーザ|水餃子', ko: '만두|교자|왕교자|물만두|군만두|고기만두|김치만두|왕만두', zh: '饺子|水饺|锅贴|煎饺|蒸饺|猪肉水饺',
     contains: ['flour', 'pork', 'chicken', 'cabbage', 'garlic_chives', 'onion', 'garlic', 'ginger', 'soy_sauce', 'shrimp', 'oyster_sauce', 'egg', 'sesame_seeds'], allergens: ['gluten', 'soy', 'sesame', 'egg', 'crustaceans', 'molluscs'], section: 'frozen', place: 'freezer', unit: 'pack', art: 'dumpling',
     days: { freezer: 270, fridge: 2 }, kcal: 136, grams: { piece: 25 }, // SR 32013
   },
@@ -164,13 +164,13 @@ export default {
     en: 'ready-made curry|curry pouch|chicken tikka masala|ready curry', fr: 'curry cuisiné|poulet tikka masala', es: 'curry preparado',
     ja: 'レトルトカレー', ko: '즉석카레|3분카레', zh: '即食咖喱|咖喱料理包',
     contains: ['beef', 'chicken', 'onion', 'garlic', 'curry_powder'], allergens: ['gluten', 'milk', 'soy', 'peanuts', 'tree_nuts', 'mustard'], section: 'pantry', place: 'pantry', unit: 'pack', art: 'curry-rice',
-    days: { pantry: 365, fridge: 3 }, opened: { fridge: 3 }, kcal: 110, grams: { piece: 200 },
+    days: { pantry: 365 }, opened: { fridge: 3 }, kcal: 110, grams: { piece: 200 },
   },
   canned_stew: {
     en: 'canned stew|canned chili|chili con carne|beef stew|canned ravioli', fr: 'cassoulet|raviolis en boîte|choucroute garnie|petit salé aux lentilles', es: 'fabada|cocido madrileño|lentejas con chorizo|estofado en lata',
     ja: 'シチューの缶詰|チリコンカン', ko: '스튜 통조림|칠리 콘 카르네', zh: '炖肉罐头|红烧肉罐头',
     contains: ['pork', 'beef', 'beans', 'tomato', 'onion', 'garlic'], allergens: ['gluten', 'celery', 'soy', 'milk'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
-    days: { pantry: 730, fridge: 3 }, opened: { fridge: 3 }, kcal: 120, grams: { can: 420, cup: 250 }, // FoodKeeper 372
+    days: { pantry: 730 }, opened: { fridge: 3 }, kcal: 120, grams: { can: 420, cup: 250 }, // FoodKeeper 372
   },
   meat_pie: {
     en: 'meat pie|pot pie|chicken pot pie|pork pie|steak pie|chicken pie', fr: 'tourte à la viande|tourtière|pâté en croûte|pâté au poulet', es: 'pastel de carne',
@@ -254,13 +254,13 @@ export default {
     en: 'canned soup|tinned soup|chicken noodle soup|chicken soup', fr: 'soupe en conserve|soupe en brique|soupe poulet et nouilles', es: 'sopa en lata|sopa de pollo|sopa enlatada',
     ja: 'スープ缶|缶スープ', ko: '수프 통조림', zh: '罐头汤|汤罐头',
     parent: 'soup', contains: ['stock', 'chicken', 'onion', 'garlic'], allergens: ['egg', 'soy'], section: 'pantry', place: 'pantry', unit: 'can', art: 'tin',
-    days: { pantry: 730, fridge: 3 }, opened: { fridge: 3 }, // FoodKeeper 372
+    days: { pantry: 730 }, opened: { fridge: 3 }, // FoodKeeper 372
   },
   tomato_soup: {
     en: 'tomato soup|cream of tomato soup', fr: 'soupe à la tomate|velouté de tomates', es: 'sopa de tomate|crema de tomate',
     ja: 'トマトスープ', ko: '토마토 수프', zh: '番茄汤|番茄浓汤',
     parent: 'soup', contains: ['tomato', 'onion', 'cream'], freeOf: ['pescatarian', 'vegetarian'], section: 'pantry', place: 'pantry', unit: 'can', art: 'canned-food',
-    days: { pantry: 450, fridge: 3 }, opened: { fridge: 5 }, // FoodKeeper 373
+    days: { pantry: 450 }, opened: { fridge: 5 }, // FoodKeeper 373
   },
   condensed_soup: {
     en: 'condensed cream soup|cream of mushroom soup|cream of chicken soup|cream of celery soup|condensed soup', fr: 'crème de champignons|soupe condensée', es: 'crema de champiñones|sopa condensada',

@@ -222,16 +222,16 @@ export default {
   },
   miso: {
     en: 'miso|miso paste|white miso|red miso|white miso paste', fr: 'miso|pâte miso|pâte de miso', es: 'miso|pasta de miso',
-    ja: '味噌|みそ|お味噌|白味噌|白みそ|赤味噌|赤みそ|合わせ味噌|合わせみそ|麦味噌', ko: '미소|미소된장|일본된장', zh: '味噌|味增|白味噌',
+    ja: '味噌|みそ|お味噌|白味噌|白みそ|赤味噌|赤みそ|合わせ味噌|合わせみそ|麦味噌|八丁味噌|八丁みそ', ko: '미소|미소된장|일본된장', zh: '味噌|味增|白味噌',
     contains: ['rice', 'soybeans', 'barley'], standIns: ['doenjang'], allergens: ['soy', 'gluten'],
     section: 'pantry', place: 'fridge', unit: 'g', art: 'jar',
-    days: { fridge: 365 }, opened: { fridge: 180 }, kcal: 198, grams: { cup: 275 }, // SR 16112
+    days: { pantry: 90, fridge: 365 }, opened: { fridge: 180 }, kcal: 198, grams: { cup: 275 }, // SR 16112
   },
   doenjang: {
     en: 'doenjang|korean soybean paste|soybean paste', fr: 'doenjang|pâte de soja coréenne', es: 'doenjang|pasta de soja coreana',
     ja: 'テンジャン|韓国味噌', ko: '된장|재래식 된장|집된장|청국장', zh: '大酱|韩式大酱|黄豆酱|黄酱|干黄酱',
     contains: ['wheat', 'soybeans'], standIns: ['miso'], allergens: ['soy', 'gluten'], section: 'pantry', place: 'fridge', unit: 'g', art: 'jar',
-    days: { fridge: 540 }, opened: { fridge: 365 }, kcal: 180, grams: { cup: 275 },
+    days: { pantry: 90, fridge: 540 }, opened: { fridge: 365 }, kcal: 180, grams: { cup: 275 },
   },
   gochujang: {
     en: 'gochujang|korean chili paste|korean red pepper paste|gochujang paste|red pepper paste',
@@ -240,7 +240,7 @@ export default {
     ja: 'コチュジャン', ko: '고추장|찰고추장|태양초 고추장', zh: '韩式辣酱|韩国辣酱|韩式辣椒酱',
     contains: ['chili', 'rice', 'corn_syrup', 'wheat', 'soybeans'], allergens: ['soy', 'gluten'],
     section: 'pantry', place: 'fridge', unit: 'g', art: 'red-sauce',
-    days: { fridge: 540 }, opened: { fridge: 365 }, kcal: 220, grams: { cup: 300 },
+    days: { pantry: 90, fridge: 540 }, opened: { fridge: 365 }, kcal: 220, grams: { cup: 300 },
   },
   chogochujang: {
     en: 'chogochujang|vinegared gochujang', fr: 'chogochujang', es: 'chogochujang',
@@ -401,7 +401,7 @@ export default {
     ja: 'カレーソース', ko: '커리 소스|카레소스', zh: '咖喱汁',
     contains: ['curry_powder', 'tomato', 'onion', 'garlic', 'cream'], allergens: ['tree_nuts'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'curry-paste',
-    days: { pantry: 365, fridge: 5 }, opened: { fridge: 3 }, kcal: 110, grams: { cup: 250 },
+    days: { pantry: 365 }, opened: { fridge: 3 }, kcal: 110, grams: { cup: 250 },
   },
   tamarind: {
     en: 'tamarind|tamarind paste|tamarind concentrate|tamarind pulp',
@@ -501,7 +501,7 @@ export default {
     ja: 'パスタソース|ピザソース|マリナーラ', ko: '파스타소스|스파게티소스|피자소스|토마토 파스타소스', zh: '意面酱|意大利面酱|披萨酱|番茄意面酱',
     contains: ['tomato', 'onion', 'garlic'], standIns: ['passata', 'canned_tomato'], allergens: ['celery'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'red-sauce',
-    days: { pantry: 540, fridge: 5, freezer: 120 }, opened: { fridge: 4 }, kcal: 50, grams: { cup: 257 }, // SR 06931, FoodKeeper 359
+    days: { pantry: 540, freezer: 120 }, opened: { fridge: 4 }, kcal: 50, grams: { cup: 257 }, // SR 06931, FoodKeeper 359
   },
   bolognese_sauce: {
     en: 'bolognese sauce|meat sauce|ragù|bolognese',
@@ -510,20 +510,20 @@ export default {
     ja: 'ミートソース|ボロネーゼ', ko: '미트소스|볼로네제 소스|라구소스', zh: '肉酱|意式肉酱',
     contains: ['tomato', 'beef', 'pork', 'onion', 'garlic', 'celery', 'carrot'], allergens: ['gluten', 'milk'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'red-sauce',
-    days: { pantry: 540, fridge: 3, freezer: 90 }, opened: { fridge: 3 }, kcal: 100, grams: { cup: 250 },
+    days: { pantry: 540, freezer: 90 }, opened: { fridge: 3 }, kcal: 100, grams: { cup: 250 },
   },
   alfredo_sauce: {
     en: 'Alfredo sauce|carbonara sauce|cream sauce', fr: 'sauce Alfredo|sauce carbonara', es: 'salsa Alfredo|salsa carbonara',
     ja: 'カルボナーラソース|クリームソース', ko: '크림소스|알프레도 소스|까르보나라 소스|로제소스', zh: '奶油意面酱|奶油白酱',
     contains: ['cream', 'parmesan', 'garlic', 'egg'], standIns: ['bechamel'], allergens: ['gluten'],
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 270, fridge: 5 }, opened: { fridge: 4 }, kcal: 160, grams: { cup: 250 },
+    days: { pantry: 270 }, opened: { fridge: 4 }, kcal: 160, grams: { cup: 250 },
   },
   cheese_sauce: {
     en: 'cheese sauce|nacho cheese|queso dip', fr: 'sauce au fromage|sauce fromagère', es: 'salsa de queso',
     ja: 'チーズソース', ko: '치즈소스', zh: '芝士酱',
     contains: ['cheese', 'milk'], allergens: ['gluten'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 270, fridge: 5 }, opened: { fridge: 7 }, kcal: 174, grams: { cup: 252 }, // SR 06930
+    days: { pantry: 270 }, opened: { fridge: 7 }, kcal: 174, grams: { cup: 252 }, // SR 06930
   },
   bechamel: {
     en: 'béchamel|white sauce|bechamel sauce',
@@ -531,7 +531,7 @@ export default {
     es: 'bechamel|salsa bechamel|besamel|salsa blanca',
     ja: 'ホワイトソース|ベシャメルソース', ko: '베샤멜 소스|화이트소스', zh: '白酱|白汁',
     contains: ['milk', 'butter', 'flour'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 270, fridge: 3 }, opened: { fridge: 3 }, kcal: 147, grams: { cup: 250 }, // SR 06166, FoodKeeper 342
+    days: { pantry: 270 }, opened: { fridge: 3 }, kcal: 147, grams: { cup: 250 }, // SR 06166, FoodKeeper 342
   },
   hollandaise: {
     en: 'hollandaise|hollandaise sauce|béarnaise|bearnaise sauce',
@@ -539,14 +539,14 @@ export default {
     es: 'salsa holandesa|salsa bearnesa',
     ja: 'オランデーズソース', ko: '홀랜다이즈 소스', zh: '荷兰酱',
     contains: ['egg', 'butter', 'lemon'], allergens: ['mustard'], section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 270, fridge: 3 }, opened: { fridge: 3 }, kcal: 480, grams: { cup: 240 },
+    days: { pantry: 270 }, opened: { fridge: 3 }, kcal: 480, grams: { cup: 240 },
   },
   gravy: {
     en: 'gravy|gravy granules|gravy mix|bisto|brown gravy', fr: 'sauce brune|jus de rôti|sauce à poutine', es: 'gravy|salsa de asado',
     ja: 'グレイビーソース|グレービー', ko: '그레이비|그레이비 소스', zh: '肉汁|肉汁酱',
     contains: ['flour', 'onion', 'beef', 'chicken'], allergens: ['soy', 'celery', 'milk'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'jar', art: 'jar',
-    days: { pantry: 730, fridge: 2 }, opened: { fridge: 1 }, kcal: 53, grams: { cup: 233 }, // SR 06116, FoodKeeper 344
+    days: { pantry: 730 }, opened: { fridge: 1 }, kcal: 53, grams: { cup: 233 }, // SR 06116, FoodKeeper 344
   },
   pesto: {
     en: 'pesto|basil pesto|green pesto|pesto sauce|pesto genovese',
@@ -676,7 +676,7 @@ export default {
     ja: 'コンソメ|ブイヨン|スープの素|固形コンソメ|顆粒コンソメ|スープストック', ko: '육수|스톡|콘소메|코인육수', zh: '高汤|浓汤宝|清汤|汤块',
     contains: ['onion', 'chicken', 'beef', 'garlic', 'wheat', 'milk', 'soybeans'], allergens: ['celery', 'gluten', 'soy', 'milk'], notFor: ['pescatarian'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'stock',
-    days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 6, grams: { piece: 500, cup: 240 },
+    days: { pantry: 365, freezer: 75 }, opened: { fridge: 3 }, kcal: 6, grams: { piece: 500, cup: 240 },
   },
   chicken_stock: {
     en: 'chicken stock|chicken broth|chicken bouillon|chicken stock cubes|chicken bouillon cubes|turkey stock|turkey broth|chicken base|chicken powder|chicken bone broth',
@@ -713,20 +713,20 @@ export default {
     ja: '魚のブイヨン|フュメ・ド・ポワソン|魚介スープ', ko: '생선 육수|해물 육수|피시스톡', zh: '鱼高汤|鱼汤|海鲜高汤',
     contains: ['fish', 'onion', 'shrimp', 'mussels', 'wheat'], standIns: ['vegetable_stock', 'dashi'], allergens: ['fish', 'crustaceans', 'molluscs', 'celery', 'gluten'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'stock',
-    days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 16, grams: { piece: 500, cup: 240 }, // SR 06174
+    days: { pantry: 365, freezer: 75 }, opened: { fridge: 3 }, kcal: 16, grams: { piece: 500, cup: 240 }, // SR 06174
   },
   dashi: {
     en: 'dashi|dashi stock|dashi powder|hondashi|anchovy stock|anchovy broth', fr: 'dashi|bouillon dashi', es: 'dashi|caldo dashi',
     ja: 'だし|出汁|だし汁|だしの素|ほんだし|和風だし|顆粒だし|だしパック|かつおだし|あごだし', ko: '다시 육수|멸치육수|다시팩|혼다시|멸치 다시마 육수|다시물|멸치다시팩', zh: '日式高汤|出汁|木鱼精|鲣鱼高汤',
     contains: ['bonito_flakes', 'kombu', 'wheat', 'milk'], standIns: ['kombu_dashi', 'fish_stock', 'vegetable_stock'], allergens: ['fish', 'gluten', 'milk'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'stock',
-    days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 2, grams: { piece: 500, cup: 240 },
+    days: { pantry: 365, freezer: 75 }, opened: { fridge: 3 }, kcal: 2, grams: { piece: 500, cup: 240 },
   },
   kombu_dashi: {
     en: 'kombu dashi|kelp stock|vegan dashi', fr: 'dashi de kombu', es: 'dashi de kombu',
     ja: '昆布だし|こんぶだし|昆布出汁', ko: '다시마 육수|다시마물', zh: '昆布高汤|海带高汤',
     contains: ['kombu'], standIns: ['dashi', 'vegetable_stock'], diluted: true,
     section: 'pantry', place: 'pantry', unit: 'pack', art: 'stock',
-    days: { pantry: 365, fridge: 4, freezer: 75 }, opened: { fridge: 3 }, kcal: 4, grams: { piece: 500, cup: 240 },
+    days: { pantry: 365, freezer: 75 }, opened: { fridge: 3 }, kcal: 4, grams: { piece: 500, cup: 240 },
   },
 };

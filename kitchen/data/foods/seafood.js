@@ -146,6 +146,11 @@ export default {
     ja: 'いわし|鰯|真いわし', ko: '정어리', zh: '沙丁鱼',
     parent: 'fish', standIns: ['mackerel', 'herring'], kcal: 160, grams: { piece: 50 },
   },
+  fresh_anchovy: {
+    en: 'fresh anchovies', fr: 'anchois frais', es: 'anchoas frescas',
+    ja: 'かたくちいわし|片口いわし', ko: '생멸치', zh: '鲜鳀鱼',
+    parent: 'fish', standIns: ['sardine'], alsoMeans: ['anchovy'], kcal: 131, grams: { piece: 15 },
+  },
   herring: {
     en: 'herring', fr: 'hareng', es: 'arenque',
     ja: 'にしん|鰊', ko: '청어', zh: '鲱鱼',
@@ -287,7 +292,7 @@ export default {
     en: 'salt cod|saltfish|salted cod|bacalao', fr: 'morue|morue salée|morue dessalée', es: 'bacalao salado|bacalao desalado|bacalao en salazón|migas de bacalao',
     ja: '塩だら|干しだら|棒だら', ko: '염장 대구', zh: '咸鳕鱼|马介休|咸鱼',
     contains: ['cod'], section: 'meat_fish', place: 'fridge', unit: 'g', art: 'white-fillet',
-    days: { fridge: 180, freezer: 365 }, kcal: 290, grams: { piece: 100 }, // SR 15018
+    days: { pantry: 30, fridge: 180, freezer: 365 }, kcal: 290, grams: { piece: 100 }, // SR 15018
   },
   dried_pollock: {
     en: 'dried pollock|hwangtae|bugeo', fr: 'colin séché', es: 'abadejo seco',

@@ -490,9 +490,9 @@ export default {
     days: { fridge: 4, freezer: 150 }, kcal: 20, grams: { piece: 16, cup: 134, bunch: 400 }, // SR 11011, FoodKeeper 271
   },
   green_beans: {
-    en: 'green beans|french beans|string beans|runner beans|fine beans|snap beans|wax beans|haricots verts',
-    fr: 'haricots verts|haricots beurre|haricots plats|haricots jaunes|fèves vertes',
-    es: 'judías verdes|ejotes|vainitas|chauchas|porotos verdes|habichuelas verdes|judía plana|judía redonda',
+    en: 'green beans|french beans|string beans|runner beans|fine beans|snap beans|wax beans|haricots verts|fresh beans',
+    fr: 'haricots verts|haricots beurre|haricots plats|haricots jaunes|fèves vertes|haricots frais',
+    es: 'judías verdes|ejotes|vainitas|chauchas|porotos verdes|habichuelas verdes|judía plana|judía redonda|judías frescas',
     ja: 'いんげん|さやいんげん|隠元|モロッコいんげん', ko: '그린빈|껍질콩|줄기콩|그린빈스', zh: '四季豆|豆角|芸豆|扁豆角',
     section: 'produce', place: 'fridge', unit: 'g', art: 'pea-pod',
     days: { fridge: 4, freezer: 240 }, kcal: 31, grams: { piece: 6, cup: 100, can: 240 }, // SR 11052, FoodKeeper 273
@@ -566,13 +566,13 @@ export default {
     es: 'brotes de soja|germinado de soya|brotes de judía mungo|frijol chino',
     ja: 'もやし|緑豆もやし|萌やし', ko: '숙주|숙주나물', zh: '豆芽|绿豆芽|银芽|豆芽菜',
     contains: ['mung_beans'], section: 'produce', place: 'fridge', unit: 'pack', art: 'seedling',
-    days: { fridge: 3 }, kcal: 30, grams: { cup: 104 }, // SR 11043
+    days: { pantry: 0, fridge: 3 }, kcal: 30, grams: { cup: 104 }, // SR 11043
   },
   soybean_sprouts: {
     en: 'soybean sprouts|soy sprouts|kongnamul', fr: 'pousses de soja jaune', es: 'brotes de soja amarilla',
     ja: '豆もやし|大豆もやし|まめもやし', ko: '콩나물', zh: '黄豆芽|大豆芽',
     contains: ['soybeans'], standIns: ['bean_sprouts'], allergens: ['soy'], section: 'produce', place: 'fridge', unit: 'pack', art: 'seedling',
-    days: { fridge: 3 }, kcal: 122, grams: { cup: 70 }, // SR 11452
+    days: { pantry: 0, fridge: 3 }, kcal: 122, grams: { cup: 70 }, // SR 11452
   },
   bamboo_shoots: {
     en: 'bamboo shoots', fr: 'pousses de bambou', es: 'brotes de bambú',

@@ -31,6 +31,9 @@ export const IMITATIONS = 'vegan_cheese vegan_butter plant_mince plant_chicken v
 /** One-character names that end the names of their own kinds: 多宝鱼. */
 export const SHORT_HEADS = 'fish mushroom shrimp crab vinegar salt';
 
+const DRIED_HERBS = Object.fromEntries(
+  'parsley basil cilantro mint dill chives thyme rosemary sage tarragon'.split(' ').map((herb) => [herb, `dried_${herb}`]),
+);
 const FLAVOURED_YOGURT = [['plant_milk coconut_milk cashew', 'plant_yogurt'], [SWEET, 'flavoured_yogurt']];
 const MILK = [[PLANT_MILKS, 'plant_milk'], [SWEET, 'flavoured_milk']];
 const NOT_PLAIN = [[ANY_SOURCE, null]];
@@ -124,6 +127,7 @@ export const FORMS = {
   },
   dried: {
     becomes: {
+      ...DRIED_HERBS,
       tomato: 'sun_dried_tomato', chili: 'dried_chili', shiitake: 'dried_shiitake', mushroom: 'dried_mushrooms', beans: 'dried_beans', chickpeas: 'dried_chickpeas',
       apricot: 'dried_apricot', cranberry: 'dried_cranberry', fig: 'dried_fig', mango: 'dried_mango', apple: 'dried_apple', cherry: 'dried_cherry', persimmon: 'dried_persimmon',
       grape: 'raisins', plum: 'prunes', coconut: 'desiccated_coconut', berries: 'dried_fruit', banana: 'dried_fruit', pineapple: 'dried_fruit', peach: 'dried_fruit', pear: 'dried_fruit',
@@ -141,6 +145,7 @@ export const FORMS = {
   },
   powder: {
     becomes: {
+      ...DRIED_HERBS,
       garlic: 'garlic_powder', onion: 'onion_powder', ginger: 'ground_ginger', chili: 'cayenne', milk: 'milk_powder', mustard: 'mustard_powder', cilantro: 'ground_coriander',
       chocolate: 'hot_chocolate', almond: 'almond_flour', coconut: 'desiccated_coconut', custard: 'custard_powder', green_tea: 'matcha', coffee: 'instant_coffee', soup: 'instant_soup',
       rice: 'rice_flour', chicken: 'chicken_stock', nori: 'aonori', bonito_flakes: 'bonito_flakes',
@@ -149,6 +154,7 @@ export const FORMS = {
   },
   ground: {
     becomes: {
+      ...DRIED_HERBS,
       beef: 'ground_beef', pork: 'ground_pork', chicken: 'ground_chicken', turkey: 'ground_turkey', lamb: 'ground_lamb', veal: 'ground_veal', meat: 'ground_meat',
       ginger: 'ground_ginger', garlic: 'garlic_powder', cilantro: 'ground_coriander', mustard: 'mustard_powder', almond: 'almond_flour', chili: 'cayenne', red_bell_pepper: 'cayenne', sausage: 'sausage_meat',
     },
