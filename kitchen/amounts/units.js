@@ -1,7 +1,4 @@
-import unitNames from '../data/unitNames.js';
 import { describeIngredient } from '../vocabulary.js';
-
-export const UNITS = Object.keys(unitNames);
 
 /** The unit of an item entered with no amount: its quantity is the share that is left, of 1. */
 export const UNMEASURED = 'share';

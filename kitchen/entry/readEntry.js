@@ -1,68 +1,15 @@
-import { tidyAmount } from '../amounts/units.js';
-import { matchIngredient, readName } from '../names/matchIngredient.js';
-import { unitsOf } from '../names/spelling.js';
+import { matchIngredient } from '../names/matchIngredient.js';
 import { LIMITS } from '../terms.js';
-import { describeIngredient } from '../vocabulary.js';
-import { findAmounts, findVagueAmount } from './findAmounts.js';
+import { dropBullet, without } from './cutLine.js';
+import { findVagueAmount } from './findAmounts.js';
+import { findDates } from './findDates.js';
+import { findPrices } from './findPrices.js';
+import { bareOf, pickAmounts } from './pickAmounts.js';
+import { totalAmount } from './totalAmount.js';
 
-const BULLET =
-  /^(?:\s|[-–—*•·・●○◯◎■□▪☐☑✓✔★☆◆◇※>+①-⑳]|\[[ xX]?\]|[(（]?[\d０-９]{1,2}(?:[)）、]|[.．](?![\d０-９])))+/;
-const EDGES = /^[\s,，、:：;=…・.\-–—]+|[\s,，、:：;=…・\-–—]+$/g;
-const LINK = /^(?:(?:of|de|du|des)\s+|d['’]|[の的])/i;
-const ABOUT = /(?:^|\s)(?:about|approx\.?|environ|aprox\.?|약)\s*$|(?:大约|[約约])\s*$/i;
-const TRAILING = /^(?:入り?|分|ほど|くらい|程度|装|左右|정도|짜리)(?=$|[\s)）])/;
-const PIECES = { choices: ['piece'], factor: 1 };
+const comesInCans = ({ container, unit }) => (container ?? unit)?.choices[0] === 'can';
 
-/** A line without the bullet or number that a list gave it. */
-export const dropBullet = (line) => line.replace(BULLET, '').trim();
-
-const without = (line, { start, end }) => {
-  const before = line.slice(0, start).replace(ABOUT, '');
-  const after = line.slice(end).replace(TRAILING, '');
-  const rest = before.trim() ? `${before} ${after}` : after.trim().replace(LINK, '');
-  return rest
-    .replace(/[(（[]\s*[)）\]]/g, '')
-    .replace(/\s+/g, ' ')
-    .replace(/ ([,)])/g, '$1')
-    .replace(EDGES, '');
-};
-
-/** Whether the number belongs to a food's name: "7up", "quatre épices", "三つ葉". */
-const isPartOfName = (line, { start, numberEnd }, { phrases, language }) => {
-  const [from, to] = [start, numberEnd].map((at) => unitsOf(line.slice(0, at), language).length);
-  let at = 0;
-  return phrases.some(({ code, size }) => {
-    const begins = at;
-    at += size;
-    return code && begins < to && at > from && size > to - from;
-  });
-};
-
-/** An amount leads or ends the line; in the middle, only digits with a unit are one. */
-const pickAmount = (line, language) => {
-  const found = findAmounts(line, language);
-  if (found.length === 0) return undefined;
-  const reading = readName(line, language);
-  const amounts = found.filter((amount) => !isPartOfName(line, amount, reading));
-  const leads = ({ start }) => line.slice(0, start).replace(ABOUT, '') === '';
-  const ends = ({ end }) => /^[\s)）\].。]*$/.test(line.slice(end).replace(TRAILING, ''));
-  return (
-    amounts.find(leads) ??
-    amounts.find(({ unit, isWord }) => unit && !isWord) ??
-    amounts.find((amount) => ends(amount) && (amount.unit || !amount.isWord))
-  );
-};
-
-const unitFor = ({ choices }, code) => {
-  const food = describeIngredient(code);
-  const fits = (unit) =>
-    food?.unit === unit || food?.grams[unit] || (unit === 'bottle' && food?.unit === 'ml');
-  return choices.find(fits) ?? choices.at(-1);
-};
-
-/** A typed line as `{ name, code, quantity, unit }`, with null for whatever it doesn't give. */
-export const readEntry = (text, language) => {
-  const line = dropBullet(text.slice(0, LIMITS.nameLength).normalize('NFC'));
+const readFoodAndAmount = (line, language) => {
   const entryOf = (name) => ({
     name: name || null,
     code: matchIngredient(name, language),
@@ -70,24 +17,39 @@ export const readEntry = (text, language) => {
     unit: null,
   });
   const vague = findVagueAmount(line);
-  if (vague) return entryOf(without(line, vague) || line);
-  const amount = pickAmount(line, language);
-  if (!amount) return entryOf(line);
+  if (vague) return entryOf(without(line, [vague]) || line);
+  let amounts = pickAmounts(line, language);
+  let entry = entryOf(without(line, amounts));
+  if (amounts.length === 0) return entry;
 
-  let { unit = PIECES } = amount;
-  let entry = entryOf(without(line, amount));
-  if (!entry.name && amount.unit) {
+  if (!entry.name && amounts[0].unit) {
     // In "6 cloves" the unit is the food.
-    const counted = entryOf(without(line, { ...amount, end: amount.numberEnd }));
-    if (counted.code) [entry, unit] = [counted, PIECES];
+    const count = bareOf(amounts[0]);
+    const counted = entryOf(without(line, [count]));
+    if (counted.code) [entry, amounts] = [counted, [count]];
   }
   // Tomatoes that come in cans are canned tomatoes.
-  if ((amount.container ?? unit).choices[0] === 'can') {
-    entry.code = matchIngredient(line, language) ?? entry.code;
-  }
-  // A Japanese 斤 is a loaf of bread, not a weight.
-  if (unit.word === '斤' && /パン|ぱん/.test(line)) unit = PIECES;
-  const quantity = tidyAmount(amount.number * unit.factor);
-  if (!(quantity > 0 && quantity <= LIMITS.amount)) return entry;
-  return { ...entry, quantity, unit: unitFor(unit, entry.code) };
+  if (amounts.some(comesInCans)) entry.code = matchIngredient(line, language) ?? entry.code;
+  const total = totalAmount(line, amounts, entry.code);
+  return total.quantity > 0 && total.quantity <= LIMITS.amount ? { ...entry, ...total } : entry;
+};
+
+/** The name with its date words, in brackets if need be, unless they would hide the food even so. */
+const datedName = (name, words, line, language) => {
+  const code = matchIngredient(name, language);
+  const fits = (dated) =>
+    dated.length <= LIMITS.nameLength && matchIngredient(dated, language) === code;
+  const [plain, bracketed] = [`${name} ${words}`, `${name} (${words})`];
+  return (line.includes(`${words})`) ? [bracketed] : [plain, bracketed]).find(fits) ?? name;
+};
+
+/** A typed line as `{ name, code, quantity, unit }`, with null for whatever it doesn't give. */
+export const readEntry = (text, language) => {
+  const typed = dropBullet(text.slice(0, LIMITS.nameLength).normalize('NFC'));
+  const line = without(typed, findPrices(typed));
+  const dates = findDates(line);
+  const entry = readFoodAndAmount(without(line, dates), language);
+  if (dates.length === 0 || !entry.name) return entry;
+  const words = dates.map(({ start, end }) => line.slice(start, end)).join(' ');
+  return { ...entry, name: datedName(entry.name, words, line, language) };
 };

@@ -5,6 +5,12 @@ const FRACTION = String.raw`(?:\d+[/⁄]\d+|[${VULGAR}])`;
 /** A number in digits, as a pattern: 1,5 or 1 000 or 1½ or 1 1/2. */
 export const NUMBER = String.raw`(?:(?:\d+(?:[ と-](?=\d)| ?(?=[${VULGAR}])))?${FRACTION}|${DIGITS})`;
 
+/** A number in Han characters, as a pattern. Before anything but 百 and 千, 两 may be the weight. */
+export const HAN_NUMBER =
+  '(?:[一二三四五六七八九十百千]|[两兩](?=[百千])|零){1,8}(?:点[一二三四五六七八九])?|[两兩半]';
+
+const HAN_DIGITS = '零一二三四五六七八九';
+const HAN_PLACES = { 十: 10, 百: 100, 千: 1000 };
 const WHOLE_TEXT = new RegExp(`^${NUMBER}$`);
 const WITH_FRACTION = new RegExp(`^(?:(\\d+)(?:[ と-]|(?=[${VULGAR}])))?(${FRACTION})$`);
 const GROUPED = { ',': /^[1-9]\d{0,2}(?:,\d{3})+$/, '.': /^[1-9]\d{0,2}(?:\.\d{3})+$/ };
@@ -13,8 +19,10 @@ const GROUPED = { ',': /^[1-9]\d{0,2}(?:,\d{3})+$/, '.': /^[1-9]\d{0,2}(?:\.\d{3
 export const narrowText = (text) =>
   text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC')).replace(/\s/g, ' ');
 
+export const hasDecimalComma = (language) => language === 'fr' || language === 'es';
+
 const readDigits = (digits, language) => {
-  const usualGroup = language === 'fr' || language === 'es' ? '.' : ',';
+  const usualGroup = hasDecimalComma(language) ? '.' : ',';
   const last = digits.match(/[.,](?=\d*$)/)?.[0];
   if (!last) return Number(digits);
   const isRepeated = digits.indexOf(last) !== digits.lastIndexOf(last);
@@ -46,4 +54,20 @@ export const readNumber = (text, language) => {
     ? readFraction(fraction)
     : readDigits(written.replaceAll(' ', ''), language);
   return Number.isFinite(number) ? number : null;
+};
+
+export const readHanNumber = (text) => {
+  if (text === '半') return 0.5;
+  const [whole, tenths] = text.split('点');
+  if (tenths) return readHanNumber(whole) + readHanNumber(tenths) / 10;
+  let [total, digit, place] = [0, 0, 10];
+  for (const character of text.replace(/[两兩]/g, '二')) {
+    if (HAN_PLACES[character]) {
+      place = HAN_PLACES[character];
+      [total, digit] = [total + (digit || 1) * place, 0];
+    } else digit = HAN_DIGITS.indexOf(character);
+    if (character === '零') place = 10;
+  }
+  // A last digit takes the next place down: 两百五 is 250, and 两百零五 is 205.
+  return total + (digit * place) / 10;
 };

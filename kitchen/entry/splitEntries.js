@@ -1,41 +1,30 @@
-import { isThing } from '../names/findHead.js';
-import { readName } from '../names/matchIngredient.js';
+import { isLatin, languagesOf } from '../names/spelling.js';
 import { LIMITS } from '../terms.js';
-import { isKindOf } from '../names/foodGroups.js';
-import { dropBullet, readEntry } from './readEntry.js';
+import { dropBullet } from './cutLine.js';
+import { dropHeading, isHeading } from './dropHeading.js';
+import { gatherParts, narrows, separatorOf } from './listParts.js';
+import { splitRun } from './splitRun.js';
 
 const MOST_ENTRIES = 200;
 const BREAK = /[\n\r\u2028;；]+/;
-// A comma between digits is a decimal one, and one within brackets belongs to a note.
-const COMMA = /((?:(?<![\d０-９])[,，、]|[,，、](?![\d０-９]))(?![^(（]{0,80}[)）]))/;
+// A comma between digits is a decimal one. A list's last comma may bring an "and".
+const COMMA = separatorOf(
+  '(?:(?<![\\d０-９])[,，、]|[,，、](?![\\d０-９]))[\\s,，、]*(?:(?:and|&|et|y)\\s)?',
+);
+const LOOSE_COMMAS = /^[\s,，、]+|[\s,，、]{1,9}$/g;
 
-/** Whether a text is known words that name no thing: "Whole Peeled". */
-const isOnlyWords = (text, language) => {
-  const { phrases, share } = readName(text, language);
-  return share > 0.5 && !phrases.some(isThing);
-};
-
-/** Whether a part only says more about the one before it: "Whole Peeled", "500 g", "Cheese, Cheddar". */
-const describes = (part, before, language) => {
-  const [entry, earlier] = [part, before].map((text) => readEntry(text, language));
-  if (!entry.name || !earlier.name) return !entry.name;
-  if (entry.quantity !== null && entry.code) return false;
-  if (entry.code) return isKindOf(entry.code, earlier.code);
-  return isOnlyWords(entry.name, language);
-};
-
-const splitLine = (line, language) => {
-  const [first, ...pieces] = line.split(COMMA, MOST_ENTRIES * 2 - 1);
-  const entries = [first];
-  for (let at = 0; at < pieces.length; at += 2) {
-    const [comma, part] = [pieces[at], pieces[at + 1]];
-    const before = entries.at(-1);
-    if (!part.trim()) continue;
-    if (isOnlyWords(before, language) || describes(part, before, language)) {
-      entries[entries.length - 1] = before + comma + part;
-    } else entries.push(part);
-  }
-  return entries;
+const splitAtCommas = (line, language) => {
+  const pieces = line
+    .split(COMMA, MOST_ENTRIES * 2 - 1)
+    .map((piece, at) => (at % 2 === 0 ? dropHeading(piece, language) : piece));
+  if (pieces.length === 1) return pieces;
+  // "Whole Peeled" and "500 g" only say more about the food beside them.
+  const describes = (part, before) =>
+    [part, before].some(({ name, isOnlyWords }) => !name || isOnlyWords);
+  const parts = gatherParts(pieces, language, describes);
+  const isInverted =
+    parts.length === 2 && isLatin(languagesOf(line, language)[0]) && narrows(parts[1], parts[0]);
+  return isInverted ? [pieces.join('')] : parts.map(({ text }) => text);
 };
 
 /** The lines of a pasted list, one for each item. */
@@ -44,6 +33,10 @@ export const splitEntries = (text, language) =>
     .slice(0, MOST_ENTRIES * LIMITS.nameLength)
     .split(BREAK)
     .map(dropBullet)
-    .flatMap((line) => splitLine(line, language))
+    .filter((line) => !isHeading(line))
+    .flatMap((line) => {
+      const parts = splitAtCommas(line.replace(LOOSE_COMMAS, ''), language);
+      return parts.flatMap((part) => splitRun(part.trim(), language, parts.length > 1));
+    })
     .map((entry) => entry.trim())
     .filter(Boolean);

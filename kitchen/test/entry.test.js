@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import unitNames from '../data/unitNames.js';
 import {
   LANGUAGES,
   LIMITS,
-  UNITS,
   commonFoodsOf,
   foodName,
   formatAmount,
   formatNumber,
+  matchIngredient,
   readEntry,
   readNumber,
   splitEntries,
@@ -59,7 +60,38 @@ reads(
   ground beef 80/20 = ground beef 80/20 | ground_beef | null
   a few carrots = carrots | carrot | null
   3 zorblers = zorblers | null | 3 piece
-  9999999 kg rice = rice | rice | null`,
+  9999999 kg rice = rice | rice | null
+  milk $3.49 = milk | milk | null
+  bacon 3.49 = bacon | bacon | null
+  2 lb chicken @ $3.99/lb = chicken | chicken | 2 lb
+  eggs (exp Jan 20) = eggs (exp Jan 20) | egg | null
+  milk 2027-01-10 = milk 2027-01-10 | milk | null
+  eggs 12 10/3 = eggs 10/3 | egg | 12 piece
+  2 mars bars = mars bars | chocolates | 2 piece
+  opened 1/2 jar pesto = opened pesto | pesto | 0.5 jar
+  1 lb 4 oz ground beef = ground beef | ground_beef | 1.25 lb
+  1 lb (450 g) butter = butter | butter | 1 lb
+  3 14oz cans tomatoes = tomatoes | canned_tomato | 42 oz
+  2 400g cans chickpeas = chickpeas | chickpeas | 800 g
+  2 chicken breasts 900g = chicken breasts | chicken_breast | 900 g
+  2 steaks 300g each = steaks | beef_steak | 600 g
+  1 cup flour (120g) = flour | flour | 120 g
+  2 packs of 6 eggs = eggs | egg | 12 piece
+  eggs 12 pack = eggs | egg | 12 piece
+  gallon of milk = milk | milk | 1 gal
+  3 large cloves garlic = garlic | garlic | 3 clove
+  2 sticks butter = butter | butter | 8 oz
+  salmon 2 fillets = salmon fillets | salmon | 2 piece
+  1 and 1/2 cups rice = rice | rice | 1.5 cup
+  93/7 ground beef = 93/7 ground beef | ground_beef | null
+  1 lb 99/1 turkey = 99/1 turkey | turkey | 1 lb
+  1,250 kg chicken = chicken | chicken | 1.25 kg
+  1 head celery = celery | celery | 1 bunch
+  1 head broccoli = broccoli | broccoli | 1 piece
+  ground beef 500 = ground beef | ground_beef | 500 g
+  50 shrimp = shrimp | shrimp | 50 piece
+  1 milk = milk | milk | 1 piece
+  2 milks = milks | milk | 2 piece`,
 );
 
 reads(
@@ -70,7 +102,14 @@ reads(
   2 c. à soupe de miel = miel | honey | 2 tbsp
   un demi-litre de lait = lait | milk | 0.5 l
   lait demi-écrémé 1 L = lait demi-écrémé | milk | 1 l
-  farine T45 = farine T45 | flour | null`,
+  farine T45 = farine T45 | flour | null
+  1 kg de pommes à 2,50 € le kilo = pommes | apple | 1 kg
+  lait DLC 10.01 = lait DLC 10.01 | milk | null
+  1kg500 carottes = carottes | carrot | 1.5 kg
+  1.250 kg poulet = poulet | chicken | 1.25 kg
+  4 yaourts 125g = yaourts | yogurt | 500 g
+  deux cents grammes de lardons = lardons | lardons | 200 g
+  2 pieds de porc = pieds de porc | pork_trotter | 2 piece`,
 );
 
 reads(
@@ -79,7 +118,11 @@ reads(
   medio kilo de tomates = tomates | tomato | 0.5 kg
   1.000 g de arroz = arroz | rice | 1000 g
   un kilo y medio de patatas = patatas | potato | 1.5 kg
-  leche 6 x 1 L = leche | milk | 6 l`,
+  leche 6 x 1 L = leche | milk | 6 l
+  6 leches = leches | milk | 6 piece
+  2 latas de 400 g de tomate = tomate | canned_tomato | 800 g
+  kilo y medio de papas = papas | potato | 1.5 kg
+  huevos 12 L = huevos | egg | 12 piece`,
 );
 
 reads(
@@ -92,7 +135,16 @@ reads(
   にんじん2本 = にんじん | carrot | 2 piece
   塩 少々 = 塩 | salt | null
   七味 = 七味 | shichimi | null
-  三つ葉 = 三つ葉 | mitsuba | null`,
+  三つ葉 = 三つ葉 | mitsuba | null
+  八丁味噌 = 八丁味噌 | miso | null
+  豚バラ 300g 498円(税込) = 豚バラ | pork_belly | 300 g
+  卵 10個入り 2パック = 卵 | egg | 20 piece
+  鶏もも肉 2枚 600g = 鶏もも肉 | chicken_thigh | 600 g
+  2分の1 玉ねぎ = 玉ねぎ | onion | 0.5 piece
+  玉ねぎ2分の1個 = 玉ねぎ | onion | 0.5 piece
+  キャベツ半分 = キャベツ | cabbage | 0.5 piece
+  豚こま300 = 豚こま | sliced_pork | 300 g
+  食パン1斤 = 食パン | sandwich_bread | 1 piece`,
 );
 
 reads(
@@ -102,7 +154,11 @@ reads(
   돼지고기 1근 = 돼지고기 | pork | 600 g
   대파 한 단 = 대파 | spring_onion | 1 bunch
   두부 반 모 = 두부 | tofu | 0.5 piece
-  두부 = 두부 | tofu | null`,
+  두부 = 두부 | tofu | null
+  우유 1L 2개 = 우유 | milk | 2 l
+  사과 1kg 5개 = 사과 | apple | 1 kg
+  쌀 10kg 3만원 = 쌀 | rice | 10 kg
+  2 단호박 = 단호박 | kabocha | 2 piece`,
 );
 
 reads(
@@ -113,7 +169,14 @@ reads(
   半斤虾 = 虾 | shrimp | 250 g
   十二个鸡蛋 = 鸡蛋 | egg | 12 piece
   五香粉 = 五香粉 | five_spice | null
-  三文鱼 = 三文鱼 | salmon | null`,
+  三文鱼 = 三文鱼 | salmon | null
+  1斤2两猪肉 = 猪肉 | pork | 600 g
+  牛肉两百克 = 牛肉 | beef | 200 g
+  两百克牛肉 = 牛肉 | beef | 200 g
+  一点五斤牛肉 = 牛肉 | beef | 750 g
+  牛奶一箱12盒 = 牛奶 | milk | 12 pack
+  2根芹菜 = 芹菜 | celery | 2 piece
+  猪肉 15元一斤 = 猪肉 | pork | null`,
 );
 
 test('reads a number however it is written', () => {
@@ -158,6 +221,144 @@ test('reads back the numbers and amounts that the app writes', () => {
   fc.assert(property, SEEDED);
 });
 
+// `D` is a day of the month and `M` a month.
+const TAILS = {
+  en: ['$D.49', '£1.20', '(exp Jan D)', '2027-M-D', 'use by M/D', 'best before D Jan', 'by Friday'],
+  fr: ['D,35 €', '1€20', 'DLC D/M', 'DLC D.M', 'à consommer avant le D mars'],
+  es: ['D,95€', '$D', 'caducidad D/M/27', 'caduca el D de mayo'],
+  ja: ['D8円', '¥D8', 'M/Dまで', '賞味期限M月D日', '明日まで'],
+  ko: ['D,500원', 'M월 D일까지', '유통기한 M/D', 'D일까지'],
+  'zh-Hans': ['D元', '￥D.8', 'M月D日到期', '保质期至2027年M月D日'],
+};
+
+test('a price or a date changes neither the food nor its amount', () => {
+  const property = fc.property(
+    anyLanguage,
+    fc.nat(39),
+    fc.constantFrom('', ' 2', ' 500 g'),
+    fc.nat(),
+    fc.tuple(fc.integer({ min: 1, max: 28 }), fc.integer({ min: 1, max: 12 })),
+    (language, at, amount, which, [day, month]) => {
+      const line = foodName(commonFoodsOf(language)[at], language) + amount;
+      const pattern = TAILS[language][which % TAILS[language].length];
+      const tail = pattern.replace(/D(?!LC)/, day).replace('M', month);
+      const { name, ...read } = readEntry(`${line} ${tail}`, language);
+      const { name: plainName, ...plain } = readEntry(line, language);
+      assert.deepEqual(read, plain);
+      assert.equal(matchIngredient(name, language), plain.code);
+      if (/[$£€¥￥円원元]/.test(tail)) assert.equal(name, plainName);
+    },
+  );
+  fc.assert(property, SEEDED);
+});
+
+test('keeps the words of a date in the name', () => {
+  for (const [food, words, language] of [
+    ['chicken', 'use by 10/3', 'en'],
+    ['leche', 'caducidad 10/01', 'es'],
+    ['牛乳', '1/10まで', 'ja'],
+    ['우유', '1월 10일까지', 'ko'],
+    ['牛奶', '1月10日到期', 'zh-Hans'],
+  ]) {
+    const { name } = readEntry(`${food} ${words}`, language);
+    assert.equal(name.replace(/[()]/g, ''), `${food} ${words}`);
+  }
+});
+
+/** Each row is `text = part | part`, or a text that stays whole. */
+const splits = (language, rows) =>
+  test(`splits ${language} lists`, () => {
+    for (const row of rows.trim().split(/\s*\n\s*/)) {
+      const [text, parts = text] = row.split(' = ');
+      assert.equal(splitEntries(text, language).join(' | '), parts);
+    }
+  });
+
+splits(
+  'en',
+  `
+  onion, red onion = onion | red onion
+  chicken, chicken breast = chicken | chicken breast
+  milk, cheese, cheddar = milk | cheese | cheddar
+  milk / eggs / bread = milk | eggs | bread
+  milk, eggs and orange juice = milk | eggs | orange juice
+  milk, eggs, and bread = milk | eggs | bread
+  milk, macaroni and cheese = milk | macaroni and cheese
+  2 onions and 3 carrots = 2 onions | 3 carrots
+  milk, exp 1/10, eggs, $3 = milk, exp 1/10 | eggs, $3
+  Fruit: apples, pears = apples | pears
+  salt and vinegar chips
+  chicken and mushroom soup
+  one and a half lemons
+  beef/pork mince
+  lemon garlic chicken
+  yogurt: strawberry
+  milk: 2 l`,
+);
+
+splits(
+  'fr',
+  `
+  oignon, oignon rouge = oignon | oignon rouge
+  Frigo : lait, œufs et pain = lait | œufs | pain
+  yaourt fraise et banane`,
+);
+
+splits(
+  'es',
+  `
+  arroz, arroz integral = arroz | arroz integral
+  leche, huevos y pan = leche | huevos | pan`,
+);
+
+splits(
+  'ja',
+  `
+  卵 牛乳 玉ねぎ = 卵 | 牛乳 | 玉ねぎ
+  卵・牛乳・玉ねぎ = 卵 | 牛乳 | 玉ねぎ
+  卵 10個 牛乳 1本 = 卵 10個 | 牛乳 1本
+  さといもとにんじん = さといも | にんじん
+  国産 豚肉 こま切れ
+  バニラ・アイス`,
+);
+
+splits(
+  'ko',
+  `
+  계란 우유 양파 = 계란 | 우유 | 양파
+  돼지고기 목살 양파 마늘 = 돼지고기 목살 | 양파 | 마늘
+  양파 두 개 대파 한 단 = 양파 두 개 | 대파 한 단
+  계란이랑 우유 = 계란 | 우유
+  딸기 우유
+  돼지고기 목살`,
+);
+
+splits(
+  'zh-Hans',
+  `
+  鸡蛋 牛奶 西红柿 = 鸡蛋 | 牛奶 | 西红柿
+  鸡蛋和牛奶 = 鸡蛋 | 牛奶
+  西红柿炒鸡蛋`,
+);
+
+test('drops the headings of a list', () => {
+  const list = 'Shopping list\nDairy:\nmilk\n## For Sunday\n- rice\n【野菜】\nなす';
+  assert.deepEqual(splitEntries(list, 'en'), ['milk', 'rice', 'なす']);
+});
+
+test('three foods are three items, however they are parted', () => {
+  const property = fc.property(
+    anyLanguage,
+    fc.uniqueArray(fc.nat(39), { minLength: 3, maxLength: 3 }),
+    fc.constantFrom(', ', '、', ' / ', '\n'),
+    (language, places, separator) => {
+      const names = places.map((at) => foodName(commonFoodsOf(language)[at], language));
+      assert.deepEqual(splitEntries(names.join(separator), language), names);
+    },
+  );
+  fc.assert(property, SEEDED);
+});
+
 test('splits a list where its parts are separate foods', () => {
   const split = (text) => splitEntries(text, 'en');
   assert.deepEqual(split('milk, eggs, 1,5 kg potatoes'), ['milk', 'eggs', '1,5 kg potatoes']);
@@ -182,7 +383,9 @@ test('splits a list where its parts are separate foods', () => {
 test('any text gives a sound entry', () => {
   const piece = fc.oneof(
     fc.constantFrom(
-      ...'1 0 ½ / , . x ( ) kg 斤 두 개 半 a dozen milk 卵 % - \n 99999999'.split(' '),
+      ...'1 0 ½ / , . x ( ) kg 斤 두 개 半 a dozen milk 卵 % - $ 円 exp and ・ : \n 99999999'.split(
+        ' ',
+      ),
       ' ',
     ),
     fc.string({ unit: 'binary', maxLength: 4 }),
@@ -193,7 +396,7 @@ test('any text gives a sound entry', () => {
     assert.ok(
       quantity === null
         ? unit === null
-        : quantity > 0 && quantity <= LIMITS.amount && UNITS.includes(unit),
+        : quantity > 0 && quantity <= LIMITS.amount && unit in unitNames,
     );
     assert.ok(!Number.isNaN(readNumber(typed, language)));
     assert.ok(splitEntries(typed, language).every((line) => line !== '' && line === line.trim()));

@@ -1,11 +1,12 @@
-// The words of amounts. Spellings are parted by `|`; case, accents and width don't matter.
+// The words of amounts, and of what else is typed beside a food.
+// Spellings are parted by `|`; case, accents and width don't matter.
 
 export const numberWords = {
   0.25: 'a quarter|quarter|un quart|un cuarto|cuarto',
-  0.5: 'half a|half an|half of a|a half|half|un demi|une demi|une demie|demi|demie|medio|media|반',
+  0.5: 'half a|half an|half of a|a half|half|1 demi|1 demie|un demi|une demi|une demie|demi|demie|medio|media|반|半分',
   0.75: 'three quarters|trois quarts|tres cuartos',
   1: 'a|an|one|un|une|una|uno|한|하나|ひと',
-  2: 'two|a couple|a pair|deux|dos|un par|두|둘|ふた',
+  2: 'two|a couple|couple|a pair|deux|dos|un par|두|둘|ふた',
   3: 'three|trois|tres|세|셋|석',
   4: 'four|quatre|cuatro|네|넷',
   5: 'five|cinq|cinco|다섯',
@@ -19,11 +20,19 @@ export const numberWords = {
   15: 'fifteen|quinze',
   20: 'twenty|vingt|veinte|스무',
   30: 'thirty|trente|treinta|서른',
+  50: 'fifty|cinquante|cincuenta',
+  100: 'a hundred|one hundred|cent|cien',
+  200: 'two hundred|deux cents|doscientos',
+  250: 'two hundred and fifty|deux cent cinquante|doscientos cincuenta',
+  300: 'three hundred|trois cents|trescientos',
+  400: 'four hundred|quatre cents|cuatrocientos',
+  500: 'five hundred|cinq cents|quinientos',
 };
 
 /**
  * Each row is [units, spellings, how many of the unit one makes]. Of several units, the first that
  * the food is measured in is taken, or else the last. A final `s` or `es` is understood.
+ * A `head` is a bunch of what is sold in bunches, and otherwise a piece.
  */
 export const unitWords = [
   ['g', 'g|gr|grm|gm|gram|gramme|gramo|グラム|그램|克'],
@@ -47,7 +56,8 @@ export const unitWords = [
   ['tbsp', 'tbsp|tbs|tablespoon|cuillère à soupe|cuillères à soupe|cuillerée à soupe|cuillerées à soupe|cuil. à soupe|c. à soupe|c à soupe|c. à s|c.à.s|càs|cs|cuillère|cucharada|cda|大さじ|大匙|큰술|스푼|숟가락|숟갈|汤匙|大勺|勺'],
   ['tsp', 'tsp|teaspoon|cuillère à café|cuillères à café|cuillerée à café|cuillerées à café|cuillère à thé|cuillères à thé|cuil. à café|c. à café|c à café|c. à thé|c. à c|c.à.c|càc|cucharadita|cdta|小さじ|小匙|작은술|티스푼|茶匙|小勺'],
   ['pinch', 'pinch|pincée|pizca|つまみ|꼬집|小撮|撮'],
-  ['piece', 'piece|pc|ct|count|ea|each|head|loaf|loaves|bulb|stalk|pièce|tête|unité|unidad|ud|pieza|cabeza|個|コ|ヶ|ケ|つ|玉|丁|尾|匹|株|切れ|切|개|개입|알|구|모|마리|포기|송이|덩이|토막|个|只|隻|颗|顆|棵|根|条|條|块|塊|头|朵|节|支'],
+  ['piece', 'piece|pc|ct|count|ea|each|loaf|loaves|bulb|stalk|stick|ear|pièce|unité|unidad|ud|pieza|個|コ|ヶ|ケ|つ|玉|丁|尾|匹|株|切れ|切|개|개입|알|구|모|마리|포기|송이|덩이|토막|个|只|隻|颗|顆|棵|根|条|條|块|塊|头|朵|节|支'],
+  ['head', 'head|tête|pied|cabeza'],
   ['piece', 'dozen|doz|douzaine|docena|ダース|打', 12],
   ['piece', 'dizaine|decena', 10],
   ['piece', '판', 30],
@@ -67,16 +77,58 @@ export const unitWords = [
   ['bottle', 'bottle|bouteille|botella|병'],
   ['jar bottle', '瓶'],
   ['pack', 'pack|packet|package|pkg|pk|bag|box|carton|tub|punnet|tray|paquet|sachet|barquette|brique|paquete|bolsa|caja|bandeja|brik|malla|sobre|パック|袋|箱|팩|봉|봉지|박스|상자|망|包|盒|桶'],
-  ['portion', 'portion|serving|ración|porción|人分|人前|인분|份'],
+  ['portion', 'portion|serving|ración|porción|人分|人前|食|인분|份'],
 ];
 
 /** Spoons that Japanese writes before their number: 大さじ2. */
 export const leadingUnits = '大さじ|小さじ|大匙|小匙|カップ';
+
+/** Names that begin like a unit. */
+export const unitsInNames = 'pot roast|pot pie|pot noodle|pot sticker|pot-au-feu|pack choi|bottle gourd|head cheese|cup noodle|stick cinnamon|sticks cinnamon|stick of cinnamon|sticks of cinnamon|pied de porc|pieds de porc|pieds de mouton|tête de veau|tête de moine|cabeza de lomo|玉米|包菜|包子';
+
+/** After a size, these say that it is the size of each. */
+export const eachWords = 'each|ea|apiece|chacun|chacune|cada uno|cada una|c/u|入り|入|ずつ|짜리|씩|装';
+
+/** These may stand between a count and its unit, or follow it: "2 large cans", "eggs 12 large". */
+export const sizeWords = 'large|medium|small|big|xl|gros|grosse|grosses|moyens|petit|petite|petits|petites|grand|grande|grands|grandes|medianos|medianas|pequeños';
+
+/** These follow a count and stay in the name: "salmon 2 fillets". */
+export const countedParts = 'left|fillet|fillets|steaks|breasts|thighs|chops|filet|filets|pavés|escalopes|filete|filetes|lomos';
 
 /** Amounts that give no number. */
 export const vagueAmounts =
   'a little|a bit of|a few|a lot of|a handful of|some|to taste|un peu de|un peu d’|quelques|un poco de|al gusto|少々|適量|適宜|少量|약간|조금|적당량|适量|少许|若干|一些|一点';
 
 /** A number before these, or after these, is part of the name: "7 grain bread", "Omega 3". */
-export const countedInNames = 'grain|spice|seed|layer|minute|month|year|céréales|épices|mois|cereales|especias|meses|cheese pizza|cheese blend|bean salad|fat|and half|& half|écrémé|sel|leches';
+export const countedInNames = 'grain|spice|seed|layer|minute|month|year|inch|percent|épices|mois|especias|meses|cheese pizza|cheese blend|bean salad|fat|and half|& half|écrémé|sel|leches cake';
 export const numberedInNames = 'type|tipo|omega|size|talla|taille|calibre|spf|stage|no|no.|n°|nº|#|grade';
+
+export const priceWords = {
+  before: '$|us$|£|€|¥|₩',
+  after: '$|€|¢|円|元|块钱|块多|원|원어치|원짜리|euro|euros|eur|usd|dollar|dollars|dólares|bucks|quid|pesos|yen|cents',
+  leadIn: '@|at|for|à|pour|por',
+  per: '/|per|a|le|la|el|por|一|每',
+  tax: '税込|税込み|税抜|税抜き|税別',
+};
+
+export const dateWords = {
+  before: `exp|expires|expire|expired|expiry|expiry date|expiring|expiration|use by|use-by|use before|eat by|sell by|best before|best before end|best by|bb|bbe|bbd|due|by|until|till|good until|good till|good thru|opened|bought|made
+dlc|ddm|dluo|à consommer avant|à consommer jusqu’au|à consommer|avant|jusqu’au|jusqu’à|périme|périmé|péremption|ouvert|ouverte|acheté|achetée
+cad|caducidad|fecha de caducidad|caduca|caducan|vence|vencen|vencimiento|vto|consumir antes de|consumir antes del|antes de|antes del|hasta|abierto|abierta|comprado|comprada
+賞味期限|消費期限|期限|開封|購入|유통기한|소비기한|기한|개봉|구매|保质期|保质期至|保质期到|有效期|有效期至|到期|到期日|过期|生产日期`,
+  after: 'まで|までに|迄|期限|開封|購入|까지|만료|개봉|구매|구입|到期|过期|前|之前|前吃完|开封|买的',
+  link: 'on|in|the|this|next|le|dans|el|en|は',
+  months: `january|february|march|april|may|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sep|sept|oct|nov|dec
+janvier|février|mars|avril|mai|juin|juillet|août|septembre|octobre|novembre|décembre|janv|févr|fév|avr|juil
+enero|febrero|marzo|abril|mayo|junio|julio|agosto|septiembre|octubre|noviembre|diciembre|ene|abr|ago|dic`,
+  days: `today|tomorrow|yesterday|soon|week|monday|tuesday|wednesday|thursday|friday|saturday|sunday|mon|tue|tues|wed|thu|thurs|fri|sat|sun
+aujourd’hui|demain|hier|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche|hoy|mañana|ayer|lunes|martes|miércoles|jueves|viernes|sábado|domingo
+今日|明日|明後日|昨日|今週|来週|오늘|내일|모레|어제|이번주|다음주|今天|明天|后天|昨天|本周|下周`,
+  spans: 'day|days|week|weeks|month|months|jours|semaines|mois|días|semanas|meses|日後|週間|일 후|주|天|天后|个月',
+};
+
+/** What heads a part of a list, and is never an item. */
+export const headings = `shopping|shopping list|grocery list|groceries|to buy|ingredients|produce|dairy|bakery|deli|frozen|household|other|fridge|freezer|pantry|cupboard|meat and fish|fruit and veg
+courses|liste de courses|à acheter|ingrédients|fruits et légumes|produits laitiers|crèmerie|boucherie|boulangerie|épicerie|surgelés|frigo|congélateur|placard
+compra|lista de la compra|lista de compras|ingredientes|frutas y verduras|lácteos|carnicería|panadería|congelados|nevera|refrigerador|congelador|despensa
+買い物リスト|買い物|買うもの|材料|乳製品|調味料|日用品|冷蔵庫|冷凍庫|野菜室|장보기|장보기 목록|살 것|재료|유제품|냉장고|냉동실|购物清单|食材|乳制品|调料|日用品|冰箱|冷冻|冷藏`;
