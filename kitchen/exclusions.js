@@ -1,4 +1,6 @@
+import { dishesAmong, kindOfDislike } from './dishKinds.js';
 import { foldText } from './names/foldText.js';
+import { otherFoodsIn } from './names/otherFoods.js';
 import { ALLERGENS } from './terms.js';
 import { describeIngredient, isKnownCode, originsOf, perFood } from './vocabulary.js';
 
@@ -28,6 +30,31 @@ export const traitsOfFood = perFood((code) => {
   return traitsOf({ allergens, notFor, dislikes: [...new Set([...originsOf(code), ...marked])] });
 });
 
+const MOST_NAMES_KEPT = 10_000;
+const readings = new Map();
+
+// The stock is surveyed after every change, so each name is read once.
+const traitsInName = (name, code) => {
+  if (readings.get(name)?.code !== code) {
+    if (readings.size >= MOST_NAMES_KEPT) readings.clear();
+    readings.set(name, { code, traits: otherFoodsIn(name, code).flatMap(traitsOfFood) });
+  }
+  return readings.get(name).traits;
+};
+
+// A short word is inside too many others to count there, and a plural finds its singular.
+const testOfWord = (word) => {
+  if (/^[a-z]{1,3}$/.test(word)) {
+    const pattern = new RegExp(`\\b${word}s?\\b`);
+    return (text) => pattern.test(text);
+  }
+  const singular = word.replace(/([a-z]{4})s$/, '$1');
+  return (text) => text.includes(singular);
+};
+
+/** Whether a dislike is neither a food nor a kind of dish, so that only its words can be sought. */
+export const isUnknownDislike = (dislike) => !isKnownCode(dislike) && !kindOfDislike(dislike);
+
 /** A recipe's allergens and broken diets, from all its ingredients, optional ones included. */
 export const marksOfIngredients = (codes) => {
   const foods = codes.map(describeIngredient).filter(Boolean);
@@ -45,18 +72,19 @@ export const exclusionsOf = ({ allergens = [], diet = 'none', dislikes = [] }) =
     .filter(isKnownCode)
     .flatMap((code) => [code, ...describeIngredient(code).alsoMeans]);
   const traits = traitsOf({ allergens, notFor, dislikes: codes });
-  const words = dislikes
-    .filter((dislike) => !isKnownCode(dislike))
-    .map(foldText)
-    .filter(Boolean);
+  const wordTests = dislikes.filter(isUnknownDislike).map(foldText).filter(Boolean).map(testOfWord);
+  const isAvoidedDish = dishesAmong(dislikes);
   const hasBanned = (held) => traits.some((trait) => held.includes(trait));
-  const namesDislike = (text) =>
-    words.length > 0 && words.some((word) => foldText(text).includes(word));
+  const namesDislike = (text) => wordTests.some((isIn) => isIn(foldText(text)));
+  const holdsBanned = (code, name) =>
+    hasBanned(traitsOfFood(code)) ||
+    (name !== '' && isKnownCode(code) && hasBanned(traitsInName(name, code)));
 
   return {
     traits,
 
-    excludesFood: (code, name = '') => hasBanned(traitsOfFood(code)) || namesDislike(name),
+    excludesFood: (code, name = '') =>
+      (traits.length > 0 && holdsBanned(code, name)) || namesDislike(name),
 
     /** 'allergen', 'diet' or 'dislike', the gravest first; null for a recipe that may show. */
     causeAgainst: (recipe) => {
@@ -68,7 +96,7 @@ export const exclusionsOf = ({ allergens = [], diet = 'none', dislikes = [] }) =
       const trait = traits.find(holds);
       if (trait) return trait.split(':')[0];
       const texts = [recipe.title, ...recipe.ingredients.map(({ name }) => name)];
-      return texts.some(namesDislike) ? 'dislike' : null;
+      return isAvoidedDish(recipe) || texts.some(namesDislike) ? 'dislike' : null;
     },
   };
 };
