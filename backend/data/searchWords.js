@@ -42,10 +42,15 @@ export const broadKinds = {
   mushrooms: { among: '@mushrooms', en: 'mushrooms', fr: 'champignons', es: 'setas|hongos', ja: 'きのこ', ko: '버섯', zh: '菌菇|蘑菇' },
   pulses: { among: 'beans dried_beans chickpeas dried_chickpeas lentils split_peas toor_dal chana_dal mung_beans adzuki_beans soybeans baked_beans refried_beans', en: 'pulses|legumes', fr: 'légumineuses|légumes secs', es: 'legumbres', ja: '豆類|豆', ko: '콩류', zh: '豆类' },
   cheese: { among: '@cheese', en: 'cheese|cheesy', fr: 'fromage', es: 'queso', ja: 'チーズ', ko: '치즈', zh: '奶酪|芝士|起司' },
-  spicy: { among: 'chili dried_chili chili_flakes chili_powder cayenne gochujang gochugaru doubanjiang harissa sambal sriracha hot_sauce chipotle_in_adobo chili_crisp chili_oil red_curry_paste green_curry_paste kimchi', en: 'spicy', fr: 'pimenté|pimentée|épicé|épicée|piquant', es: 'picante', ja: '辛い|ピリ辛|激辛', ko: '매운|매콤|매콤한|얼큰한', zh: '辣|香辣|辣味' },
-  nuts: { marks: 'tree_nuts peanuts', en: 'nuts', fr: 'fruits à coque', es: 'frutos secos', ja: 'ナッツ', ko: '견과류|견과', zh: '坚果' },
-  dairy: { marks: 'milk', en: 'dairy|lactose', fr: 'produits laitiers|laitages|lactose', es: 'lácteos|lactosa', ja: '乳製品', ko: '유제품', zh: '乳制品|奶制品' },
+  spicy: { isTaste: true, among: 'chili dried_chili chili_flakes chili_powder cayenne gochujang gochugaru doubanjiang harissa sambal sriracha hot_sauce chipotle_in_adobo chili_crisp chili_oil red_curry_paste green_curry_paste kimchi', en: 'spicy', fr: 'pimenté|pimentée|épicé|épicée|piquant', es: 'picante', ja: '辛い|ピリ辛|激辛|辛く', ko: '매운|맵지|매콤|매콤한|얼큰한', zh: '辣|香辣|辣味' },
+  nuts: { marks: 'tree_nuts peanuts', en: 'nuts|tree nuts', fr: 'fruits à coque', es: 'frutos secos', ja: 'ナッツ', ko: '견과류|견과', zh: '坚果' },
+  dairy: { marks: 'milk', en: 'dairy|lactose', fr: 'produits laitiers|laitages|lactose', es: 'lácteos|lactosa', ja: '乳製品|乳', ko: '유제품', zh: '乳制品|奶制品|奶|乳糖' },
   gluten: { marks: 'gluten', en: 'gluten', fr: 'gluten', es: 'gluten', ja: 'グルテン', ko: '글루텐', zh: '麸质' },
+  wheat: { among: 'wheat bulgur whole_wheat_flour whole_wheat_bread', marks: 'gluten', en: 'wheat', fr: 'blé', es: 'trigo', ja: '小麦', ko: '밀', zh: '小麦' },
+  soy: { among: 'soybeans tofu edamame tempeh soy_milk', marks: 'soy', en: 'soy|soya', fr: 'soja', es: 'soja|soya', ja: '大豆', ko: '대두', zh: '大豆' },
+  crustaceans: { among: '@seafood', marks: 'crustaceans', en: 'crustaceans', fr: 'crustacés', es: 'crustáceos', ja: '甲殻類', ko: '갑각류', zh: '甲壳类' },
+  molluscs: { among: '@seafood', marks: 'molluscs', en: 'molluscs|mollusks', fr: 'mollusques', es: 'moluscos', ja: '軟体動物', ko: '연체동물', zh: '软体动物' },
+  sulphites: { marks: 'sulphites', en: 'sulphites|sulfites', fr: 'sulfites', es: 'sulfitos', ja: '亜硫酸塩', ko: '아황산염', zh: '亚硫酸盐' },
 };
 
 // Words that titles use for one another: a query for any of a group finds them all.
@@ -58,16 +63,33 @@ export const titleSynonyms = {
   zh: ['沙爹|沙嗲', '宫保|宫爆', '炒蛋|炒鸡蛋', '川菜|川味|四川|麻婆|宫保|回锅|鱼香', '凉菜|凉拌|拍黄瓜', '盖饭|盖浇饭', '馄饨|云吞|抄手'],
 };
 
-// Words that name nothing. `without` rules out what follows it, and `free` what comes before.
+// Words that name nothing. `without` rules out what follows it, and `free` what comes before;
+// `and` carries that on through a list, and `with` ends it.
 export const littleWords = {
   filler: {
-    en: 'and|or|with|plus|a|an|the|of|in|on|for|to|i|me|my|some|something|anything|want|have|make|made|cook|using|use|what|can|how|recipe|dish|meal|food|cuisine|cooking|idea|style|best|good|tasty|delicious|please|leftover',
-    fr: 'et|ou|avec|à|au|aux|en|un|une|pour|ce|je|veux|que|faire|recette|plat|repas|cuisine|idée|façon|bon|bonne|meilleur|reste',
-    es: 'y|e|o|u|con|a|al|en|un|una|para|algo|qué|quiero|hacer|receta|plato|comida|cocina|idea|estilo|rico|rica|mejor|sobras',
-    ja: 'と|や|の|を|で|に|な|が|か|とか|入り|風|料理|レシピ|メニュー|献立|おかず|使った|使う|作る|作り方|人気|おいしい|美味しい|おすすめ',
-    ko: '와|과|랑|이랑|하고|및|그리고|또는|을|를|로|으로|의|에|식|풍|넣은|들어간|만든|요리|음식|식사|레시피|메뉴|만들기|만드는 법|반찬|맛있는|추천',
-    zh: '和|与|跟|及|或|加|配|的|用|做|菜|式|风味|料理|食谱|菜谱|做法|美食|怎么做|好吃|推荐',
+    en: 'a|an|the|of|on|to|any|added|free range|that|is|has|i|me|my|some|something|anything|want|have|make|made|cook|using|use|what|can|how|recipe|dish|meal|food|cuisine|cooking|idea|style|best|good|tasty|delicious|please|leftover',
+    fr: 'en|un|une|ajouté|ce|je|veux|que|faire|recette|plat|repas|cuisine|idée|façon|bon|bonne|meilleur|reste',
+    es: 'en|un|una|añadido|algo|qué|quiero|hacer|receta|plato|comida|cocina|idea|estilo|rico|rica|mejor|sobras',
+    ja: 'を|に|な|が|は|風|料理|レシピ|メニュー|献立|おかず|作る|作り方|人気|おいしい|美味しい|おすすめ',
+    ko: '을|를|이|가|은|는|의|에|식|풍|만든|요리|음식|식사|레시피|메뉴|만들기|만드는 법|반찬|맛있는|추천',
+    zh: '做|菜|式|风味|料理|食谱|菜谱|做法|美食|怎么做|好吃|推荐',
   },
-  without: { en: 'without|no', fr: 'sans', es: 'sin', ja: '', ko: '', zh: '不含|不要|不加|不放|没有|无' },
-  free: { en: 'free', fr: '', es: '', ja: 'なし|無し|抜き|フリー|不使用', ko: '없는|없이|빼고|뺀|프리', zh: '' },
+  and: { en: 'and|or', fr: 'et|ou', es: 'y|e|o|u', ja: 'と|や|か|とか|も', ko: '와|과|랑|이랑|하고|및|그리고|또는|나|이나|도', zh: '和|与|跟|及|或|或者' },
+  with: { en: 'with|plus|in|for|but', fr: 'avec|à|au|aux|pour|mais avec', es: 'con|a|al|para|pero', ja: 'の|で|入り|使った|使う', ko: '로|으로|넣은|들어간', zh: '加|配|的|用' },
+  without: {
+    en: 'without|no|non|not|nor|neither|free from|except|excluding|minus|avoid|hold the|allergic to',
+    fr: 'sans|ni|pas|non|sauf',
+    es: 'sin|libre de|ni|no|nada|excepto|no lleve|no tenga',
+    ja: 'ノン',
+    ko: '안',
+    zh: '不含|不要|不加|不放|不用|不吃|不带|不|没有|无|免|别放|去掉|除了',
+  },
+  free: {
+    en: 'free|allergy',
+    fr: '',
+    es: '',
+    ja: 'なし|無し|抜き|ぬき|フリー|不使用|以外|除去|アレルギー|ない|のない|使わない|使わず|入れない|入っていない|入ってない|の入っていない',
+    ko: '없는|없이|없음|빼고|뺀|프리|제외|말고|않은|알레르기|안 들어간|안 들어가는|안 넣은|안 넣고|넣지 않은|들어가지 않은',
+    zh: '',
+  },
 };

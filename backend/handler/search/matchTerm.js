@@ -82,7 +82,7 @@ export const matchTerm = (term, mode, index) => {
 
 /** The recipes that "without" the term rules out: for a food, all that a dislike of it would. */
 export const ruledOutBy = (term, index) => {
-  const { food, broadKind } = term;
+  const { food, broadKind, dishKind } = term;
   if (!food && !broadKind) {
     const { strengths } = matchTerm(term, 'category', index);
     return positionsWhere(strengths, Boolean);
@@ -91,6 +91,7 @@ export const ruledOutBy = (term, index) => {
   const { traits } = exclusionsOf({ allergens, dislikes: food ? [food] : [] });
   return [
     ...traits.flatMap((trait) => [...(index.byTrait.get(trait) ?? [])]),
+    ...(dishKind?.positions ?? []),
     ...(broadKind?.traces ?? []).flatMap(index.foods.dishesWith),
   ];
 };

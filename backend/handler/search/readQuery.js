@@ -1,9 +1,12 @@
 import { isKnownCode, readEntry } from '../../../kitchen/index.js';
 import { keyOfName, unitsOf } from '../../repository/search/keys.js';
 import { mendWord } from './mendWord.js';
+import { ruleOut } from './ruleOut.js';
 import { splitTerms } from './splitTerms.js';
 
-const SEPARATOR = /[,;、。/|\n]/;
+const SEPARATOR = /([,;、。/|\n])/;
+// The app joins its chips with commas, so the other marks bind a list more tightly.
+const ROLE_OF_SEPARATOR = { '/': 'and', '|': 'filler', '、': 'filler', ';': 'with', '。': 'with' };
 const WORD = /[\p{L}\p{M}_'’]+/gu;
 const MOST_MENDED = 4;
 
@@ -38,30 +41,33 @@ const readPart = (typed, isLast, { language, index, budget }) => {
   return terms.map((term) => ({ ...term, standsApart: isStrange }));
 };
 
-/** "Without" and "free" rule out the term beside them; then the little words have done their job. */
-const applyLittleWords = (terms) => {
-  const words = terms.filter(({ role }) => role !== 'filler');
-  return words
-    .map((term, at) => ({
-      ...term,
-      isRuledOut: words[at - 1]?.role === 'without' || words[at + 1]?.role === 'free',
-    }))
-    .filter(({ role }) => !role);
-};
+/** Parts "eggless" and "dairyfree" into a food and "free". */
+const spellOutNegation = (query, index) =>
+  query
+    .replace(/\b(?:free of|w\/o|non(?=dairy))/gi, 'without ')
+    .replace(/\b([a-z]+)(?:less|free)\b/gi, (word, stem) => {
+      const dictionary = index.dictionaryOf('en');
+      const [whole, { food, broadKind } = {}] = [word, stem].map((text) =>
+        dictionary.lookUp(keyOfName(text, 'en'), text),
+      );
+      const isNegation = (food || broadKind) && !whole && !/^(?:bone|seed)$/i.test(stem);
+      return isNegation ? `${stem} free` : word;
+    });
 
 /** A query's `terms`: foods, broad kinds, kinds of dish, pieces of titles and unknown words. */
 export const readQuery = (query, language, index) => {
   const context = { language, index, budget: { mends: MOST_MENDED } };
-  const parts = query
-    .normalize('NFKC')
+  const pieces = spellOutNegation(query.normalize('NFKC'), index)
     // A code with an underscore is a part of its own, whatever is beside it.
-    .replace(/[a-z\d]+(?:_[a-z\d]+)+/g, ',$&,')
+    .replace(/[a-z\d]+(?:_[a-z\d]+)+/g, '|$&|')
     .split(SEPARATOR)
-    .map((part) => part.trim())
+    .map((piece) => piece.trim())
     .filter(Boolean);
-  return [...new Set(parts)].flatMap((part) =>
-    isKnownCode(part)
-      ? [codeTerm(part, context)]
-      : applyLittleWords(readPart(part, part === parts.at(-1), context)),
-  );
+  const parts = pieces.filter((piece) => !SEPARATOR.test(piece));
+  const termsOf = (piece) => {
+    if (SEPARATOR.test(piece)) return [{ role: ROLE_OF_SEPARATOR[piece] ?? 'pause' }];
+    if (isKnownCode(piece)) return [codeTerm(piece, context)];
+    return readPart(piece, piece === parts.at(-1), context);
+  };
+  return ruleOut(pieces.flatMap(termsOf));
 };

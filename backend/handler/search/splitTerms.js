@@ -6,6 +6,7 @@ const MOST_UNITS = { latin: 6, cjk: 16 };
 // is worth more than a piece of a title, so "番茄鸡蛋" is two foods though a title has it.
 const WORTH = { name: 10, titleCharacter: 9, titleWord: 7, little: 8.5 };
 const TERM_COST = 2.9;
+const LITTLE_COST = 0.01;
 const MOST_TITLE_WORDS = 2;
 const SHORTEST_FOREIGN_WORD = 4;
 
@@ -49,6 +50,10 @@ const nameOf = ({ keys, size }, typed, index) => {
 
 const isAlone = (units, { from, size }) => !units[from].glued && !units[from + size]?.glued;
 
+// A particle follows its word: the 나 of 나물 is no "or".
+const beginsKoreanWord = (units, { from, size }) =>
+  size === 1 && /[가-힣]/.test(units[from].text) && !units[from].glued && units[from + 1]?.glued;
+
 const titlePieceOf = (span, units, index) => {
   const { keys, script, size } = span;
   if (script === 'latin' && size > MOST_TITLE_WORDS) return null;
@@ -67,7 +72,7 @@ const titlePieceOf = (span, units, index) => {
 };
 
 const worthOf = ({ role, isTitle }, { script, size }) => {
-  if (role) return WORTH.little * size;
+  if (role) return WORTH.little * size - LITTLE_COST;
   const titleWorth = script === 'latin' ? WORTH.titleWord : WORTH.titleCharacter;
   return (isTitle ? titleWorth : WORTH.name) * size - TERM_COST;
 };
@@ -111,7 +116,12 @@ const excuseLittleWords = (term) =>
 /** Splits text with no commas into names, little words, pieces of titles and unknown units. */
 export const splitTerms = (text, language, index) => {
   const units = keyedUnitsOf(text, language);
-  const asName = (span) => nameOf(span, text, index);
+  const asName = (span) => {
+    const meaning = nameOf(span, text, index);
+    return meaning?.role && meaning.role !== 'without' && beginsKoreanWord(units, span)
+      ? null
+      : meaning;
+  };
   let terms = bestTerms(units, asName);
   if (terms.some(({ isUnknown }) => isUnknown)) {
     terms = bestTerms(units, (span) => asName(span) ?? titlePieceOf(span, units, index));
