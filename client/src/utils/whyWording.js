@@ -3,7 +3,7 @@ import {
   foodName,
   formatAmount,
   formatNumber,
-  isKnownCode,
+  isUnknownDislike,
   leadReasonOf,
 } from '@meal-planner/kitchen';
 import { formatDueDay } from './formatDay';
@@ -117,7 +117,7 @@ export const fitInWords = (
         ),
       }),
     diet !== 'none' && t('why.suitsDiet', { diet: t(`diets.${diet}`) }),
-    dislikes.length > 0 && dislikes.every(isKnownCode) && t('why.withoutDislikes'),
+    dislikes.length > 0 && !dislikes.some(isUnknownDislike) && t('why.withoutDislikes'),
   ].filter(Boolean);
 
 export const pointsInWords = (t, points) =>

@@ -1,4 +1,4 @@
-import { completeFood, foodName, isKnownCode } from '@meal-planner/kitchen';
+import { completeFood, foodName, isUnknownDislike } from '@meal-planner/kitchen';
 import { View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { useWords } from '../../hooks/useWords';
@@ -21,7 +21,7 @@ const OFTEN_DISLIKED = ['mushroom', 'cilantro', 'olive', 'onion', 'eggplant', 'p
 const DislikesField = ({ text, onText }) => {
   const t = useWords();
   const { dislikes } = usePreferences();
-  const unknown = dislikes.filter((dislike) => !isKnownCode(dislike));
+  const unknown = dislikes.filter(isUnknownDislike);
   const typed = text.trim();
   const foods = typed
     ? completeFood(typed, t.language, OFFERS)
