@@ -19,7 +19,12 @@ export const timeOf = (date) => `${pad(date.getHours())}:${pad(date.getMinutes()
 export const addDays = (day, count) =>
   new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 
-export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+// A kitchen has many items and few dates, so each date is parsed once.
+const dayNumbers = new Map();
+const numberOf = (day) =>
+  dayNumbers.get(day) ?? dayNumbers.set(day, Date.parse(day) / DAY_MS).get(day);
+
+export const daysBetween = (from, to) => numberOf(to) - numberOf(from);
 
 /** True for a day that exists, in the years that a kitchen can mean. */
 export const isDay = (text) =>

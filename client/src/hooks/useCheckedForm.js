@@ -1,6 +1,9 @@
 import { useForm, useStore } from '@tanstack/react-form';
 import { useWords } from './useWords';
 
+// Compiling a schema takes longer than the few checks that it would speed up.
+const UNCOMPILED = { jitless: true };
+
 /**
  * A form that a zod `schema`, whose messages are locale keys, checks on submit. Gives the `form`,
  * its `values`, and each field's first error in words.
@@ -12,7 +15,7 @@ export const useCheckedForm = ({ defaultValues, schema, onSubmit }) => {
     onSubmit,
     // The error is the form's own. Given the schema itself, the library would pin errors on fields
     // that only a mounted Field clears, and the form could never be submitted again.
-    validators: { onSubmit: ({ value }) => schema.safeParse(value).error },
+    validators: { onSubmit: ({ value }) => schema.safeParse(value, UNCOMPILED).error },
   });
   const issues = useStore(form.store, (state) => state.errorMap.onSubmit?.issues) ?? [];
   return {

@@ -1,12 +1,6 @@
-import {
-  byExpiry,
-  daysLeftOf,
-  expiryBand,
-  foldText,
-  foodName,
-  lineageOf,
-} from '@meal-planner/kitchen';
+import { daysLeftOf, expiryBand, foldText, foodName, lineageOf } from '@meal-planner/kitchen';
 import { useCallback, useMemo, useState } from 'react';
+import { useHeldValue } from './useHeldValue';
 import { useLaggingValue } from './useLaggingValue';
 import { useWords } from './useWords';
 
@@ -25,23 +19,38 @@ const searchTextOf = (item, language) => {
   return searchTexts.get(item).text;
 };
 
-const countRows = (rows, place) => {
+const bandOf = (item, today) => expiryBand(daysLeftOf(item, today));
+const isIn = (item, place) => place === 'all' || item.location === place;
+
+const countItems = (items, place, today) => {
   const counts = {
-    all: rows.length,
+    all: items.length,
     fridge: 0,
     freezer: 0,
     pantry: 0,
     within_2_days: 0,
     expired: 0,
   };
-  for (const { item, band } of rows) {
+  for (const item of items) {
     counts[item.location] += 1;
-    if (band in counts && (place === 'all' || item.location === place)) counts[band] += 1;
+    const band = isIn(item, place) && bandOf(item, today);
+    if (band in counts) counts[band] += 1;
   }
   return counts;
 };
 
-/** The inventory in expiry order, narrowed by place, band, text, or a tapped reminder's `reminded` ids. */
+const narrow = (items, { place, band, text, ids }, today, language) => {
+  const words = foldText(text).split(' ').filter(Boolean);
+  return items.filter(
+    (item) =>
+      isIn(item, place) &&
+      (!band || bandOf(item, today) === band) &&
+      (!ids || ids.includes(item.id)) &&
+      words.every((word) => searchTextOf(item, language).includes(word)),
+  );
+};
+
+/** The inventory, narrowed by place, band, text, or a tapped reminder's `reminded` ids. */
 export const useInventoryView = (items, today, reminded) => {
   const { language } = useWords();
   const [filter, setFilter] = useState(EVERYTHING);
@@ -51,35 +60,20 @@ export const useInventoryView = (items, today, reminded) => {
     setFilter({ ...EVERYTHING, ids: reminded ?? null });
   }
 
-  const rows = useMemo(
-    () =>
-      [...items]
-        .sort(byExpiry)
-        .map((item) => ({ item, band: expiryBand(daysLeftOf(item, today)) })),
-    [items, today],
-  );
-  // The field and its offers answer a key first; the list follows.
-  const text = useLaggingValue(filter.text);
-  const { place, band, ids } = filter;
-  const shown = useMemo(() => {
-    const words = foldText(text).split(' ').filter(Boolean);
-    return rows
-      .filter(
-        (row) => (place === 'all' || row.item.location === place) && (!band || row.band === band),
-      )
-      .map(({ item }) => item)
-      .filter(
-        (item) =>
-          (!ids || ids.includes(item.id)) &&
-          words.every((word) => searchTextOf(item, language).includes(word)),
-      );
-  }, [rows, text, place, band, ids, language]);
+  // The field and its offers answer a key first; the rows follow.
+  const areRowsBehind = useLaggingValue(filter.text) !== filter.text;
+  const listed = useHeldValue(items, areRowsBehind);
+  const applied = useHeldValue(filter, areRowsBehind);
 
   const change = (fields) => setFilter((current) => ({ ...current, ids: null, ...fields }));
   return {
-    shown,
-    filterKey: [text, place, band, ids].join(),
-    state: { ...filter, counts: countRows(rows, filter.place) },
+    filter,
+    applied,
+    shown: useMemo(
+      () => narrow(listed, applied, today, language),
+      [listed, applied, today, language],
+    ),
+    counts: useMemo(() => countItems(items, filter.place, today), [items, filter.place, today]),
     showPlace: (place) => change({ place }),
     showBand: (band) => change({ band }),
     showText: (text) => change({ text }),

@@ -10,7 +10,7 @@ export const useItemForm = (item) => {
   const [defaultValues] = useState(() => (item ? formOfItem(item, language) : BLANK_FORM));
   const { form, values, errors } = useCheckedForm({
     defaultValues,
-    schema: itemFormSchema(language, { isNew: !item }),
+    schema: useMemo(() => itemFormSchema(language, { isNew: !item }), [language, item]),
     onSubmit: ({ value, meta: { save } }) => save(readItemForm(value, item, language).draft),
   });
   const { draft, shownUnit } = useMemo(
@@ -20,7 +20,9 @@ export const useItemForm = (item) => {
 
   const set = useCallback(
     (fields) =>
-      Object.entries(fields).forEach(([field, value]) => form.setFieldValue(field, value)),
+      Object.entries(fields)
+        .filter(([field, value]) => form.getFieldValue(field) !== value)
+        .forEach(([field, value]) => form.setFieldValue(field, value)),
     [form],
   );
 

@@ -7,18 +7,14 @@ import AddSheet from '../components/inventory/AddSheet';
 import CommonFoodsGrid from '../components/inventory/CommonFoodsGrid';
 import InventoryList from '../components/inventory/InventoryList';
 import { layout } from '../constants/layout';
-import { useInventoryView } from '../hooks/useInventoryView';
 import { useOnBlur } from '../hooks/useOnBlur';
 import { useVisibleRecords } from '../hooks/useVisibleRecords';
 import { useWords } from '../hooks/useWords';
-import { useToday } from '../store/clock';
 import { openSheet } from '../store/sheet';
 
 const InventoryScreen = ({ route }) => {
   const t = useWords();
-  const today = useToday();
   const items = useVisibleRecords('inventory');
-  const view = useInventoryView(items, today, route.params?.reminded);
   // The grid of common foods stays while the cook taps through it.
   const [isStocking, setStocking] = useState(false);
   const showsGrid = items.length === 0 || isStocking;
@@ -56,7 +52,7 @@ const InventoryScreen = ({ route }) => {
           <CommonFoodsGrid items={items} onTap={() => setStocking(true)} />
         </>
       ) : (
-        <InventoryList view={view} today={today} />
+        <InventoryList items={items} reminded={route.params?.reminded} />
       )}
     </Page>
   );

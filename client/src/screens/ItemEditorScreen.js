@@ -4,8 +4,8 @@ import ActionRow from '../components/common/ActionRow';
 import Button from '../components/common/Button';
 import Card from '../components/common/Card';
 import IconButton from '../components/common/IconButton';
+import LeaveGuard from '../components/common/LeaveGuard';
 import Page from '../components/common/Page';
-import { askToDiscard } from '../components/common/QuestionSheet';
 import { addDrafts, deleteItem, isCookedWith } from '../components/inventory/itemActions';
 import ItemFields from '../components/inventory/ItemFields';
 import NameField from '../components/inventory/NameField';
@@ -13,42 +13,34 @@ import UsedUpSheet, { askIfUsedUp } from '../components/inventory/UsedUpSheet';
 import { layout } from '../constants/layout';
 import { tones } from '../constants/tokens';
 import { useItemForm } from '../hooks/useItemForm';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useWords } from '../hooks/useWords';
 import { editItem } from '../store/inventory';
 import { openSheet } from '../store/sheet';
 import { recordOf } from '../store/tables';
-import { goBack, goTo, replaceWith } from '../utils/navigate';
+import { finish, goBack, goTo, replaceWith } from '../utils/navigate';
 
 const ItemEditorScreen = ({ route }) => {
   const t = useWords();
   const nameInput = useRef(null);
   const [item] = useState(() => recordOf('inventory', route.params?.id));
   const form = useItemForm(item);
-  const allowLeaving = useLeaveGuard(form.isChanged, askToDiscard);
   const entries = item ? [] : splitEntries(form.values.name, t.language);
   const isList = entries.length > 1;
 
-  const leave = () => {
-    allowLeaving();
-    goBack();
-  };
   const addAndStay = async (draft) => {
-    // Cleared first, since the cook may be typing the next item before this one is stored.
+    const saving = addDrafts([draft]);
+    // Cleared at once, since the cook may be typing the next item before this one is stored.
     const restore = form.clear();
     nameInput.current?.focus();
-    if (!(await addDrafts([draft]))) restore();
+    if (!(await saving)) restore();
   };
   const saveEdit = async (draft) => {
     const saved = await editItem(item.id, draft);
     if (!saved) return;
-    leave();
+    finish();
     askIfUsedUp(saved);
   };
-  const reviewList = () => {
-    allowLeaving();
-    goTo('PastedList', { entries });
-  };
+  const reviewList = () => goTo('PastedList', { entries });
   const submit = isList ? reviewList : () => form.submit(item ? saveEdit : addAndStay);
   const submitTitle = isList
     ? t('item.reviewItems', { count: entries.length })
@@ -65,7 +57,7 @@ const ItemEditorScreen = ({ route }) => {
             kind="soft"
             colour={tones.bad.text}
             label={t('common.delete')}
-            onPress={async () => (await deleteItem(item.id)) && leave()}
+            onPress={async () => (await deleteItem(item.id)) && finish()}
           />
         )
       }
@@ -81,6 +73,7 @@ const ItemEditorScreen = ({ route }) => {
         </>
       }
     >
+      {form.isChanged && <LeaveGuard />}
       <Card>
         <NameField
           form={form}
@@ -102,7 +95,7 @@ const ItemEditorScreen = ({ route }) => {
         <ItemFields
           form={form}
           item={item}
-          onUsedUp={() => openSheet(UsedUpSheet, { items: [item], onAnswered: leave })}
+          onUsedUp={() => openSheet(UsedUpSheet, { items: [item], onAnswered: () => finish() })}
         />
       )}
     </Page>

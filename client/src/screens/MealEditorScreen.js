@@ -2,31 +2,29 @@ import { useState } from 'react';
 import Button from '../components/common/Button';
 import Card from '../components/common/Card';
 import IconButton from '../components/common/IconButton';
+import LeaveGuard from '../components/common/LeaveGuard';
 import Page from '../components/common/Page';
-import { askQuestion, askToDiscard } from '../components/common/QuestionSheet';
+import { askQuestion } from '../components/common/QuestionSheet';
 import MealFields from '../components/log/MealFields';
 import PhotoField from '../components/log/PhotoField';
 import { layout } from '../constants/layout';
 import { tones } from '../constants/tokens';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useMealForm } from '../hooks/useMealForm';
 import { useWords } from '../hooks/useWords';
 import { deleteMeal, saveMeal } from '../store/meals';
 import { recordOf } from '../store/tables';
 import { showToast } from '../store/toast';
-import { goBack } from '../utils/navigate';
+import { finish, goBack } from '../utils/navigate';
 
 const MealEditorScreen = ({ route }) => {
   const t = useWords();
   const [meal] = useState(() => recordOf('meals', route.params?.id));
   const [isPicking, setPicking] = useState(false);
   const form = useMealForm(meal);
-  const allowLeaving = useLeaveGuard(form.isChanged, askToDiscard);
 
   const leaveSaying = (message) => {
     showToast(message);
-    allowLeaving();
-    goBack();
+    finish();
   };
   const save = () =>
     form.submit(
@@ -65,6 +63,7 @@ const MealEditorScreen = ({ route }) => {
         <Button title={t('common.save')} disabled={isPicking} onPress={save} style={layout.fill} />
       }
     >
+      {form.isChanged && <LeaveGuard />}
       <MealFields form={form} isNew={!meal} />
       <Card>
         <PhotoField

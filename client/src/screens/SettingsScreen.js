@@ -1,23 +1,22 @@
 import { useState } from 'react';
 import Card from '../components/common/Card';
+import LeaveGuard from '../components/common/LeaveGuard';
 import Page from '../components/common/Page';
-import { askToDiscard } from '../components/common/QuestionSheet';
 import DataCards from '../components/data/DataCards';
 import AllergenChips from '../components/preferences/AllergenChips';
 import DietChips from '../components/preferences/DietChips';
 import DislikesField from '../components/preferences/DislikesField';
 import LanguageChips from '../components/preferences/LanguageChips';
 import ReminderSettings from '../components/preferences/ReminderSettings';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useWords } from '../hooks/useWords';
 import { goBack } from '../utils/navigate';
 
 const SettingsScreen = () => {
   const t = useWords();
   const [dislike, setDislike] = useState('');
-  useLeaveGuard(dislike.trim() !== '', askToDiscard);
   return (
     <Page title={t('more.settings')} onBack={goBack}>
+      {dislike.trim() !== '' && <LeaveGuard />}
       <Card title={t('preferences.language')}>
         <LanguageChips />
       </Card>

@@ -1,31 +1,28 @@
 import Button from '../components/common/Button';
 import Card from '../components/common/Card';
+import LeaveGuard from '../components/common/LeaveGuard';
 import MomentField from '../components/common/MomentField';
 import Page from '../components/common/Page';
-import { askToDiscard } from '../components/common/QuestionSheet';
 import TextField from '../components/common/TextField';
 import { weightInWords } from '../components/health/weightInWords';
 import ReadOnlyNotice from '../components/paid/ReadOnlyNotice';
 import { layout } from '../constants/layout';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useSinglePress } from '../hooks/useSinglePress';
 import { useWeightForm } from '../hooks/useWeightForm';
 import { useWords } from '../hooks/useWords';
 import { showUndoToast } from '../store/toast';
 import { addWeight } from '../store/weights';
-import { goBack } from '../utils/navigate';
+import { finish, goBack } from '../utils/navigate';
 
 const WeightScreen = () => {
   const t = useWords();
   const { values, errors, set, submit } = useWeightForm();
-  const allowLeaving = useLeaveGuard(values.kg !== '', askToDiscard);
 
   const save = useSinglePress(() =>
     submit(async (entry) => {
       const saved = await addWeight(entry);
       if (!saved) return;
-      allowLeaving();
-      goBack();
+      finish();
       showUndoToast(t('health.weight.saved', { weight: weightInWords(t, entry.kg) }), saved);
     }),
   );
@@ -36,6 +33,7 @@ const WeightScreen = () => {
       onBack={goBack}
       footer={<Button title={t('common.save')} onPress={save} style={layout.fill} />}
     >
+      {values.kg !== '' && <LeaveGuard />}
       <ReadOnlyNotice />
       <Card>
         <TextField

@@ -4,7 +4,7 @@ import { openRecords } from '../database/records';
 import { isHeldElsewhere, startOver } from '../database/startOver';
 import { createQueue } from '../utils/createQueue';
 import { currentTranslator } from './device';
-import { recordsOf, tables } from './tables';
+import { recordsOf, setRecords, tables } from './tables';
 import { showToast, withdrawAction } from './toast';
 
 const enqueue = createQueue();
@@ -20,7 +20,7 @@ export const openStorage = () =>
       const names = Object.keys(tables);
       database ??= await openRecords(names);
       const contents = await Promise.all(names.map(database.read));
-      names.forEach((name, at) => tables[name].setState({ records: contents[at] }));
+      names.forEach((name, at) => setRecords(name, contents[at]));
       useStorage.setState({ status: 'open' });
     } catch (error) {
       const fault = isHeldElsewhere(error) ? 'busy' : 'failed';
@@ -40,9 +40,7 @@ const applyToStores = (changes) =>
       .map(([table, { put = [], remove = [] }]) => {
         const touched = new Set([...put.map(({ id }) => id), ...remove]);
         const before = recordsOf(table);
-        tables[table].setState({
-          records: [...before.filter(({ id }) => !touched.has(id)), ...put],
-        });
+        setRecords(table, [...before.filter(({ id }) => !touched.has(id)), ...put]);
         return [table, { remove: [...touched], put: before.filter(({ id }) => touched.has(id)) }];
       }),
   );
@@ -86,6 +84,6 @@ export const commitCache = (describe) =>
 export const eraseTables = () =>
   queueWrite(async () => {
     await database.erase();
-    Object.values(tables).forEach((table) => table.setState({ records: [] }));
+    Object.keys(tables).forEach((table) => setRecords(table, []));
     return true;
   });

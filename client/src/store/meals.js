@@ -38,9 +38,6 @@ export const deleteMeal = async (id) => {
   return saved;
 };
 
-export const newestFirst = (meals) =>
-  [...meals].sort((a, b) => Number(a.eatenAt < b.eatenAt) - Number(a.eatenAt > b.eatenAt));
-
 const historyOf = rememberLast((meals) => {
   const latest = new Map();
   for (const { recipeId, eatenAt } of meals) {

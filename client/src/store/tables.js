@@ -1,3 +1,4 @@
+import { byExpiry } from '@meal-planner/kitchen';
 import { create } from 'zustand';
 
 const NAMES = [
@@ -14,10 +15,20 @@ const NAMES = [
   'settings',
 ];
 
-/** A zustand store for each table, holding its `records`. Only `commit` changes them. */
+// The long tables are kept in the order that they show in: one change leaves little to sort.
+const ORDERS = {
+  inventory: byExpiry,
+  meals: (a, b) => Number(a.eatenAt < b.eatenAt) - Number(a.eatenAt > b.eatenAt),
+};
+
+/** A zustand store for each table, holding its `records`. */
 export const tables = Object.fromEntries(
   NAMES.map((name) => [name, create(() => ({ records: [] }))]),
 );
+
+/** Only for `commit.js`, which keeps the stores and the database in step. */
+export const setRecords = (table, records) =>
+  tables[table].setState({ records: ORDERS[table] ? records.sort(ORDERS[table]) : records });
 
 export const useRecords = (table) => tables[table]((state) => state.records);
 

@@ -12,10 +12,18 @@ export const goTo = (screen, params) => navigatorRef.navigate(screen, params);
 export const replaceWith = (screen, params) =>
   navigatorRef.dispatch(StackActions.replace(screen, params));
 
-export const goToTab = (screen, params) =>
-  navigatorRef.navigate('Tabs', { screen, params }, { pop: true });
+const toTab = (screen, params) => CommonActions.navigate('Tabs', { screen, params }, { pop: true });
+
+export const goToTab = (screen, params) => navigatorRef.dispatch(toTab(screen, params));
 
 export const goBack = () => navigatorRef.canGoBack() && navigatorRef.goBack();
+
+/** Takes a navigation action that no `LeaveGuard` questions. */
+export const leaveBy = (action) => navigatorRef.dispatch({ ...action, isSettled: true });
+
+/** Leaves a form whose work is saved: back, or to a `tab`. */
+export const finish = (tab) =>
+  navigatorRef.canGoBack() && leaveBy(tab ? toTab(tab) : CommonActions.goBack());
 
 /** Renders a tab out of sight, so that it opens at once. */
 export const preloadTab = (name) => {

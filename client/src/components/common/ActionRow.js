@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { palette, sizes, space } from '../../constants/tokens';
 import Icon from './Icon';
+import { memoControl } from './memoControl';
 import RoundIcon from './RoundIcon';
 import Touchable from './Touchable';
 import Words from './Words';
@@ -26,4 +27,4 @@ const styles = StyleSheet.create({
   row: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.snug },
 });
 
-export default ActionRow;
+export default memoControl(ActionRow);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { groundOf } from '../../constants/paints';
 import { corners, space, tones } from '../../constants/tokens';
@@ -23,4 +24,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Badge;
+export default memo(Badge);

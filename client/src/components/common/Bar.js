@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { corners, palette, sizes, tones } from '../../constants/tokens';
@@ -18,4 +19,4 @@ const styles = StyleSheet.create({
   track: { borderRadius: corners.round, backgroundColor: palette.track },
 });
 
-export default Bar;
+export default memo(Bar);

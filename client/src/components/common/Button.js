@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { layout } from '../../constants/layout';
 import { corners, palette, shadows, sizes, space, tones } from '../../constants/tokens';
 import Icon from './Icon';
+import { memoControl } from './memoControl';
 import Touchable from './Touchable';
 import Words from './Words';
 
@@ -53,4 +54,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Button;
+export default memoControl(Button);

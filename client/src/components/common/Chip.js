@@ -3,6 +3,7 @@ import { layout } from '../../constants/layout';
 import { borderIn, groundOf } from '../../constants/paints';
 import { corners, palette, sizes, space, tones } from '../../constants/tokens';
 import Icon from './Icon';
+import { memoControl } from './memoControl';
 import Touchable from './Touchable';
 import Words from './Words';
 
@@ -46,4 +47,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Chip;
+export default memoControl(Chip);

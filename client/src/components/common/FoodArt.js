@@ -1,4 +1,5 @@
 import { describeIngredient } from '@meal-planner/kitchen';
+import { memo } from 'react';
 import foodPictures from '../../constants/foodPictures';
 import { squareOf } from '../../constants/paints';
 import { sizes } from '../../constants/tokens';
@@ -13,4 +14,4 @@ const FoodArt = ({ code, size = sizes.art }) => (
   />
 );
 
-export default FoodArt;
+export default memo(FoodArt);

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { layout } from '../../constants/layout';
 import { corners, palette, shadows, sizes } from '../../constants/tokens';
 import Icon from './Icon';
+import { memoControl } from './memoControl';
 import Touchable from './Touchable';
 
 /** `kind` is 'bare', 'soft' (white, on the backdrop) or 'primary'. `label` is its accessible name. */
@@ -17,4 +18,4 @@ const styles = StyleSheet.create({
   primary: { backgroundColor: palette.green, boxShadow: shadows.green },
 });
 
-export default IconButton;
+export default memoControl(IconButton);

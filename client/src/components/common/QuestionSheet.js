@@ -1,5 +1,4 @@
 import { closeSheet, openSheet } from '../../store/sheet';
-import { currentTranslator } from '../../store/device';
 import Button from './Button';
 import Words from './Words';
 
@@ -22,17 +21,5 @@ const QuestionSheet = ({ title, message, answers }) => (
 );
 
 export const askQuestion = (question) => openSheet(QuestionSheet, question);
-
-/** For `useLeaveGuard`. */
-export const askToDiscard = (leave) => {
-  const t = currentTranslator();
-  askQuestion({
-    title: t('common.discardQuestion'),
-    answers: [
-      { title: t('common.keepEditing') },
-      { title: t('common.discard'), kind: 'danger', run: leave },
-    ],
-  });
-};
 
 export default QuestionSheet;

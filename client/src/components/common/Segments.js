@@ -1,34 +1,40 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { corners, palette, shadows, sizes, space } from '../../constants/tokens';
+import { memoControl } from './memoControl';
 import Touchable from './Touchable';
 import Words from './Words';
+
+const Segment = memoControl(({ title, detail, variant, isChosen, onPress }) => (
+  <Touchable
+    role="radio"
+    aria-checked={isChosen}
+    label={detail === undefined ? title : `${title}, ${detail}`}
+    onPress={onPress}
+    style={[layout.centred, styles.segment, isChosen && styles.thumb]}
+  >
+    <Words variant={variant} centred colour={isChosen ? palette.deepGreen : palette.ink}>
+      {title}
+    </Words>
+    {detail !== undefined && (
+      <Words variant="small" muted>
+        {detail}
+      </Words>
+    )}
+  </Touchable>
+));
 
 /** One of a few `options`, each `{ value, title, detail }`. */
 const Segments = ({ label, options, value, onChange }) => (
   <View role="radiogroup" aria-label={label} style={styles.track}>
-    {options.map(({ value: option, title, detail }) => (
-      <Touchable
+    {options.map(({ value: option, ...words }) => (
+      <Segment
         key={option}
-        role="radio"
-        aria-checked={option === value}
-        label={detail === undefined ? title : `${title}, ${detail}`}
+        {...words}
+        variant={options.length > 3 ? 'badge' : 'label'}
+        isChosen={option === value}
         onPress={() => onChange(option)}
-        style={[layout.centred, styles.segment, option === value && styles.thumb]}
-      >
-        <Words
-          variant={options.length > 3 ? 'badge' : 'label'}
-          centred
-          colour={option === value ? palette.deepGreen : palette.ink}
-        >
-          {title}
-        </Words>
-        {detail !== undefined && (
-          <Words variant="small" muted>
-            {detail}
-          </Words>
-        )}
-      </Touchable>
+      />
     ))}
   </View>
 );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { corners, palette, sizes, space, tones } from '../../constants/tokens';
+import { memoControl } from './memoControl';
 import Touchable from './Touchable';
 import Words from './Words';
 
@@ -46,4 +47,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Toggle;
+export default memoControl(Toggle, 'onChange');

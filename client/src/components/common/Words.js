@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { textIn } from '../../constants/paints';
 import { palette, textStyles } from '../../constants/tokens';
@@ -31,4 +32,4 @@ const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
 });
 
-export default Words;
+export default memo(Words);

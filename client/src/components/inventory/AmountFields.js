@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useWords } from '../../hooks/useWords';
 import FieldFrame from '../common/FieldFrame';
 import TextField from '../common/TextField';
 import UnitChips from './UnitChips';
 
-const AmountFields = ({ form: { values, shownUnit, errors, set } }) => {
+const AmountFields = ({ amount, unit, isUnitFilledIn, error, set }) => {
   const t = useWords();
   return (
     <>
@@ -11,15 +12,15 @@ const AmountFields = ({ form: { values, shownUnit, errors, set } }) => {
         label={t('item.quantity')}
         placeholder={t('common.optional')}
         inputMode="decimal"
-        value={values.amount}
-        error={errors.amount}
-        onChangeText={(amount) => set({ amount, share: undefined })}
+        value={amount}
+        error={error}
+        onChangeText={(typed) => set({ amount: typed, share: undefined })}
       />
       <FieldFrame label={t('item.unit')}>
-        <UnitChips value={shownUnit} isFilledIn={values.unit === undefined} set={set} />
+        <UnitChips value={unit} isFilledIn={isUnitFilledIn} set={set} />
       </FieldFrame>
     </>
   );
 };
 
-export default AmountFields;
+export default memo(AmountFields);

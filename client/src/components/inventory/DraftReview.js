@@ -1,13 +1,12 @@
 import { useRef } from 'react';
 import { layout } from '../../constants/layout';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useReviewLines } from '../../hooks/useReviewLines';
 import { useWords } from '../../hooks/useWords';
-import { goBack, goToTab } from '../../utils/navigate';
+import { finish, goBack } from '../../utils/navigate';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
+import LeaveGuard from '../common/LeaveGuard';
 import Page from '../common/Page';
-import { askToDiscard } from '../common/QuestionSheet';
 import RowList from '../common/RowList';
 import DraftCard from './DraftCard';
 import { addDrafts } from './itemActions';
@@ -19,7 +18,6 @@ const DraftReview = ({ starts, estimate, source, header }) => {
   const t = useWords();
   const list = useRef(null);
   const { lines, change, remove, check } = useReviewLines(starts, estimate);
-  const allowLeaving = useLeaveGuard(lines.length > 0, askToDiscard);
 
   const add = async () => {
     const faulty = check();
@@ -28,9 +26,7 @@ const DraftReview = ({ starts, estimate, source, header }) => {
       return;
     }
     const drafts = lines.map(({ draft }) => draft);
-    if (!(await addDrafts(drafts, source))) return;
-    allowLeaving();
-    goToTab('Inventory');
+    if (await addDrafts(drafts, source)) finish('Inventory');
   };
 
   return (
@@ -47,6 +43,7 @@ const DraftReview = ({ starts, estimate, source, header }) => {
         />
       }
     >
+      {lines.length > 0 && <LeaveGuard />}
       <RowList
         ref={list}
         data={lines}

@@ -1,4 +1,3 @@
-import { byExpiry } from '@meal-planner/kitchen';
 import { StyleSheet, View } from 'react-native';
 import { palette, space } from '../../constants/tokens';
 import { useWords } from '../../hooks/useWords';
@@ -30,11 +29,7 @@ const DueReminders = () => {
   };
   return (
     <View style={styles.banner}>
-      <Notice
-        tone="soon"
-        icon="notifications"
-        message={wordReminder(t, items.sort(byExpiry), today)}
-      >
+      <Notice tone="soon" icon="notifications" message={wordReminder(t, items, today)}>
         <Button kind="quiet" title={t('reminder.show')} onPress={open} />
         <IconButton
           icon="close"

@@ -4,6 +4,7 @@ import { useToday } from '../../store/clock';
 import { formatDueDay } from '../../utils/formatDay';
 import Chip from '../common/Chip';
 import ChipStrip from '../common/ChipStrip';
+import { memoControl } from '../common/memoControl';
 import MomentField from '../common/MomentField';
 import Words from '../common/Words';
 
@@ -14,19 +15,14 @@ const SHORTCUTS = [
   [30, 'item.shortcuts.month'],
 ];
 
-/** A draft's date. `offer` is a day that suits it better after a move, for the cook to take or not. */
-const ExpiryField = ({ draft, offer, error, onChange }) => {
+/** An item's date. `offer` is a day that suits it better after a move, for the cook to take or not. */
+const ExpiryField = ({ day, isEstimate, offer, error, onChange }) => {
   const t = useWords();
   const today = useToday();
   return (
     <>
-      <MomentField
-        label={t('item.expiryDate')}
-        value={draft.expiresOn}
-        error={error}
-        onChange={onChange}
-      />
-      {draft.expiryEstimated && draft.expiresOn && (
+      <MomentField label={t('item.expiryDate')} value={day} error={error} onChange={onChange} />
+      {isEstimate && day && (
         <Words variant="small" muted>
           {t('item.estimateNote')}
         </Words>
@@ -49,4 +45,4 @@ const ExpiryField = ({ draft, offer, error, onChange }) => {
   );
 };
 
-export default ExpiryField;
+export default memoControl(ExpiryField, 'onChange');

@@ -13,7 +13,8 @@ const SUMMARIES = [
 /** The place segments, and the summary of what is due, whose chips narrow the list. */
 const InventoryFilters = ({ view }) => {
   const t = useWords();
-  const { counts, place, band, ids } = view.state;
+  const { counts } = view;
+  const { place, band, ids } = view.filter;
   const summaries = SUMMARIES.filter(
     (summary) => counts[summary.band] > 0 || band === summary.band,
   );

@@ -18,7 +18,7 @@ const dateOnOffer = ({ ingredientCode, location }, item, today) => {
 const ItemFields = ({ form, item, onUsedUp }) => {
   const t = useWords();
   const today = useToday();
-  const { draft } = form;
+  const { draft, values } = form;
   const offer = dateOnOffer(draft, item, today);
   return (
     <>
@@ -35,15 +35,26 @@ const ItemFields = ({ form, item, onUsedUp }) => {
       <Card>
         <PlaceField value={draft.location} onChange={(location) => form.set({ location })} />
         <ExpiryField
-          draft={draft}
+          day={draft.expiresOn}
+          isEstimate={draft.expiryEstimated}
           offer={offer !== draft.expiresOn && offer}
           error={form.errors.dueOn}
           onChange={(dueOn) => form.set({ dueOn })}
         />
-        <ReminderToggle draft={draft} onChange={(remind) => form.set({ remind })} />
+        <ReminderToggle
+          isOn={draft.remind}
+          hasDate={draft.expiresOn !== null}
+          onChange={(remind) => form.set({ remind })}
+        />
       </Card>
       <Card>
-        <AmountFields form={form} />
+        <AmountFields
+          amount={values.amount}
+          unit={form.shownUnit}
+          isUnitFilledIn={values.unit === undefined}
+          error={form.errors.amount}
+          set={form.set}
+        />
       </Card>
     </>
   );

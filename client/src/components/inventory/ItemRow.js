@@ -1,8 +1,9 @@
 import { quantityBand, shareLeftOf } from '@meal-planner/kitchen';
-import { memo } from 'react';
+import { createContext, memo, use, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { layout } from '../../constants/layout';
-import { corners, palette, space } from '../../constants/tokens';
+import { palette, space } from '../../constants/tokens';
 import { useWords } from '../../hooks/useWords';
 import { openSheet } from '../../store/sheet';
 import { goTo } from '../../utils/navigate';
@@ -17,64 +18,90 @@ import { deleteItem } from './itemActions';
 import ItemSheet from './ItemSheet';
 import SwipeToDelete from './SwipeToDelete';
 
-const ItemRow = ({ item, today }) => {
-  const t = useWords();
-  const facts = joinFacts([
-    amountLeftOf(t, item),
-    t(`places.${item.location}`),
-    item.openedOn && t('item.opened'),
-  ]);
+// The list reuses a row for other items. Its frame is rendered once, and only the parts that read
+// this context follow the item.
+const Shown = createContext(null);
+
+const Art = () => <FoodArt code={use(Shown).item.ingredientCode} />;
+
+const NameAndDate = () => {
+  const { item, today } = use(Shown);
   return (
-    <View style={styles.slot}>
-      <SwipeToDelete id={item.id} onDelete={deleteItem}>
-        {(isSwiped) => (
-          <View testID="item-row" style={styles.row}>
-            <Touchable
-              onPress={() => isSwiped() || goTo('ItemEditor', { id: item.id })}
-              style={styles.main}
-            >
-              <FoodArt code={item.ingredientCode} />
-              <View style={styles.words}>
-                <View style={styles.heading}>
-                  <Words variant="strong" numberOfLines={2} style={styles.name}>
-                    {item.name}
-                  </Words>
-                  <ExpiryBadge item={item} today={today} />
-                </View>
-                <View style={layout.row}>
-                  <Words variant="small" muted style={layout.shrink}>
-                    {facts}
-                  </Words>
-                  <View style={styles.bar}>
-                    <Bar
-                      share={shareLeftOf(item)}
-                      tone={quantityBand(item) === 'low' ? 'soon' : 'good'}
-                    />
-                  </View>
-                </View>
-              </View>
-            </Touchable>
-            <IconButton
-              icon="ellipsis-vertical"
-              colour={palette.muted}
-              label={t('item.actionsFor', { name: item.name })}
-              onPress={() => isSwiped() || openSheet(ItemSheet, { id: item.id })}
-            />
-          </View>
-        )}
-      </SwipeToDelete>
-    </View>
+    <>
+      <Words variant="strong" numberOfLines={2} style={styles.name}>
+        {item.name}
+      </Words>
+      <ExpiryBadge item={item} today={today} />
+    </>
   );
 };
 
+const Facts = () => {
+  const { item, t } = use(Shown);
+  return (
+    <Words variant="small" muted style={layout.shrink}>
+      {joinFacts([
+        amountLeftOf(t, item),
+        t(`places.${item.location}`),
+        item.openedOn && t('item.opened'),
+      ])}
+    </Words>
+  );
+};
+
+const AmountBar = () => {
+  const { item } = use(Shown);
+  return <Bar share={shareLeftOf(item)} tone={quantityBand(item) === 'low' ? 'soon' : 'good'} />;
+};
+
+const ActionsButton = ({ onPress }) => {
+  const { item, t } = use(Shown);
+  return (
+    <IconButton
+      icon="ellipsis-vertical"
+      colour={palette.muted}
+      label={t('item.actionsFor', { name: item.name })}
+      onPress={onPress}
+    />
+  );
+};
+
+const frameOf = (currentId) => (
+  <SwipeToDelete testID="item-row" style={styles.row} onDelete={() => deleteItem(currentId())}>
+    {(isSwiped) => (
+      <>
+        <Touchable
+          onPress={() => isSwiped() || goTo('ItemEditor', { id: currentId() })}
+          style={styles.main}
+        >
+          <Art />
+          <View style={styles.words}>
+            <View style={styles.heading}>
+              <NameAndDate />
+            </View>
+            <View style={layout.row}>
+              <Facts />
+              <View style={styles.bar}>
+                <AmountBar />
+              </View>
+            </View>
+          </View>
+        </Touchable>
+        <ActionsButton onPress={() => isSwiped() || openSheet(ItemSheet, { id: currentId() })} />
+      </>
+    )}
+  </SwipeToDelete>
+);
+
+const ItemRow = ({ item, today }) => {
+  const t = useWords();
+  const currentId = useLatestCallback(() => item.id);
+  const frame = useMemo(() => frameOf(currentId), [currentId]);
+  return <Shown value={{ item, today, t }}>{frame}</Shown>;
+};
+
 const styles = StyleSheet.create({
-  slot: { paddingBottom: space.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: corners.md,
-    backgroundColor: palette.white,
-  },
+  row: { flexDirection: 'row', alignItems: 'center' },
   main: {
     flex: 1,
     flexDirection: 'row',

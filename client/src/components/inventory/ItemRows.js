@@ -5,14 +5,14 @@ import EmptyState from '../common/EmptyState';
 import RowList from '../common/RowList';
 import ItemRow from './ItemRow';
 
-/** The rows of the inventory. They start from the top whenever `filterKey` changes. */
-const ItemRows = ({ items, today, filterKey, onShowEverything }) => {
+/** The rows of the inventory. They start from the top whenever `filter` changes. */
+const ItemRows = ({ items, today, filter, onShowEverything }) => {
   const t = useWords();
   const list = useRef(null);
   const renderItem = useCallback(({ item }) => <ItemRow item={item} today={today} />, [today]);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filterKey]);
+  }, [filter]);
 
   return (
     <RowList

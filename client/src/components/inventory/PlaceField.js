@@ -1,5 +1,6 @@
 import { PLACES } from '@meal-planner/kitchen';
 import { useWords } from '../../hooks/useWords';
+import { memoControl } from '../common/memoControl';
 import Segments from '../common/Segments';
 
 const PlaceField = ({ value, onChange, places = PLACES }) => {
@@ -8,4 +9,4 @@ const PlaceField = ({ value, onChange, places = PLACES }) => {
   return <Segments label={t('item.place')} options={options} value={value} onChange={onChange} />;
 };
 
-export default PlaceField;
+export default memoControl(PlaceField, 'onChange');

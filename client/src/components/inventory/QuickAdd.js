@@ -1,7 +1,7 @@
-import { foldText, readEntry } from '@meal-planner/kitchen';
+import { foldText } from '@meal-planner/kitchen';
 import { useWords } from '../../hooks/useWords';
-import { draftOf } from '../../store/drafts';
-import { offerFoods, recogniseFood } from '../../store/habits';
+import { draftOfLine } from '../../store/drafts';
+import { foodOfLine, offerFoods } from '../../store/habits';
 import { capitalised } from '../../utils/wording';
 import ChipStrip from '../common/ChipStrip';
 import FoodChips from './FoodChips';
@@ -10,17 +10,17 @@ import { addDrafts } from './itemActions';
 const OFFERS = 4;
 
 /** Offers to add what is typed in the filter field: a known food, or the cook's own words. */
-const QuickAdd = ({ text, onAdded }) => {
+const QuickAdd = ({ text, onTaken, onFailed }) => {
   const t = useWords();
-  const { name: read, quantity, unit } = readEntry(text, t.language);
-  const typed = read ?? text.trim();
-  const offers = offerFoods(typed, t.language, OFFERS);
-  if (!offers.some(({ name }) => foldText(name) === foldText(typed))) {
-    offers.push({ name: typed, code: recogniseFood(typed, t.language) });
-  }
-  const add = async ({ name, code }) =>
-    (await addDrafts([draftOf({ name: capitalised(name), code, quantity, unit }, t.language)])) &&
-    onAdded();
+  const typed = foodOfLine(text, t.language);
+  const offers = offerFoods(typed.name, t.language, OFFERS);
+  if (!offers.some(({ name }) => foldText(name) === foldText(typed.name))) offers.push(typed);
+  const add = async ({ name, code }) => {
+    const saving = addDrafts([draftOfLine(text, t.language, { name: capitalised(name), code })]);
+    // The field empties at once, ready for the next food, and gets its text back if the save fails.
+    onTaken();
+    if (!(await saving)) onFailed(text);
+  };
 
   return (
     <ChipStrip>

@@ -5,12 +5,12 @@ import {
   useReminderPermission,
 } from '../../store/reminders';
 import Button from '../common/Button';
+import { memoControl } from '../common/memoControl';
 import Toggle from '../common/Toggle';
 
-const ReminderToggle = ({ draft, onChange }) => {
+const ReminderToggle = ({ isOn, hasDate, onChange }) => {
   const t = useWords();
   const isDenied = useReminderPermission(({ permission }) => permission === 'denied');
-  const hasDate = draft.expiresOn !== null;
   const hint =
     (isDenied && 'reminder.denied') ||
     (!hasDate && 'reminder.needsDate') ||
@@ -20,7 +20,7 @@ const ReminderToggle = ({ draft, onChange }) => {
       <Toggle
         title={t('reminder.toggle')}
         hint={hint && t(hint)}
-        value={draft.remind && hasDate}
+        value={isOn && hasDate}
         disabled={!hasDate}
         onChange={onChange}
       />
@@ -31,4 +31,4 @@ const ReminderToggle = ({ draft, onChange }) => {
   );
 };
 
-export default ReminderToggle;
+export default memoControl(ReminderToggle, 'onChange');

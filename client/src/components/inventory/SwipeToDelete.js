@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { corners, sizes, space, tones } from '../../constants/tokens';
+import { corners, palette, sizes, space, tones } from '../../constants/tokens';
 import Icon from '../common/Icon';
 
 const createSwipe = (shift, onSwiped) =>
@@ -18,30 +18,32 @@ const createSwipe = (shift, onSwiped) =>
     });
 
 /**
- * Deletes on a swipe to the left. `children(isSwiped)` renders the row: with a mouse, the end of
- * a swipe is also a click, which the row ignores by asking.
+ * A list's row, in `style`, that a swipe to the left deletes. `children(isSwiped)` renders its
+ * content: with a mouse, the end of a swipe is also a click, which the row ignores by asking.
  */
-const SwipeToDelete = ({ id, onDelete, children }) => {
+const SwipeToDelete = ({ testID, style, onDelete, children }) => {
   const shift = useSharedValue(0);
   const position = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
-  const swipe = useMemo(() => createSwipe(shift, () => onDelete(id)), [shift, onDelete, id]);
+  const swipe = useMemo(() => createSwipe(shift, onDelete), [shift, onDelete]);
 
   return (
-    <View>
-      <View style={styles.underlay}>
-        <Icon name="trash" colour={tones.bad.text} />
-      </View>
+    <>
+      {underlay}
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={position}>{children(() => shift.get() !== 0)}</Animated.View>
+        <Animated.View testID={testID} style={[style, styles.row, position]}>
+          {children(() => shift.get() !== 0)}
+        </Animated.View>
       </GestureDetector>
-    </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
+  row: { marginBottom: space.sm, borderRadius: corners.md, backgroundColor: palette.white },
   underlay: {
     position: 'absolute',
     inset: sizes.line,
+    marginBottom: space.sm,
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: space.lg,
@@ -49,5 +51,11 @@ const styles = StyleSheet.create({
     backgroundColor: tones.bad.ground,
   },
 });
+
+const underlay = (
+  <View style={styles.underlay}>
+    <Icon name="trash" colour={tones.bad.text} />
+  </View>
+);
 
 export default SwipeToDelete;

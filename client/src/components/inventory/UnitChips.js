@@ -23,25 +23,22 @@ const SHOP_UNITS = [
   'gal',
 ];
 
-const UnitChip = memo(function UnitChip({ unit, selected, set }) {
+/** A unit that the app filled in leads, so that it shows without scrolling. */
+const UnitChips = ({ value, isFilledIn, set }) => {
   const { language } = useWords();
   return (
-    <Chip
-      role="radio"
-      title={unitName(unit, language)}
-      selected={selected}
-      onPress={() => set({ unit, share: undefined })}
-    />
+    <ChipStrip>
+      {[...new Set([...(isFilledIn ? [value] : []), ...SHOP_UNITS, value])].map((unit) => (
+        <Chip
+          key={unit}
+          role="radio"
+          title={unitName(unit, language)}
+          selected={unit === value}
+          onPress={() => set({ unit, share: undefined })}
+        />
+      ))}
+    </ChipStrip>
   );
-});
-
-/** A unit that the app filled in leads, so that it shows without scrolling. */
-const UnitChips = ({ value, isFilledIn, set }) => (
-  <ChipStrip>
-    {[...new Set([...(isFilledIn ? [value] : []), ...SHOP_UNITS, value])].map((unit) => (
-      <UnitChip key={unit} unit={unit} selected={unit === value} set={set} />
-    ))}
-  </ChipStrip>
-);
+};
 
 export default memo(UnitChips);

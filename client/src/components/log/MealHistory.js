@@ -1,8 +1,6 @@
 import { dayOf } from '@meal-planner/kitchen';
-import { useMemo } from 'react';
 import { useWords } from '../../hooks/useWords';
 import { useToday } from '../../store/clock';
-import { newestFirst } from '../../store/meals';
 import { loggedDayInWords } from '../../utils/mealWording';
 import ListHead from '../common/ListHead';
 import RowList from '../common/RowList';
@@ -13,17 +11,16 @@ const dayEaten = (meal) => meal && dayOf(new Date(meal.eatenAt));
 const MealHistory = ({ meals }) => {
   const t = useWords();
   const today = useToday();
-  const sorted = useMemo(() => newestFirst(meals), [meals]);
   // A day's first meal carries the heading, so only the rows in view need their day worked out.
   const renderMeal = ({ item, index }) => (
     <>
-      {dayEaten(item) !== dayEaten(sorted[index - 1]) && (
+      {dayEaten(item) !== dayEaten(meals[index - 1]) && (
         <ListHead title={loggedDayInWords(t, dayEaten(item), today)} />
       )}
       <MealRow meal={item} />
     </>
   );
-  return <RowList data={sorted} renderItem={renderMeal} />;
+  return <RowList data={meals} renderItem={renderMeal} />;
 };
 
 export default MealHistory;

@@ -1,4 +1,4 @@
-import { byExpiry, daysLeftOf, expiryBand, foodName } from '@meal-planner/kitchen';
+import { daysLeftOf, expiryBand, foodName } from '@meal-planner/kitchen';
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, space, tones } from '../../constants/tokens';
@@ -21,7 +21,7 @@ const dueItemsOf = (items, today) => {
   const isDue = (item) =>
     item.quantity > 0 && expiryBand(daysLeftOf(item, today)) === 'within_2_days';
   const soonest = new Map();
-  for (const item of items.filter(isDue).sort(byExpiry)) {
+  for (const item of items.filter(isDue)) {
     const food = isCookedWith(item) ? item.ingredientCode : item.id;
     if (!soonest.has(food)) soonest.set(food, item);
   }
