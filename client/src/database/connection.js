@@ -3,6 +3,12 @@ import migrations from './migrations';
 
 const FILE = 'meal-planner.db';
 
+// With a write-ahead log a save is one append. A browser has no shared memory for the log's index,
+// and SQLite needs none if it is told, before the first read, that it has the file to itself.
+const SOLE_USER = 'PRAGMA locking_mode = EXCLUSIVE';
+// The whole log is read at launch, so it is kept short.
+const WRITE_AHEAD = 'PRAGMA journal_mode = WAL; PRAGMA wal_autocheckpoint = 100';
+
 export class NewerFormatError extends Error {}
 
 const migrate = async (database) => {
@@ -19,7 +25,9 @@ const migrate = async (database) => {
 export const openDatabase = async () => {
   const database = await openDatabaseAsync(FILE);
   try {
+    await database.execAsync(SOLE_USER);
     await migrate(database);
+    await database.execAsync(WRITE_AHEAD);
     return database;
   } catch (error) {
     await database.closeAsync();

@@ -63,8 +63,8 @@ export const openRecords = async (tables) => {
       await database.withTransactionAsync(() =>
         database.execAsync(tables.map((table) => sql[table].clear).join(';')),
       );
-      // Deleted rows stay in the file until it is rebuilt.
-      await database.execAsync('VACUUM');
+      // Deleted rows stay in the file until it is rebuilt, and in its log until that is emptied.
+      await database.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
     },
   };
 };
