@@ -21,6 +21,15 @@ beforeEach(async () => {
   await installAfresh();
 });
 
+test('a line of no eggs, or of too much rice, is refused with the cause', () => {
+  expect(errorsOf({ name: '0 eggs' })).toEqual(['item.errors.nothing']);
+  expect(errorsOf({ name: '9999999 kg rice' })).toEqual(['item.errors.tooMuch']);
+});
+
+test('a pasted list of one food loses its heading', () => {
+  expect(typed({ name: 'Dairy:\n1 l milk' })).toMatchObject({ name: 'milk', quantity: 1 });
+});
+
 test('a name alone is enough', () => {
   expect(typed({ name: 'rice' })).toMatchObject({
     name: 'rice',

@@ -71,7 +71,9 @@ const takeMeasure = (cursor, language) => {
   else if (digits) number = readDigits(digits, unit, language);
   else if (han) number = readHanNumber(han);
   const isWord = Boolean(han ?? word) && word !== '半分';
-  return number ? { number: number + half, unit, numberEnd, isWord } : null;
+  // The 0 of "yaourt 0" is a part of its name.
+  const isNone = digits === '0' && (unit || numberEnd === 1);
+  return number || isNone ? { number: number + half, unit, numberEnd, isWord } : null;
 };
 
 /** The rest of "1 lb 4 oz", "1斤2两" or "1kg500", as a share of the first unit. */

@@ -31,7 +31,8 @@ const readFoodAndAmount = (line, language) => {
   // Tomatoes that come in cans are canned tomatoes.
   if (amounts.some(comesInCans)) entry.code = matchIngredient(line, language) ?? entry.code;
   const total = totalAmount(line, amounts, entry.code);
-  return total.quantity > 0 && total.quantity <= LIMITS.amount ? { ...entry, ...total } : entry;
+  if (total.quantity > LIMITS.amount) return { ...entry, fault: 'tooMuch' };
+  return total.quantity > 0 ? { ...entry, ...total } : { ...entry, fault: 'nothing' };
 };
 
 /** The name with its date words, in brackets if need be, unless they would hide the food even so. */
@@ -43,7 +44,10 @@ const datedName = (name, words, line, language) => {
   return (line.includes(`${words})`) ? [bracketed] : [plain, bracketed]).find(fits) ?? name;
 };
 
-/** A typed line as `{ name, code, quantity, unit }`, with null for whatever it doesn't give. */
+/**
+ * A typed line as `{ name, code, quantity, unit }`, with null for whatever it doesn't give. An amount
+ * that can't be stocked gives a `fault`: 'nothing' or 'tooMuch'.
+ */
 export const readEntry = (text, language) => {
   const typed = dropBullet(text.slice(0, LIMITS.nameLength).normalize('NFC'));
   const line = without(typed, findPrices(typed));

@@ -380,6 +380,14 @@ test('splits a list where its parts are separate foods', () => {
   }
 });
 
+test('an amount of nothing, or of too much, is a fault', () => {
+  const faultOf = (line) => readEntry(line, 'en').fault;
+  for (const line of ['0 eggs', 'milk 0 l', '卵 0個']) assert.equal(faultOf(line), 'nothing', line);
+  assert.equal(faultOf('9999999 kg rice'), 'tooMuch');
+  for (const line of ['00 flour', '0% yogurt', 'yaourt 0', '0,5 l milk', '10 eggs'])
+    assert.equal(faultOf(line), undefined, line);
+});
+
 test('any text gives a sound entry', () => {
   const piece = fc.oneof(
     fc.constantFrom(

@@ -1,4 +1,10 @@
-import { UNMEASURED, estimateExpiry, expiryAfterMove, stateOf } from '@meal-planner/kitchen';
+import {
+  UNMEASURED,
+  estimateExpiry,
+  expiryAfterMove,
+  readEntry,
+  stateOf,
+} from '@meal-planner/kitchen';
 import { capitalised } from '../utils/wording';
 import { currentDay } from './clock';
 import { foodOfLine, placeFor, recogniseFood } from './habits';
@@ -37,3 +43,14 @@ export const fieldsAfterMove = (item, location) => ({
   location,
   expiresOn: item.expiryEstimated ? expiryAfterMove(item, location, currentDay()) : item.expiresOn,
 });
+
+const AMOUNT_ERRORS = { nothing: 'item.errors.nothing', tooMuch: 'item.errors.tooMuch' };
+
+/** The locale key of what is wrong with a typed line's amount, if anything is. */
+export const amountErrorOf = (line, language) => AMOUNT_ERRORS[readEntry(line, language).fault];
+
+/** The same, as a check for a zod schema. */
+export const refusingBadAmounts = (language) => (line, context) => {
+  const message = amountErrorOf(line, language);
+  if (message) context.addIssue(message);
+};

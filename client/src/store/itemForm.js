@@ -13,12 +13,13 @@ import {
   shareLeftOf,
   soonerOf,
   stateOf,
+  splitEntries,
   tidyAmount,
   usualPlaceOf,
 } from '@meal-planner/kitchen';
 import { z } from 'zod';
 import { currentDay } from './clock';
-import { draftOf, fieldsAfterMove } from './drafts';
+import { draftOf, fieldsAfterMove, refusingBadAmounts } from './drafts';
 import { foodOfLine, recogniseFood } from './habits';
 
 // A field that is undefined is the app's to fill in: it follows the name and the place.
@@ -48,7 +49,8 @@ export const itemFormSchema = (language, { isNew = true } = {}) =>
       .string()
       .trim()
       .min(1, 'item.errors.noName')
-      .max(LIMITS.nameLength, 'item.errors.longName'),
+      .max(LIMITS.nameLength, 'item.errors.longName')
+      .superRefine((name, context) => isNew && refusingBadAmounts(language)(name, context)),
     amount: z
       .string()
       .trim()
@@ -65,7 +67,11 @@ const usualUnitOf = (code) => describeIngredient(code)?.unit ?? 'piece';
 
 const newDraftOf = (values, language) => {
   const picked = values.code === undefined ? undefined : { code: values.code };
-  const line = foodOfLine(values.name, language, picked);
+  // A pasted list of one food may still have its heading.
+  const [entry = values.name] = values.name.includes('\n')
+    ? splitEntries(values.name, language)
+    : [values.name];
+  const line = foodOfLine(entry, language, picked);
   const quantity = readNumber(values.amount, language) ?? line.quantity;
   const unit = values.unit ?? line.unit ?? usualUnitOf(line.code);
   return {

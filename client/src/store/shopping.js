@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { listedNameOf } from '../utils/listWording';
 import { commit } from './commit';
 import { useDevice } from './device';
-import { draftOf } from './drafts';
+import { draftOf, refusingBadAmounts } from './drafts';
 import { additionChanges } from './inventory';
 import { recordOf, recordsOf } from './tables';
 
@@ -52,7 +52,7 @@ export const listLineSchema = (language) =>
       .trim()
       .max(LIMITS.nameLength, 'item.errors.longName')
       .refine((line) => readEntry(line, language).name, 'list.errors.noFood')
-      .refine((line) => readEntry(line, language).quantity <= LIMITS.amount, 'item.errors.tooMuch'),
+      .superRefine(refusingBadAmounts(language)),
   });
 
 /** Takes used-up items out of the kitchen, and puts them on the list to buy as much again. */

@@ -1,9 +1,10 @@
 import { foldText } from '@meal-planner/kitchen';
 import { useWords } from '../../hooks/useWords';
-import { draftOfLine } from '../../store/drafts';
+import { amountErrorOf, draftOfLine } from '../../store/drafts';
 import { foodOfLine, offerFoods } from '../../store/habits';
 import { capitalised } from '../../utils/wording';
 import ChipStrip from '../common/ChipStrip';
+import FieldFrame from '../common/FieldFrame';
 import FoodChips from './FoodChips';
 import { addDrafts } from './itemActions';
 
@@ -12,6 +13,9 @@ const OFFERS = 4;
 /** Offers to add what is typed in the filter field: a known food, or the cook's own words. */
 const QuickAdd = ({ text, onTaken, onFailed }) => {
   const t = useWords();
+  const error = /\d/.test(text) && amountErrorOf(text, t.language);
+  if (error) return <FieldFrame error={t(error)} />;
+
   const typed = foodOfLine(text, t.language);
   const offers = offerFoods(typed.name, t.language, OFFERS);
   if (!offers.some(({ name }) => foldText(name) === foldText(typed.name))) offers.push(typed);
