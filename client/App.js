@@ -22,7 +22,8 @@ const FONT_FILES = {
 
 const App = () => {
   const [fontsReady, fontError] = useFonts(FONT_FILES);
-  const { stage, language } = useDevice();
+  const stage = useDevice((device) => device.stage);
+  const language = useDevice((device) => device.language);
   const isReady = stage && (fontsReady || fontError);
 
   return (

@@ -71,12 +71,41 @@ browserTest(
     await expectRows(page, /^Ham/);
     await checkbox(page, '1 expired').click();
 
-    await dragLeft(page, page.getByTestId('item-row').filter({ hasText: 'Bread' }), 0.7, 0.1);
+    await dragLeft(
+      page,
+      page.getByTestId('item-row').filter({ hasText: 'Bread', visible: true }),
+      0.7,
+      0.1,
+    );
     await expectRows(page, /^Ham/, /^Cheddar/, /^Mystery/);
     await button(page, 'Undo').click();
     await expectRows(page, /^Ham/, /^Bread/, /^Cheddar/, /^Mystery/);
     await field(page, 'Find or add food').fill('CHEESE');
     await expectRows(page, /^Cheddar/);
+  },
+);
+
+browserTest(
+  'every segment follows an edit and its undo; text looks in all of them',
+  async (page) => {
+    await onboard(page);
+    await addFoods(page, ['Peas', { line: 'Bread', place: 'Pantry' }]);
+    await page.getByRole('button', { name: /^Bread/ }).click();
+    await radio(page, 'Freezer').click();
+    await button(page, 'Save').click();
+    await seeText(page, /^Bread: Freezer/);
+    await radio(page, 'Pantry, 0').click();
+    await seeText(page, 'Show everything');
+    await button(page, 'Undo').click();
+    await expectRows(page, /^Bread/);
+    assert.equal(await page.getByRole('button', { name: /^Actions for/ }).count(), 1);
+
+    await field(page, 'Find or add food').fill('pea');
+    await expectRows(page, /^Peas/);
+    await field(page, 'Find or add food').fill('0 eggs');
+    await seeText(page, 'Enter more than 0');
+    await button(page, 'Clear').click();
+    await expectRows(page, /^Bread/);
   },
 );
 

@@ -91,6 +91,15 @@ browserTest('a meal is checked, grouped under its day, and can be edited', async
   );
 });
 
+/** Whether any of the database's files holds the text, in a live row or a deleted one. */
+const isOnDisk = (page, text) =>
+  page.evaluate(async (sought) => {
+    const root = await navigator.storage.getDirectory();
+    const handles = await Array.fromAsync((await root.getDirectoryHandle('expo-sqlite')).values());
+    const texts = await Promise.all(handles.map(async (file) => (await file.getFile()).text()));
+    return texts.some((held) => held.includes(sought));
+  }, text);
+
 browserTest('check 11: export holds the records, and delete all leaves none', async (page) => {
   await onboard(page, { allergens: ['Peanuts'] });
   await addFoods(page, ['1 l milk']);
@@ -105,6 +114,7 @@ browserTest('check 11: export holds the records, and delete all leaves none', as
     [1, 'milk', '200 g', 'Ramen', ['peanuts']],
   );
 
+  assert.ok(await isOnDisk(page, 'Ramen'));
   await page.getByRole('button', { name: /^Delete all data/ }).click();
   await seeText(page, 'This does not cancel a subscription');
   assert.ok(await button(page, 'Delete all data').isDisabled());
@@ -112,6 +122,7 @@ browserTest('check 11: export holds the records, and delete all leaves none', as
   await button(page, 'Delete all data').click();
   await seeText(page, 'Cook what you have');
   assert.deepEqual(await keptPhotos(page), []);
+  assert.ok(!(await isOnDisk(page, 'Ramen')));
   assert.equal(await page.evaluate(() => localStorage.length), 0);
 
   // With no server to fill the cache again, the next export shows what was left.

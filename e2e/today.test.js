@@ -123,7 +123,7 @@ browserTest('an alternative can be picked, and "Not today" can be undone', async
   await stockKitchen(page);
   await button(pickOf(page, 'lunch'), 'Alternatives').click();
   const offers = sheet(page).getByTestId('recipe-card');
-  assert.equal(await offers.count(), 5);
+  await eventually(async () => assert.equal(await offers.count(), 5));
   const chosen = await titleOf(offers.nth(2));
   await button(offers.nth(2), `Pick this: ${chosen}`).click();
   await seeText(pickOf(page, 'lunch'), chosen);

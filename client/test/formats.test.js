@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { screen } from '@testing-library/react-native';
 import Database from 'better-sqlite3';
@@ -9,11 +10,17 @@ import firstRecords from './fixtures/format-1.json';
 import { launchApp, openTab, setClock } from './support/phone';
 import { disk } from './support/sqlite';
 
+const folder = mkdtempSync(join(tmpdir(), 'formats-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
 test('a database of the first format opens whole', async () => {
-  disk.database = new Database(readFileSync(join(__dirname, 'fixtures/format-1.db')));
+  const file = join(folder, 'kitchen.db');
+  copyFileSync(join(__dirname, 'fixtures/format-1.db'), file);
+  disk.database = new Database(file);
   setClock('2027-03-09T07:30');
   useDevice.setState({ language: 'en', stage: 'done' });
   await openStorage();
+  expect(disk.database.pragma('journal_mode', { simple: true })).toBe('wal');
 
   for (const [table, records] of Object.entries(firstRecords)) {
     expect(recordsOf(table)).toHaveLength(records.length);

@@ -16,12 +16,18 @@ const rateOf = ({ entry: { item, code }, relation }, need) => {
 };
 
 // The lead food's batches go first, soonest first; then the other sources in their turn.
-const inOrderOfUse = (sources) => {
-  if (sources.length < 2) return sources;
+const sortForUse = (sources) => {
   const turnOf = ({ entry, turn }) =>
     entry.code === sources[0].entry.code ? -100 : Math.round(turn / 10);
   const dueOf = ({ entry }) => entry.daysLeft ?? Number.MAX_SAFE_INTEGER;
   return [...sources].sort((a, b) => turnOf(a) - turnOf(b) || dueOf(a) - dueOf(b));
+};
+
+// Hundreds of recipes draw on the same onions.
+const orders = new WeakMap();
+const inOrderOfUse = (sources) => {
+  if (sources.length < 2) return sources;
+  return orders.get(sources) ?? orders.set(sources, sortForUse(sources)).get(sources);
 };
 
 /**

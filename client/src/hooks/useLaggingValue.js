@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const LAG_MS = 60;
+const LAG_MS = 120;
 
 /**
  * Follows `value` a moment later. React's own deferring won't do for a list's data: FlashList

@@ -1,16 +1,17 @@
 import { SLOTS, pickMeals } from '@meal-planner/kitchen';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { candidatesOf, looserWishes } from '../store/candidates';
 import { useToday } from '../store/clock';
 import { restingDishes, useDayChoices } from '../store/dayChoices';
 import { useIdeas } from '../store/ideas';
-import { useCookingHistory } from '../store/meals';
-import { usePreferences } from '../store/preferences';
+import { cookingHistoryOf } from '../store/meals';
 import { useSheet } from '../store/sheet';
 import { useRecords } from '../store/tables';
 import { useAssessor } from './useAssessor';
 import { useHeldValue } from './useHeldValue';
 import { useIdeasRefresh } from './useIdeasRefresh';
+import { useVisibleRecords } from './useVisibleRecords';
 import { useWords } from './useWords';
 
 const blockerOf = (slot, cache, assess, wish) =>
@@ -24,13 +25,14 @@ const blockerOf = (slot, cache, assess, wish) =>
 export const useTodaysMeals = (isTouched) => {
   const { language } = useWords();
   const today = useToday();
-  const preferences = usePreferences();
   const wish = useIdeas((ideas) => ideas.wish);
-  const { items, stock, assess } = useAssessor();
+  const { items, preferences, stock, assess } = useAssessor();
   const { chosen, dismissed } = useDayChoices(today);
-  const history = useCookingHistory();
+  const logged = useVisibleRecords('meals');
+  const history = useMemo(() => cookingHistoryOf(logged), [logged]);
 
-  const isHeld = useSheet(({ sheet }) => sheet !== null) || isTouched;
+  const isFocused = useIsFocused();
+  const isHeld = useSheet(({ sheet }) => isFocused && sheet !== null) || isTouched;
   const recipes = useHeldValue(useRecords('recipes'), isHeld);
   const suggestions = useHeldValue(useRecords('suggestions'), isHeld);
 

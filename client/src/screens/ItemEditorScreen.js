@@ -1,12 +1,17 @@
 import { splitEntries } from '@meal-planner/kitchen';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import ActionRow from '../components/common/ActionRow';
 import Button from '../components/common/Button';
 import Card from '../components/common/Card';
 import IconButton from '../components/common/IconButton';
 import LeaveGuard from '../components/common/LeaveGuard';
 import Page from '../components/common/Page';
-import { addDrafts, deleteItem, isCookedWith } from '../components/inventory/itemActions';
+import {
+  addDrafts,
+  confirmChange,
+  deleteItem,
+  isCookedWith,
+} from '../components/inventory/itemActions';
 import ItemFields from '../components/inventory/ItemFields';
 import NameField from '../components/inventory/NameField';
 import UsedUpSheet, { askIfUsedUp } from '../components/inventory/UsedUpSheet';
@@ -18,13 +23,15 @@ import { editItem } from '../store/inventory';
 import { openSheet } from '../store/sheet';
 import { recordOf } from '../store/tables';
 import { finish, goBack, goTo, replaceWith } from '../utils/navigate';
+import { nextPaint } from '../utils/nextPaint';
 
 const ItemEditorScreen = ({ route }) => {
   const t = useWords();
   const nameInput = useRef(null);
   const [item] = useState(() => recordOf('inventory', route.params?.id));
   const form = useItemForm(item);
-  const entries = item ? [] : splitEntries(form.values.name, t.language);
+  const typed = form.values.name;
+  const entries = useMemo(() => (item ? [] : splitEntries(typed, t.language)), [item, typed, t]);
   const isList = entries.length > 1;
 
   const addAndStay = async (draft) => {
@@ -37,8 +44,10 @@ const ItemEditorScreen = ({ route }) => {
   const saveEdit = async (draft) => {
     const saved = await editItem(item.id, draft);
     if (!saved) return;
+    if (!askIfUsedUp(saved)) confirmChange(saved);
+    // Going back takes longer to draw, so the answer shows first.
+    await nextPaint();
     finish();
-    askIfUsedUp(saved);
   };
   const reviewList = () => goTo('PastedList', { entries });
   const submit = isList ? reviewList : () => form.submit(item ? saveEdit : addAndStay);
@@ -73,7 +82,7 @@ const ItemEditorScreen = ({ route }) => {
         </>
       }
     >
-      {form.isChanged && <LeaveGuard />}
+      <LeaveGuard isOn={form.isChanged} />
       <Card>
         <NameField
           form={form}

@@ -15,6 +15,7 @@ import { deleteMeal, saveMeal } from '../store/meals';
 import { recordOf } from '../store/tables';
 import { showToast } from '../store/toast';
 import { finish, goBack } from '../utils/navigate';
+import { nextPaint } from '../utils/nextPaint';
 
 const MealEditorScreen = ({ route }) => {
   const t = useWords();
@@ -22,8 +23,9 @@ const MealEditorScreen = ({ route }) => {
   const [isPicking, setPicking] = useState(false);
   const form = useMealForm(meal);
 
-  const leaveSaying = (message) => {
+  const leaveSaying = async (message) => {
     showToast(message);
+    await nextPaint();
     finish();
   };
   const save = () =>
@@ -63,7 +65,7 @@ const MealEditorScreen = ({ route }) => {
         <Button title={t('common.save')} disabled={isPicking} onPress={save} style={layout.fill} />
       }
     >
-      {form.isChanged && <LeaveGuard />}
+      <LeaveGuard isOn={form.isChanged} />
       <MealFields form={form} isNew={!meal} />
       <Card>
         <PhotoField

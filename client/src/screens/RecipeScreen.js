@@ -10,13 +10,14 @@ import StepsCard from '../components/recipe/StepsCard';
 import { useStock } from '../hooks/useStock';
 import { useWords } from '../hooks/useWords';
 import { useLikes } from '../store/likes';
+import { usePreferences } from '../store/preferences';
 import { useRecords } from '../store/tables';
 import { goBack } from '../utils/navigate';
 
 const RecipeScreen = ({ route }) => {
   const t = useWords();
   const { recipe, slot, mood } = route.params;
-  const stock = useStock(useRecords('inventory'));
+  const stock = useStock(useRecords('inventory'), usePreferences());
   const like = useLikes().get(recipe.id);
   const [servings, setServings] = useState(recipe.servings);
 

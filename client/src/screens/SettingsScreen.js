@@ -16,7 +16,7 @@ const SettingsScreen = () => {
   const [dislike, setDislike] = useState('');
   return (
     <Page title={t('more.settings')} onBack={goBack}>
-      {dislike.trim() !== '' && <LeaveGuard />}
+      <LeaveGuard isOn={dislike.trim() !== ''} />
       <Card title={t('preferences.language')}>
         <LanguageChips />
       </Card>

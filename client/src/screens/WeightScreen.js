@@ -33,7 +33,7 @@ const WeightScreen = () => {
       onBack={goBack}
       footer={<Button title={t('common.save')} onPress={save} style={layout.fill} />}
     >
-      {values.kg !== '' && <LeaveGuard />}
+      <LeaveGuard isOn={values.kg !== ''} />
       <ReadOnlyNotice />
       <Card>
         <TextField

@@ -38,7 +38,8 @@ export const deleteMeal = async (id) => {
   return saved;
 };
 
-const historyOf = rememberLast((meals) => {
+/** By recipe id: how many `times` it was cooked, and the day it was last (`lastOn`). */
+export const cookingHistoryOf = rememberLast((meals) => {
   const latest = new Map();
   for (const { recipeId, eatenAt } of meals) {
     if (!recipeId) continue;
@@ -50,5 +51,4 @@ const historyOf = rememberLast((meals) => {
   );
 });
 
-/** By recipe id: how many `times` it was cooked, and the day it was last (`lastOn`). */
-export const useCookingHistory = () => historyOf(useRecords('meals'));
+export const useCookingHistory = () => cookingHistoryOf(useRecords('meals'));

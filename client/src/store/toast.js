@@ -9,7 +9,11 @@ export const showToast = (message, { tone = 'good', action } = {}) =>
 
 export const hideToast = () => useToast.setState({ toast: null });
 
-export const withdrawAction = () => useToast.getState().toast?.action && hideToast();
+/** Hides a toast that offers an action, unless another is just about to take its place. */
+export const withdrawAction = () => {
+  const { toast } = useToast.getState();
+  if (toast?.action) setTimeout(() => useToast.getState().toast === toast && hideToast());
+};
 
 /** Confirms a change that `commit` saved, and offers to take it back. */
 export const showUndoToast = (message, { undo }) =>

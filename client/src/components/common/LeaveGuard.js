@@ -1,14 +1,19 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { useIdleValue } from '../../hooks/useIdleValue';
 import { useWords } from '../../hooks/useWords';
 import { leaveBy } from '../../utils/navigate';
 import { askQuestion } from './QuestionSheet';
 
-/** While it is on a screen, that screen asks before it closes, unless it is left with `finish`. */
-const LeaveGuard = () => {
+const STAND_DOWN_MS = 400;
+
+/** While `isOn`, its screen asks before it closes, unless it is left with `finish`. */
+const LeaveGuard = ({ isOn }) => {
   const t = useWords();
-  usePreventRemove(true, ({ data: { action } }) => {
+  // Standing down makes the navigator render, so it waits until the save has shown.
+  const isWatching = useIdleValue(isOn, isOn, STAND_DOWN_MS);
+  usePreventRemove(Boolean(isWatching), ({ data: { action } }) => {
     const leave = () => leaveBy(action);
-    if (action.isSettled) return leave();
+    if (action.isSettled || !isOn) return leave();
     return askQuestion({
       title: t('common.discardQuestion'),
       answers: [

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../constants/layout';
 import { corners, durations, palette, sizes, space } from '../../constants/tokens';
 import { useBackKey } from '../../hooks/useBackKey';
+import { useIdleValue } from '../../hooks/useIdleValue';
 import { useWords } from '../../hooks/useWords';
 import { closeSheet, useSheet } from '../../store/sheet';
 import IconButton from './IconButton';
@@ -71,9 +72,12 @@ const Sheet = ({ children }) => {
 /** Shows the sheet that `openSheet` asked for, over its children. */
 const SheetHost = ({ children }) => {
   const sheet = useSheet((state) => state.sheet);
+  const isOpen = sheet !== null;
+  // Going inert restyles the whole page, so it waits until the sheet is up.
+  const isInert = useIdleValue(isOpen, !isOpen, durations.slide);
   return (
     <>
-      <View aria-hidden={Boolean(sheet)} inert={Boolean(sheet)} style={layout.fill}>
+      <View aria-hidden={isOpen} inert={isInert} style={layout.fill}>
         {children}
       </View>
       {sheet && (

@@ -43,7 +43,7 @@ const DraftReview = ({ starts, estimate, source, header }) => {
         />
       }
     >
-      {lines.length > 0 && <LeaveGuard />}
+      <LeaveGuard isOn={lines.length > 0} />
       <RowList
         ref={list}
         data={lines}

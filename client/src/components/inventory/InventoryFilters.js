@@ -1,7 +1,7 @@
-import { PLACES } from '@meal-planner/kitchen';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { useWords } from '../../hooks/useWords';
+import { SEGMENTS } from '../../utils/narrowInventory';
 import Chip from '../common/Chip';
 import Segments from '../common/Segments';
 
@@ -10,8 +10,11 @@ const SUMMARIES = [
   { band: 'expired', key: 'inventory.expired', tone: 'bad', icon: 'alert-circle-outline' },
 ];
 
-/** The place segments, and the summary of what is due, whose chips narrow the list. */
-const InventoryFilters = ({ view }) => {
+/**
+ * The place segments, and the summary of what is due, whose chips narrow the list. Any children
+ * cover the segments, so that the list below keeps its size.
+ */
+const InventoryFilters = ({ view, children }) => {
   const t = useWords();
   const { counts } = view;
   const { place, band, ids } = view.filter;
@@ -20,16 +23,25 @@ const InventoryFilters = ({ view }) => {
   );
   return (
     <>
-      <Segments
-        label={t('item.place')}
-        value={place}
-        onChange={view.showPlace}
-        options={['all', ...PLACES].map((value) => ({
-          value,
-          title: t(`places.${value}`),
-          detail: counts[value],
-        }))}
-      />
+      <View>
+        <View
+          aria-hidden={Boolean(children)}
+          inert={Boolean(children)}
+          style={children && styles.covered}
+        >
+          <Segments
+            label={t('item.place')}
+            value={place}
+            onChange={view.showPlace}
+            options={SEGMENTS.map((value) => ({
+              value,
+              title: t(`places.${value}`),
+              detail: counts[value],
+            }))}
+          />
+        </View>
+        {children && <View style={styles.cover}>{children}</View>}
+      </View>
       {(summaries.length > 0 || ids) && (
         <View style={layout.wrap}>
           {ids && (
@@ -49,5 +61,10 @@ const InventoryFilters = ({ view }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  covered: { opacity: 0 },
+  cover: { position: 'absolute', inset: 0, justifyContent: 'center' },
+});
 
 export default InventoryFilters;

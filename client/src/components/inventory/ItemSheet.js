@@ -40,6 +40,10 @@ const ItemSheet = ({ id }) => {
     setDragged(null);
     if (saved) askIfUsedUp(saved);
   };
+  const remove = () => {
+    closeSheet();
+    return deleteItem(id);
+  };
   const edit = () => {
     closeSheet();
     goTo('ItemEditor', { id });
@@ -86,12 +90,7 @@ const ItemSheet = ({ id }) => {
           />
         )}
         <ActionRow icon="create-outline" title={t('common.edit')} onPress={edit} />
-        <ActionRow
-          icon="trash-outline"
-          tone="bad"
-          title={t('common.delete')}
-          onPress={async () => (await deleteItem(id)) && closeSheet()}
-        />
+        <ActionRow icon="trash-outline" tone="bad" title={t('common.delete')} onPress={remove} />
       </View>
     </>
   );

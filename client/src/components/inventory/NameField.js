@@ -54,8 +54,8 @@ const NameField = ({ form, isNew, isList, inputRef, onSubmit }) => {
         enterKeyHint="done"
         onSubmitEditing={onSubmit}
       />
-      {offers.length > 0 && !isPicked && (
-        <ChipStrip>
+      {isNew && (
+        <ChipStrip isPutAway={offers.length === 0 || isPicked}>
           <FoodChips foods={offers} onPick={pick} />
         </ChipStrip>
       )}

@@ -31,6 +31,14 @@ export const addDrafts = async (drafts, source) => {
   return saved;
 };
 
+/** Confirms a saved change to an item, with where it now is and until when. */
+export const confirmChange = (saved) => {
+  const t = currentTranslator();
+  const [item] = saved.changes.inventory?.put ?? [];
+  if (item)
+    showUndoToast(t('item.changed', { name: item.name, facts: placeAndDate(t, item) }), saved);
+};
+
 export const deleteItem = async (id) => {
   const name = recordOf('inventory', id)?.name;
   const saved = name && (await removeItems([id]));
@@ -45,13 +53,7 @@ const changeWithDate = (item, fields, proposed) => {
     const saved = await editItem(item.id, { ...fields, ...dated });
     if (!saved) return;
     closeSheet();
-    showUndoToast(
-      t('item.changed', {
-        name: item.name,
-        facts: placeAndDate(t, { ...item, ...fields, ...dated }),
-      }),
-      saved,
-    );
+    confirmChange(saved);
   };
   if (proposed === item.expiresOn) return save({});
   const estimate = { expiresOn: proposed, expiryEstimated: true };

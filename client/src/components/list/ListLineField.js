@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { space } from '../../constants/tokens';
@@ -53,4 +54,4 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.snug, marginHorizontal: space.md },
 });
 
-export default ListLineField;
+export default memo(ListLineField);

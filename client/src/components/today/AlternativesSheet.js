@@ -1,4 +1,5 @@
 import { differencesFrom } from '@meal-planner/kitchen';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../constants/layout';
 import { useWords } from '../../hooks/useWords';
@@ -10,9 +11,12 @@ import Button from '../common/Button';
 import Words from '../common/Words';
 import DishCard from '../recipe/DishCard';
 
+const FIRST_SCREENFUL = 3;
+
 const AlternativesSheet = ({ meal, mood }) => {
   const t = useWords();
   const { slot, pick, alternatives } = meal;
+  const drawn = useDeferredValue(alternatives, alternatives.slice(0, FIRST_SCREENFUL));
   const reopen = () => openSheet(AlternativesSheet, { meal, mood });
   const choose = async ({ id }) => (await chooseDish(slot, id)) && closeSheet();
   const differenceOf = (alternative) =>
@@ -28,7 +32,7 @@ const AlternativesSheet = ({ meal, mood }) => {
         <Words variant="title">{t(`today.alternativesFor.${slot}`)}</Words>
         {pick && <Words muted>{t('today.comparedWith', { title: pick.recipe.title })}</Words>}
       </View>
-      {alternatives.map((alternative) => (
+      {drawn.map((alternative) => (
         <DishCard
           key={alternative.recipe.id}
           assessment={alternative}

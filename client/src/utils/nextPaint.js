@@ -1,0 +1,3 @@
+/** Settles once what has been rendered so far is on the screen. */
+export const nextPaint = () =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
