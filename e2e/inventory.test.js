@@ -105,6 +105,7 @@ browserTest(
     await field(page, 'Find or add food').fill('0 eggs');
     await seeText(page, 'Enter more than 0');
     await button(page, 'Clear').click();
+    await radio(page, 'Pantry, 1').click();
     await expectRows(page, /^Bread/);
   },
 );

@@ -22,18 +22,18 @@ export const useInventoryView = (items, today, reminded) => {
   const listed = useHeldValue(items, areRowsBehind);
   const { place, band, text, ids } = useHeldValue(filter, areRowsBehind);
   const usual = useMemo(() => ({ items: listed, today, band, ids }), [listed, today, band, ids]);
-  // Text is looked for in every place.
+  // Only All looks for the text, so the other segments have nothing to redraw.
   const found = useMemo(() => text.trim() && { items: listed, today, text }, [listed, today, text]);
 
   const change = (fields) => setFilter((current) => ({ ...current, ids: null, ...fields }));
   return {
     filter,
     counts: useMemo(() => countItems(items, filter.place, today), [items, filter.place, today]),
-    shownSegment: found ? 'all' : place,
+    shownSegment: place,
     listingOf: (segment) => (segment === 'all' && found) || usual,
     showPlace: (place) => change({ place }),
     showBand: (band) => change({ band, text: '' }),
-    showText: (text) => change({ text, band: null }),
+    showText: (text) => setFilter({ ...EVERYTHING, text }),
     showEverything: useCallback(() => setFilter(EVERYTHING), []),
   };
 };

@@ -10,7 +10,7 @@ import {
   addDrafts,
   confirmChange,
   deleteItem,
-  isCookedWith,
+  leadsToDishes,
 } from '../components/inventory/itemActions';
 import ItemFields from '../components/inventory/ItemFields';
 import NameField from '../components/inventory/NameField';
@@ -91,7 +91,7 @@ const ItemEditorScreen = ({ route }) => {
           inputRef={nameInput}
           onSubmit={submit}
         />
-        {item && isCookedWith(item) && (
+        {item && leadsToDishes(item) && (
           <ActionRow
             icon="bulb-outline"
             tone="soon"

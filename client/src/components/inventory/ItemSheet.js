@@ -1,10 +1,4 @@
-import {
-  PLACES,
-  daysLeftOf,
-  formatAmount,
-  quantityAtShare,
-  shareLeftOf,
-} from '@meal-planner/kitchen';
+import { PLACES, formatAmount, quantityAtShare, shareLeftOf } from '@meal-planner/kitchen';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../constants/layout';
@@ -20,7 +14,7 @@ import FoodArt from '../common/FoodArt';
 import Words from '../common/Words';
 import AmountSlider from './AmountSlider';
 import ExpiryBadge from './ExpiryBadge';
-import { deleteItem, findDishesWith, isCookedWith, moveItem, openItem } from './itemActions';
+import { deleteItem, findDishesWith, leadsToDishes, moveItem, openItem } from './itemActions';
 import { askIfUsedUp } from './UsedUpSheet';
 
 const moveKeyOf = (from, to) =>
@@ -65,7 +59,7 @@ const ItemSheet = ({ id }) => {
         onSettle={saveShare}
       />
       <View>
-        {isCookedWith(item) && daysLeftOf(item, today) >= 0 && (
+        {leadsToDishes(item) && (
           <ActionRow
             icon="bulb-outline"
             tone="soon"

@@ -1,4 +1,9 @@
-import { afterOpening, describeIngredient, expiryAfterMove } from '@meal-planner/kitchen';
+import {
+  afterOpening,
+  daysLeftOf,
+  describeIngredient,
+  expiryAfterMove,
+} from '@meal-planner/kitchen';
 import { currentDay } from '../../store/clock';
 import { currentTranslator } from '../../store/device';
 import { addItems, editItem, removeItems } from '../../store/inventory';
@@ -84,6 +89,9 @@ export const openItem = (item) => {
 /** False for what no recipe takes: an unknown food, leftovers, or household goods. */
 export const isCookedWith = ({ ingredientCode: code }) =>
   code !== null && code !== 'leftovers' && describeIngredient(code)?.section !== 'household';
+
+/** Whether to offer dishes for an item: never for one past its date. */
+export const leadsToDishes = (item) => isCookedWith(item) && daysLeftOf(item, currentDay()) >= 0;
 
 /** Only the food's code goes to Search, and so to the server: never the cook's name for it. */
 export const findDishesWith = (code) => {
