@@ -17,7 +17,7 @@ export const useInventoryView = (items, today, reminded) => {
     setFilter({ ...EVERYTHING, ids: reminded ?? null });
   }
 
-  // The field and its offers answer a key first; the rows follow.
+  // The field and its offers answer a key first; the rows and counts follow.
   const areRowsBehind = useLaggingValue(filter.text) !== filter.text;
   const listed = useHeldValue(items, areRowsBehind);
   const { place, band, text, ids } = useHeldValue(filter, areRowsBehind);
@@ -28,7 +28,7 @@ export const useInventoryView = (items, today, reminded) => {
   const change = (fields) => setFilter((current) => ({ ...current, ids: null, ...fields }));
   return {
     filter,
-    counts: useMemo(() => countItems(items, filter.place, today), [items, filter.place, today]),
+    counts: useMemo(() => countItems(listed, place, today), [listed, place, today]),
     shownSegment: place,
     listingOf: (segment) => (segment === 'all' && found) || usual,
     showPlace: (place) => change({ place }),

@@ -16,9 +16,14 @@ const viewOf = (table, navigation) => {
   };
 };
 
-/** A table's records for a screen. While the screen is out of sight they stand still, and cost nothing. */
-export const useVisibleRecords = (table) => {
+const whole = (records) => records;
+
+/**
+ * A table's records for a screen, or what `select` makes of them. While the screen is out of sight
+ * they stand still, and cost nothing.
+ */
+export const useVisibleRecords = (table, select = whole) => {
   const navigation = useNavigation();
   const { subscribe, read } = useMemo(() => viewOf(table, navigation), [table, navigation]);
-  return useSyncExternalStore(subscribe, read);
+  return useSyncExternalStore(subscribe, () => select(read()));
 };

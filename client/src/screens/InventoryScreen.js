@@ -14,10 +14,10 @@ import { openSheet } from '../store/sheet';
 
 const InventoryScreen = ({ route }) => {
   const t = useWords();
-  const items = useVisibleRecords('inventory');
   // The grid of common foods stays while the cook taps through it.
   const [isStocking, setStocking] = useState(false);
-  const showsGrid = items.length === 0 || isStocking;
+  const items = useVisibleRecords('inventory', (all) => (isStocking || all.length === 0) && all);
+  const showsGrid = Boolean(items);
   useOnBlur(() => setStocking(false));
 
   const finish = showsGrid && items.length > 0 && (
@@ -52,7 +52,7 @@ const InventoryScreen = ({ route }) => {
           <CommonFoodsGrid items={items} onTap={() => setStocking(true)} />
         </>
       ) : (
-        <InventoryList items={items} reminded={route.params?.reminded} />
+        <InventoryList reminded={route.params?.reminded} />
       )}
     </Page>
   );

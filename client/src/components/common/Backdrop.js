@@ -16,15 +16,10 @@ const circles = CIRCLE_PLACES.map((place, at) => ({
 }));
 
 const Backdrop = ({ children }) => (
-  <LinearGradient
-    colors={palette.backdrop}
-    start={{ x: 0, y: 0 }}
-    end={{ x: 1, y: 1 }}
-    style={styles.page}
-  >
+  <View style={styles.page}>
     {decoration}
     {children}
-  </LinearGradient>
+  </View>
 );
 
 const styles = StyleSheet.create({
@@ -34,11 +29,16 @@ const styles = StyleSheet.create({
 });
 
 const decoration = (
-  <View style={styles.decoration}>
+  <LinearGradient
+    colors={palette.backdrop}
+    start={{ x: 0, y: 0 }}
+    end={{ x: 1, y: 1 }}
+    style={styles.decoration}
+  >
     {circles.map((circle) => (
       <View key={circle.width} style={[styles.circle, circle]} />
     ))}
-  </View>
+  </LinearGradient>
 );
 
 export default Backdrop;

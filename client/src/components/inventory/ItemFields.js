@@ -1,4 +1,5 @@
 import { estimateExpiry, expiryAfterMove, formatAmount, shareLeftOf } from '@meal-planner/kitchen';
+import { memo, useDeferredValue } from 'react';
 import { useWords } from '../../hooks/useWords';
 import { useToday } from '../../store/clock';
 import Card from '../common/Card';
@@ -14,8 +15,7 @@ const dateOnOffer = ({ ingredientCode, location }, item, today) => {
   return location === 'freezer' ? estimateExpiry(ingredientCode, location, today) : null;
 };
 
-/** The editor's fields after the name. `item` is the stored item, when one is being edited. */
-const ItemFields = ({ form, item, onUsedUp }) => {
+const Fields = ({ form, item, onUsedUp }) => {
   const t = useWords();
   const today = useToday();
   const { draft, values } = form;
@@ -58,6 +58,17 @@ const ItemFields = ({ form, item, onUsedUp }) => {
       </Card>
     </>
   );
+};
+
+const HeldFields = memo(Fields, (_, { isHeld }) => isHeld);
+
+/**
+ * The editor's fields after the name, which they follow once its key has shown. `item` is the
+ * stored item, when one is being edited.
+ */
+const ItemFields = (props) => {
+  const { name } = props.form.values;
+  return <HeldFields {...props} isHeld={useDeferredValue(name) !== name} />;
 };
 
 export default ItemFields;
