@@ -58,7 +58,7 @@ export const amountGrammar = once(() => {
     andHalf: sticky('半| 반(?![가-힣])| (?:and (?:a half|1/2|½)|et demie?|y medi[oa])(?![a-z])'),
     and: sticky(',? (?:(?:and|et|y) )?|'),
     decimals: sticky('(\\d{1,3}| \\d{3})(?=$|[ ,)])'),
-    each: sticky(` ?${anyOf(eachWords)}(?![a-z])`),
+    each: sticky(` ?(?!${anyOf(unitsInNames)})${anyOf(eachWords)}(?![a-z])`),
     times: sticky(` ?${TIMES}(?![a-z]) ?`),
     open: sticky(' ?\\(| (?=\\d)'),
     close: sticky('\\)'),

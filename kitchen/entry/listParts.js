@@ -1,6 +1,7 @@
 import { isThing } from '../names/findHead.js';
 import { isKindOf } from '../names/foodGroups.js';
 import { readName } from '../names/matchIngredient.js';
+import { LIMITS } from '../terms.js';
 import { readEntry } from './readEntry.js';
 
 /** A separator as `String.split` keeps it. One within brackets belongs to a note. */
@@ -28,8 +29,11 @@ export const gatherParts = (pieces, language, belongs) => {
   for (let at = 0; at < pieces.length; at += 2) {
     let part = { ...readPart(pieces[at], language), separator: pieces[at - 1] };
     while (parts.length > 0 && belongs(part, parts.at(-1))) {
-      const { text, separator } = parts.pop();
-      part = { ...readPart(text + part.separator + part.text, language), separator };
+      const before = parts.pop();
+      const text = before.text + part.separator + part.text;
+      // Only so much of a name is read, so more of it changes nothing.
+      const read = before.text.length < LIMITS.nameLength ? readPart(text, language) : before;
+      part = { ...read, text, separator: before.separator };
     }
     parts.push(part);
   }

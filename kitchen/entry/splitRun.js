@@ -1,5 +1,5 @@
 import { isThing } from '../names/findHead.js';
-import { isKindOf } from '../names/foodGroups.js';
+import { among, isKindOf } from '../names/foodGroups.js';
 import { matchIngredient, readName } from '../names/matchIngredient.js';
 import { LIMITS } from '../terms.js';
 import { findAmounts } from './findAmounts.js';
@@ -10,6 +10,19 @@ const CJK = /[ぁ-ヺ\u3400-\u9fff가-힣]/;
 const MARK = separatorOf('[・･·|+＋]|(?<!\\bw|\\d)[/／]|(?<=\\d)[/／](?!\\d)');
 const AND = separatorOf('\\s(?:and|&|et|y|e)\\s|[と和]|(?:이?랑|하고|[와과])\\s');
 const SPACE = separatorOf('\\s+');
+
+const isMeat = among('@meat');
+const isNamedByFilling = among('@ready @desserts black_tea green_tea herbal_tea');
+
+/** After a meat, もも is its thigh and no peach. */
+const isCutOf = (part, before) =>
+  isMeat(before.code) && before.quantity === null && part.things[0]?.isPart && !isMeat(part.code);
+
+/** "김치 참치 볶음밥" and "抹茶 ミルク アイス" are one thing each, with what is in it. */
+const isOneDish = (parts) =>
+  parts.length === 3 &&
+  isNamedByFilling(parts[2].code) &&
+  parts.slice(0, 2).every(({ code, quantity }) => quantity === null && !isNamedByFilling(code));
 
 const isWithinOne = (part, before, language) => {
   const both = before.text + part.separator + part.text;
@@ -43,9 +56,9 @@ const splitAt = (separator, run) => {
     !part.name ||
     !before.name ||
     isWithinOne(part, before, language) ||
-    (separator === SPACE && (before.isOnlyWords || narrows(part, before)));
+    (separator === SPACE && (before.isOnlyWords || narrows(part, before) || isCutOf(part, before)));
   const parts = gatherParts(pieces, language, belongs);
-  if (parts.length === 1) return null;
+  if (parts.length === 1 || (separator === SPACE && isOneDish(parts))) return null;
   const inner = parts.map((part) =>
     separator === MARK ? splitAt(AND, { ...run, text: part.text, isInList: true }) : null,
   );

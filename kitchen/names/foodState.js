@@ -1,5 +1,5 @@
 import { FORMS } from '../data/words/foodRules.js';
-import { LASTING, MEALS, RAW_CUTS, STATE_WORDS } from '../data/words/states.js';
+import { MEALS, SOLD_ROASTED, STATE_WORDS } from '../data/words/states.js';
 import { LIMITS, dataKeyOf } from '../terms.js';
 import { lineageOf } from '../vocabulary.js';
 import { among } from './foodGroups.js';
@@ -9,7 +9,8 @@ import { inForm } from './refineHead.js';
 import { isLatin, languagesOf, unitsOf } from './spelling.js';
 
 const STATES = Object.keys(STATE_WORDS);
-const isSoldRoasted = among(`${LASTING} ${RAW_CUTS}`);
+const isSoldRoasted = among(SOLD_ROASTED);
+const isCannedCooked = among('@pulses @preserves');
 const isHousehold = among('@household');
 
 const statesByKey = perLanguage(
@@ -29,33 +30,46 @@ const isMeant = (phrase, before, after, language) => {
   return isLatin(language) || phrase.size > 1 || !isInsideWord;
 };
 
-const keyOfUnits = (units) => units.map(({ key }) => key).join('');
+const phrasesIn = (text, language) => phrasesOf(unitsOf(text, language), text, lexiconOf(language));
 
-const isFoodName = (text, language) =>
-  lexiconOf(language).entriesOf(keyOfUnits(unitsOf(text, language)))[0]?.code;
+/** 鯖水煮 is a can in Japanese, though it reads as cooked in Chinese. */
+const isInForeignName = ({ key }, text, language) =>
+  languagesOf(text)
+    .filter((other) => other !== language)
+    .flatMap((other) => phrasesIn(text, other))
+    .some((phrase) => phrase.code && phrase.key !== key && phrase.key.includes(key));
 
-const statesIn = (text, language) => {
+const statesIn = (text, code, language) => {
   const states = statesByKey(language);
-  const units = unitsOf(text, language);
-  const letters = keyOfUnits(units);
+  const letters = unitsOf(text, language).reduce((all, { key }) => all + key, '');
   // Most names have no such word, and are spared the building of another language's lexicon.
   if (![...states.keys()].some((key) => letters.includes(key))) return [];
-  const phrases = phrasesOf(units, text, lexiconOf(language));
-  return phrases
-    .filter((phrase, at) => isMeant(phrase, phrases[at - 1], phrases[at + 1], language))
-    .flatMap(({ key }) => states.get(key) ?? []);
+  const phrases = phrasesIn(text, language);
+  if (phrases.length === 1 && phrases[0].code) return [];
+  const roles = phrases.map(({ role }) => role);
+  const isAsSold = (state, at) =>
+    (state === 'roasted' && isSoldRoasted(code)) ||
+    (state === 'cooked' && roles.includes('canned') && isCannedCooked(code)) ||
+    // Pasta "para cocido" or "aux œufs frais" is dry.
+    (state === 'cooked' && roles[at - 1] === 'for' && at === roles.length - 1) ||
+    (state === 'fresh' && roles.slice(0, at).includes('with'));
+  return phrases.flatMap((phrase, at) => {
+    const state = states.get(phrase.key);
+    const counts =
+      state &&
+      isMeant(phrase, phrases[at - 1], phrases[at + 1], language) &&
+      !isAsSold(state, at) &&
+      !isInForeignName(phrase, text, language);
+    return counts ? state : [];
+  });
 };
 
 /** The state of words/states.js that a name, in any language, gives the food `code`; or null. */
 export const stateOf = (name, code) => {
   if (!name || isHousehold(code)) return null;
   const text = name.slice(0, LIMITS.nameLength);
-  const languages = languagesOf(text);
-  const named = languages.flatMap((language) => statesIn(text, language));
-  // 鯖水煮 is a can in Japanese, though it reads as cooked in Chinese.
-  if (named.length === 0 || languages.some((language) => isFoodName(text, language))) return null;
-  const applies = (state) => named.includes(state) && !(state === 'roasted' && isSoldRoasted(code));
-  return STATES.find(applies) ?? null;
+  const named = languagesOf(text).flatMap((language) => statesIn(text, code, language));
+  return STATES.find((state) => named.includes(state)) ?? null;
 };
 
 /** The code that a kitchen holds a food under: cooked pasta is leftovers, and no pasta to cook. */

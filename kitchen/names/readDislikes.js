@@ -2,7 +2,7 @@ import { ALLERGEN_FOODS } from '../data/dislikeWords.js';
 import { CUISINES, kindOfFood } from '../dishKinds.js';
 import { foodName } from '../vocabulary.js';
 import { among } from './foodGroups.js';
-import { matchIngredient } from './matchIngredient.js';
+import { matchIngredient, readName } from './matchIngredient.js';
 import { isChance, scanFoods, tidyText } from './scanFoods.js';
 
 // Whoever avoids stew or toast means the dish, not the can or the bread.
@@ -85,6 +85,16 @@ const readRun = (run, text, language) => {
   );
 };
 
+/** A digit or a dot parts a list, but not a name that has one: "5 spice", "E220", "red 40". */
+const readAsOneName = (part, terms, language) => {
+  if (!/[\d・]/.test(part)) return null;
+  const [name, ...others] = readName(part, language).phrases;
+  if (name?.code && others.length === 0) return [name.code];
+  const isLabel = /^\s*[a-z]+[ -]?\d+[a-z]?\s*$/i.test(part);
+  const namesFood = terms.some(({ codes, allergen, kind }) => codes || allergen || kind);
+  return isLabel && !namesFood ? [part.trim()] : null;
+};
+
 /**
  * What a typed list to avoid comes to: `dislikes`, each a food's code or else the cook's own words;
  * and the `allergens` that it names. Every food that is named is avoided, even after "except".
@@ -94,7 +104,9 @@ export const readDislikes = (typed, language) => {
   // Each part may be in a language of its own.
   const parts = text.split(/[,;、。\n]/).map((part) => {
     const terms = joinUnknown(scanFoods(part, language), part);
-    const dislikes = runsOf(terms).flatMap((run) => readRun(run, part, language));
+    const dislikes =
+      readAsOneName(part, terms, language) ??
+      runsOf(terms).flatMap((run) => readRun(run, part, language));
     const allergens = terms.flatMap(({ allergen }) => allergen ?? []);
     return { allergens, dislikes };
   });

@@ -57,7 +57,8 @@ const asOpened = (keeping, { code, opened }) => {
 };
 
 const asCooked = (keeping, food) => ({
-  place: 'fridge',
+  // Ice cream doesn't last a day in a fridge, whoever made it.
+  place: keeping.fridge === 0 ? keeping.place : 'fridge',
   pantry: 0,
   fridge: Math.min(asOpened(keeping, food).fridge, COOKED_DAYS),
   freezer: Math.min(keeping.freezer, FROZEN_DAYS),

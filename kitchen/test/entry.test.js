@@ -291,6 +291,7 @@ splits(
   chicken and mushroom soup
   one and a half lemons
   beef/pork mince
+  garlic and herb cream cheese
   lemon garlic chicken
   yogurt: strawberry
   milk: 2 l`,
@@ -318,6 +319,8 @@ splits(
   卵・牛乳・玉ねぎ = 卵 | 牛乳 | 玉ねぎ
   卵 10個 牛乳 1本 = 卵 10個 | 牛乳 1本
   さといもとにんじん = さといも | にんじん
+  鶏肉 もも 卵 牛乳 = 鶏肉 もも | 卵 | 牛乳
+  抹茶 ミルク アイス
   国産 豚肉 こま切れ
   バニラ・アイス`,
 );
@@ -330,6 +333,7 @@ splits(
   양파 두 개 대파 한 단 = 양파 두 개 | 대파 한 단
   계란이랑 우유 = 계란 | 우유
   딸기 우유
+  김치 참치 볶음밥
   돼지고기 목살`,
 );
 
@@ -410,4 +414,17 @@ test('any text gives a sound entry', () => {
     assert.ok(splitEntries(typed, language).every((line) => line !== '' && line === line.trim()));
   });
   fc.assert(property, SEEDED);
+});
+
+test('a cut, a blend or a number in a name is read with its food', () => {
+  const codes = {
+    '鶏肉 もも': 'chicken_thigh',
+    '豚肉 もも': 'pork',
+    もも: 'peach',
+    'beef/pork mince': 'ground_meat',
+    'pork/beef mince': 'ground_meat',
+    'tres leches': 'cake',
+    '500克装饰糖': 'sprinkles',
+  };
+  for (const [line, code] of Object.entries(codes)) assert.equal(readEntry(line).code, code, line);
 });

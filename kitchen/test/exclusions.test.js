@@ -155,3 +155,17 @@ test('avoiding a kind of dish hides the dishes of that kind', () => {
   assert.ok(hides('quiche', 'en', { title: 'Leek quiche' }));
   assert.ok(!hides('pie', 'en', { title: 'Chicken pieces' }));
 });
+
+test('a dislike keeps the digits of its name', () => {
+  assertRead('en', {
+    '7up, 5 spice, a1 sauce': 'soft_drink five_spice brown_sauce',
+    'E220, red 40': 'E220 red 40',
+    'kiwi 2': 'kiwi',
+  });
+});
+
+test('a dried herb is avoided fresh too, and tofu in every kind', () => {
+  assert.ok(excludes(readDislikes('dried basil', 'en'), 'basil'));
+  assert.ok(excludes({ dislikes: ['tofu'] }, 'silken tofu'));
+  assert.ok(excludes({ allergens: ['soy'] }, 'silken tofu'));
+});

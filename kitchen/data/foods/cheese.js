@@ -200,7 +200,7 @@ export default {
     days: { fridge: 14 }, opened: { fridge: 10 }, kcal: 350, grams: { cup: 232, piece: 226 }, // SR 01017, FoodKeeper 10
   },
   herb_cream_cheese: {
-    en: 'garlic and herb cheese|Boursin|herb cream cheese', fr: 'fromage ail et fines herbes|Boursin', es: 'queso de untar a las finas hierbas|Boursin',
+    en: 'garlic and herb cheese|Boursin|herb cream cheese|garlic and herb cream cheese', fr: 'fromage ail et fines herbes|Boursin', es: 'queso de untar a las finas hierbas|Boursin',
     ja: 'ブルサン|ハーブクリームチーズ', ko: '허브 크림치즈|부르생', zh: '蒜香奶油奶酪',
     contains: ['cream_cheese', 'garlic', 'parsley', 'chives'], standIns: ['cream_cheese'], section: 'dairy', place: 'fridge', unit: 'g', art: 'white-cheese',
     days: { fridge: 21 }, opened: { fridge: 7 }, kcal: 400, grams: { cup: 232, piece: 150 },

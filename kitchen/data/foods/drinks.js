@@ -173,7 +173,7 @@ export default {
     days: { fridge: 3, freezer: 180 }, kcal: 88, grams: { cup: 254 }, // SR 01057, FoodKeeper 20
   },
   coffee: {
-    en: 'coffee|ground coffee|coffee beans|espresso|decaf', fr: 'café|café moulu|café en grains|expresso|décaféiné', es: 'café|café molido|café en grano|café descafeinado',
+    en: 'coffee|ground coffee|coffee beans|espresso|decaf|french roast|dark roast', fr: 'café|café moulu|café en grains|expresso|décaféiné', es: 'café|café molido|café en grano|café descafeinado',
     ja: 'コーヒー|珈琲|コーヒー豆|レギュラーコーヒー|ドリップコーヒー', ko: '커피|원두|원두커피|드립백', zh: '咖啡|咖啡豆|咖啡粉|挂耳咖啡',
     diluted: true, section: 'pantry', place: 'pantry', unit: 'g', art: 'hot-beverage',
     days: { pantry: 120, freezer: 365 }, opened: { pantry: 30 }, kcal: 2, grams: { cup: 237 }, // FoodKeeper 401

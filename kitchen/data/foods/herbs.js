@@ -1,7 +1,9 @@
-const DRIED = {
+// Whoever avoids the dried herb avoids the fresh one.
+const driedKindOf = (herb) => ({
+  parent: herb, alsoMeans: [herb],
   diluted: true, section: 'pantry', place: 'pantry', unit: 'g',
   days: { pantry: 365 }, // FoodKeeper 236
-};
+});
 
 export default {
   parsley: {
@@ -166,51 +168,51 @@ export default {
   dried_parsley: {
     en: 'dried parsley|parsley flakes', fr: 'persil séché', es: 'perejil seco',
     ja: '乾燥パセリ', ko: '말린 파슬리|파슬리가루', zh: '干欧芹',
-    ...DRIED, parent: 'parsley', kcal: 292,
+    ...driedKindOf('parsley'), kcal: 292,
   },
   dried_basil: {
     en: 'dried basil', fr: 'basilic séché', es: 'albahaca seca',
     ja: '乾燥バジル', ko: '말린 바질', zh: '干罗勒',
-    ...DRIED, parent: 'basil', kcal: 233,
+    ...driedKindOf('basil'), kcal: 233,
   },
   dried_cilantro: {
     en: 'dried cilantro', fr: 'coriandre séchée', es: 'cilantro seco',
     ja: '乾燥パクチー', ko: '말린 고수', zh: '干香菜',
-    ...DRIED, parent: 'cilantro', kcal: 279,
+    ...driedKindOf('cilantro'), kcal: 279,
   },
   dried_mint: {
     en: 'dried mint', fr: 'menthe séchée', es: 'menta seca',
     ja: '乾燥ミント', ko: '말린 민트', zh: '干薄荷',
-    ...DRIED, parent: 'mint', kcal: 285,
+    ...driedKindOf('mint'), kcal: 285,
   },
   dried_dill: {
     en: 'dried dill', fr: 'aneth séché', es: 'eneldo seco',
     ja: '乾燥ディル', ko: '말린 딜', zh: '干莳萝',
-    ...DRIED, parent: 'dill', kcal: 253,
+    ...driedKindOf('dill'), kcal: 253,
   },
   dried_chives: {
     en: 'dried chives', fr: 'ciboulette séchée', es: 'cebollino seco',
     ja: '乾燥チャイブ', ko: '말린 차이브', zh: '干细香葱',
-    ...DRIED, parent: 'chives', kcal: 311,
+    ...driedKindOf('chives'), kcal: 311,
   },
   dried_thyme: {
     en: 'dried thyme', fr: 'thym séché', es: 'tomillo seco',
     ja: '乾燥タイム', ko: '말린 타임', zh: '干百里香',
-    ...DRIED, parent: 'thyme', kcal: 276,
+    ...driedKindOf('thyme'), kcal: 276,
   },
   dried_rosemary: {
     en: 'dried rosemary', fr: 'romarin séché', es: 'romero seco',
     ja: '乾燥ローズマリー', ko: '말린 로즈마리', zh: '干迷迭香',
-    ...DRIED, parent: 'rosemary', kcal: 331,
+    ...driedKindOf('rosemary'), kcal: 331,
   },
   dried_sage: {
     en: 'dried sage', fr: 'sauge séchée', es: 'salvia seca',
     ja: '乾燥セージ', ko: '말린 세이지', zh: '干鼠尾草',
-    ...DRIED, parent: 'sage', kcal: 315,
+    ...driedKindOf('sage'), kcal: 315,
   },
   dried_tarragon: {
     en: 'dried tarragon', fr: 'estragon séché', es: 'estragón seco',
     ja: '乾燥タラゴン', ko: '말린 타라곤', zh: '干龙蒿',
-    ...DRIED, parent: 'tarragon', kcal: 295,
+    ...driedKindOf('tarragon'), kcal: 295,
   },
 };

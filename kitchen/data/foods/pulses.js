@@ -202,8 +202,8 @@ export default {
   silken_tofu: {
     en: 'silken tofu|soft tofu', fr: 'tofu soyeux|tofu mou', es: 'tofu sedoso|tofu suave|tofu blando',
     ja: '絹ごし豆腐|絹豆腐|きぬごしどうふ|きぬどうふ|絹とうふ|おぼろ豆腐', ko: '순두부|연두부', zh: '嫩豆腐|内酯豆腐|南豆腐|绢豆腐|豆花',
-    contains: ['tofu'], standIns: ['tofu'], allergens: ['soy'], section: 'dairy', place: 'fridge', unit: 'pack', art: 'tofu',
-    days: { fridge: 7 }, opened: { fridge: 2 }, kcal: 61, grams: { piece: 300, cup: 248 }, // SR 16127
+    parent: 'tofu', standIns: ['tofu'],
+    days: { fridge: 7 }, opened: { fridge: 2 }, kcal: 61, grams: { piece: 300 }, // SR 16127
   },
   aburaage: {
     en: 'fried tofu pouches|aburaage|abura-age|tofu puffs', fr: 'aburaage|poches de tofu frit', es: 'aburaage|bolsitas de tofu frito',

@@ -204,7 +204,7 @@ export default {
   cake: {
     en: 'cake|sponge cake|birthday cake|pound cake|cupcakes|swiss roll|lemon cake|lemon drizzle cake|coffee cake|angel food cake|victoria sponge',
     fr: 'gâteau|quatre-quarts|génoise|cake|gâteau au yaourt',
-    es: 'pastel|bizcocho|tarta|queque|bizcochuelo|panqué',
+    es: 'pastel|bizcocho|tarta|queque|bizcochuelo|panqué|tres leches',
     ja: 'ケーキ|ショートケーキ|ロールケーキ|カステラ|スポンジケーキ|バウムクーヘン|パウンドケーキ', ko: '케이크|케익|카스테라|롤케이크|파운드케이크|생크림 케이크', zh: '蛋糕|戚风蛋糕|瑞士卷|生日蛋糕|奶油蛋糕',
     contains: ['flour', 'egg', 'sugar', 'butter'], allergens: ['soy'],
     section: 'bakery', place: 'pantry', unit: 'piece', art: 'shortcake',

@@ -84,7 +84,7 @@ export const unitWords = [
 export const leadingUnits = '大さじ|小さじ|大匙|小匙|カップ';
 
 /** Names that begin like a unit. */
-export const unitsInNames = 'pot roast|pot pie|pot noodle|pot sticker|pot-au-feu|pack choi|bottle gourd|head cheese|cup noodle|stick cinnamon|sticks cinnamon|stick of cinnamon|sticks of cinnamon|pied de porc|pieds de porc|pieds de mouton|tête de veau|tête de moine|cabeza de lomo|玉米|包菜|包子';
+export const unitsInNames = 'pot roast|pot pie|pot noodle|pot sticker|pot-au-feu|pack choi|bottle gourd|head cheese|cup noodle|stick cinnamon|sticks cinnamon|stick of cinnamon|sticks of cinnamon|pied de porc|pieds de porc|pieds de mouton|tête de veau|tête de moine|cabeza de lomo|玉米|包菜|包子|装饰';
 
 /** After a size, these say that it is the size of each. */
 export const eachWords = 'each|ea|apiece|chacun|chacune|cada uno|cada una|c/u|入り|入|ずつ|짜리|씩|装';

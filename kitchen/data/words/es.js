@@ -17,7 +17,7 @@ secreto|presa|pluma|lagarto|aguja|cinta|babilla|tapa|contra|escalope|freír|guis
   and: 'y|e',
   pause: 'o|u',
   without: 'sin|bajo en|baja en|reducido en|no',
-  canned: 'lata|en lata|enlatado|enlatada|conserva|en conserva|en almíbar|al natural|en su jugo|en aceite',
+  canned: 'lata|en lata|en bote|de bote|enlatado|enlatada|conserva|en conserva|en almíbar|al natural|en su jugo|en aceite',
   dried: 'seco|seca|deshidratado|deshidratada|desecado|desecada|liofilizado',
   smoked: 'ahumado|ahumada',
   powder: 'polvo|en polvo|granulado',

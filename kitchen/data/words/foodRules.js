@@ -86,6 +86,8 @@ export const BLENDS = {
   lasagna_sheets: [[`${FLESH} @cheese @sauces @vegetables`, 'baked_lasagna']],
   bread_roll: [['@ready @seafood', null]],
   beef_steak: BEEF_CUT,
+  beef: [['ground_pork', 'ground_meat']],
+  pork: [['ground_beef', 'ground_meat']],
   ground_beef: [['pork', 'ground_meat']],
   ground_pork: [['beef', 'ground_meat']],
   burger_patty: [[`@pulses @grains quorn seitan`, 'veggie_burger'], ['@seafood', null]],

@@ -19,7 +19,7 @@ export const STATE_WORDS = {
   },
   homemade: {
     en: 'homemade', fr: 'maison|fait maison|faite maison', es: 'casero|casera|hecho en casa|hecha en casa',
-    ja: '自家製|手作り|手づくり', ko: '수제|홈메이드|직접 만든|집에서 만든', zh: '自制|自己做|手工',
+    ja: '自家製|手作り|手づくり', ko: '수제|홈메이드|직접 만든|집에서 만든', zh: '自制|自己做',
   },
   opened: {
     en: 'opened|open', fr: 'ouvert|ouverte|entamé|entamée', es: 'abierto|abierta|empezado|empezada',
@@ -33,10 +33,11 @@ export const STATE_WORDS = {
     en: 'uht|long life|shelf stable', fr: 'uht|longue conservation', es: 'uht|larga vida',
     ja: 'ロングライフ|常温保存', ko: '멸균', zh: '常温|灭菌',
   },
-  // These hold a word above and deny it.
+  // These hold a word above, and deny it or are a label's own.
   untouched: {
-    en: 'unopened|not opened|not open|not cooked', fr: 'pas ouvert|pas ouverte|pas cuit|pas cuite', es: 'sin abrir',
-    ja: '未開封', ko: '미개봉', zh: '未开封|没开封|未煮',
+    en: 'unopened|not opened|not open|not cooked|easy open|kettle cooked|homemade style|amazon fresh|open nature|open pit',
+    fr: 'pas ouvert|pas ouverte|pas cuit|pas cuite|façon maison|style maison', es: 'sin abrir|estilo casero',
+    ja: '未開封|早ゆで|早茹で|手作り風', ko: '미개봉|수제비', zh: '未开封|没开封|未煮|三鲜',
   },
 };
 
@@ -47,18 +48,21 @@ export const LASTING = `@bakery @baking @snacks @nutsAndSeeds @spices @cheese -y
 
 /** Sold to be cooked with water: once cooked or left over, no recipe can start from them. */
 export const DRY_STAPLES = `@grains @noodles @pulses -granola -breakfast_cereal -cooked_rice -rice_paper -dumpling_wrappers -spring_roll_wrappers
-  -beans -chickpeas -cooked_lentils -baked_beans -refried_beans -tofu -silken_tofu -smoked_tofu -aburaage -atsuage -tempeh -natto`;
+  -beans -chickpeas -cooked_lentils -baked_beans -refried_beans -tofu -smoked_tofu -aburaage -atsuage -tempeh -natto`;
 
 /** The names of these also name a dish. */
-export const DISH_NAMESAKES = 'curry_powder curry_roux stew_roux chili lasagna_sheets';
+const DISH_NAMESAKES = 'curry_powder curry_roux stew_roux chili lasagna_sheets';
 
-export const RAW_CUTS = '@meat fish squid -cooked_chicken -cooked_turkey';
+const RAW_CUTS = '@meat fish squid -cooked_chicken -cooked_turkey';
+
+/** "Roasted" or "fried" is how these come from the shop, or how they are to be cooked. */
+export const SOLD_ROASTED = `${LASTING} ${RAW_CUTS} @sauces @preserves buckwheat barley baked_beans french_fries salmon_flakes`;
 
 /** In each state, the foods that are a meal by then and no longer an ingredient. */
 export const MEALS = {
   // Half an onion is left over raw; potatoes seldom are.
   leftover: `${DRY_STAPLES} ${DISH_NAMESAKES} ${RAW_CUTS} potato sweet_potato`,
-  cooked: `${DRY_STAPLES} ${DISH_NAMESAKES} ${RAW_CUTS} @vegetables @leafyGreens @mushrooms -beetroot -corn -edamame -bamboo_shoots -fiddleheads -wood_ear`,
+  cooked: `${DRY_STAPLES} ${DISH_NAMESAKES} ${RAW_CUTS} @vegetables @leafyGreens @mushrooms -soba -beetroot -corn -edamame -bamboo_shoots -fiddleheads -wood_ear`,
   roasted: `${DRY_STAPLES} @vegetables @leafyGreens @mushrooms -beetroot -garlic -chili`,
   homemade: DISH_NAMESAKES,
 };
