@@ -110,6 +110,36 @@ browserTest(
   },
 );
 
+browserTest(
+  'a swipe deletes nothing if its row gets another item under the finger',
+  async (page) => {
+    await onboard(page);
+    await addFoods(page, [{ line: 'Ham', days: 1 }, 'Rice']);
+    await field(page, 'Find or add food').fill('rice');
+    await expectRows(page, /^Rice/);
+    const { x, y, width } = await page.getByRole('button', { name: /^Rice/ }).boundingBox();
+    await page.mouse.move(x + width * 0.8, y + 20);
+    await page.mouse.down();
+    await field(page, 'Find or add food').fill('ham');
+    await expectRows(page, /^Ham/);
+    await page.mouse.move(x, y + 20, { steps: 12 });
+    await page.mouse.up();
+    await field(page, 'Find or add food').fill('');
+    await expectRows(page, /^Ham/, /^Rice/);
+  },
+);
+
+browserTest('Enter, pressed twice, saves an edit and goes back once', async (page) => {
+  await onboard(page);
+  await addFoods(page, ['Rice']);
+  await page.getByRole('button', { name: /^Rice/ }).click();
+  await field(page, 'Name').fill('Brown rice');
+  await Promise.all([page.keyboard.press('Enter'), page.keyboard.press('Enter')]);
+  await expectRows(page, /^Brown rice/);
+  await button(page, 'Undo').click();
+  await expectRows(page, /^Rice/);
+});
+
 browserTest('the grid, the find field and a pasted list each add food', async (page) => {
   await onboard(page);
   await openTab(page, 'Inventory');

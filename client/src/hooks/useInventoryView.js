@@ -34,6 +34,8 @@ export const useInventoryView = (items, today, reminded) => {
     showPlace: (place) => change({ place }),
     showBand: (band) => change({ band, text: '' }),
     showText: (text) => setFilter({ ...EVERYTHING, text }),
+    restoreText: (text) =>
+      setFilter((current) => (current.text ? current : { ...EVERYTHING, text })),
     showEverything: useCallback(() => setFilter(EVERYTHING), []),
   };
 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import Button from '../components/common/Button';
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
@@ -12,13 +12,17 @@ import { useVisibleRecords } from '../hooks/useVisibleRecords';
 import { useWords } from '../hooks/useWords';
 import { openSheet } from '../store/sheet';
 
-const InventoryScreen = ({ route }) => {
+const InventoryScreen = ({ navigation, route }) => {
   const t = useWords();
   // The grid of common foods stays while the cook taps through it.
   const [isStocking, setStocking] = useState(false);
   const items = useVisibleRecords('inventory', (all) => (isStocking || all.length === 0) && all);
   const showsGrid = Boolean(items);
   useOnBlur(() => setStocking(false));
+  const reminded = route.params?.reminded;
+  useEffect(() => {
+    if (showsGrid && reminded) navigation.setParams({ reminded: undefined });
+  }, [showsGrid, reminded, navigation]);
 
   const finish = showsGrid && items.length > 0 && (
     <Button
@@ -52,7 +56,7 @@ const InventoryScreen = ({ route }) => {
           <CommonFoodsGrid items={items} onTap={() => setStocking(true)} />
         </>
       ) : (
-        <InventoryList reminded={route.params?.reminded} />
+        <InventoryList reminded={reminded} />
       )}
     </Page>
   );

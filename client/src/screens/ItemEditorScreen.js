@@ -1,5 +1,5 @@
 import { splitEntries } from '@meal-planner/kitchen';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import ActionRow from '../components/common/ActionRow';
 import Button from '../components/common/Button';
 import Card from '../components/common/Card';
@@ -17,19 +17,26 @@ import NameField from '../components/inventory/NameField';
 import UsedUpSheet, { askIfUsedUp } from '../components/inventory/UsedUpSheet';
 import { layout } from '../constants/layout';
 import { tones } from '../constants/tokens';
+import { useFinish } from '../hooks/useFinish';
 import { useItemForm } from '../hooks/useItemForm';
+import { useSinglePress } from '../hooks/useSinglePress';
 import { useWords } from '../hooks/useWords';
 import { editItem } from '../store/inventory';
 import { openSheet } from '../store/sheet';
 import { recordOf } from '../store/tables';
-import { finish, goBack, goTo, replaceWith } from '../utils/navigate';
-import { nextPaint } from '../utils/nextPaint';
+import { withdrawAction } from '../store/toast';
+import { goBack, goTo, replaceWith } from '../utils/navigate';
 
 const ItemEditorScreen = ({ route }) => {
   const t = useWords();
+  const finish = useFinish();
   const nameInput = useRef(null);
   const [item] = useState(() => recordOf('inventory', route.params?.id));
   const form = useItemForm(item);
+  useEffect(() => {
+    // An Undo taken now would change the item behind the form.
+    if (item) withdrawAction();
+  }, [item]);
   const typed = form.values.name;
   const entries = useMemo(() => (item ? [] : splitEntries(typed, t.language)), [item, typed, t]);
   const isList = entries.length > 1;
@@ -45,12 +52,12 @@ const ItemEditorScreen = ({ route }) => {
     const saved = await editItem(item.id, draft);
     if (!saved) return;
     if (!askIfUsedUp(saved)) confirmChange(saved);
-    // Going back takes longer to draw, so the answer shows first.
-    await nextPaint();
-    finish();
+    await finish();
   };
   const reviewList = () => goTo('PastedList', { entries });
-  const submit = isList ? reviewList : () => form.submit(item ? saveEdit : addAndStay);
+  const save = useSinglePress(() => form.submit(saveEdit));
+  const add = isList ? reviewList : () => form.submit(addAndStay);
+  const submit = item ? save : add;
   const submitTitle = isList
     ? t('item.reviewItems', { count: entries.length })
     : t(item ? 'common.save' : 'common.add');

@@ -9,24 +9,24 @@ import MealFields from '../components/log/MealFields';
 import PhotoField from '../components/log/PhotoField';
 import { layout } from '../constants/layout';
 import { tones } from '../constants/tokens';
+import { useFinish } from '../hooks/useFinish';
 import { useMealForm } from '../hooks/useMealForm';
 import { useWords } from '../hooks/useWords';
 import { deleteMeal, saveMeal } from '../store/meals';
 import { recordOf } from '../store/tables';
 import { showToast } from '../store/toast';
-import { finish, goBack } from '../utils/navigate';
-import { nextPaint } from '../utils/nextPaint';
+import { goBack } from '../utils/navigate';
 
 const MealEditorScreen = ({ route }) => {
   const t = useWords();
+  const finish = useFinish();
   const [meal] = useState(() => recordOf('meals', route.params?.id));
   const [isPicking, setPicking] = useState(false);
   const form = useMealForm(meal);
 
   const leaveSaying = async (message) => {
     showToast(message);
-    await nextPaint();
-    finish();
+    await finish();
   };
   const save = () =>
     form.submit(

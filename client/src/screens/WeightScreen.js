@@ -7,23 +7,25 @@ import TextField from '../components/common/TextField';
 import { weightInWords } from '../components/health/weightInWords';
 import ReadOnlyNotice from '../components/paid/ReadOnlyNotice';
 import { layout } from '../constants/layout';
+import { useFinish } from '../hooks/useFinish';
 import { useSinglePress } from '../hooks/useSinglePress';
 import { useWeightForm } from '../hooks/useWeightForm';
 import { useWords } from '../hooks/useWords';
 import { showUndoToast } from '../store/toast';
 import { addWeight } from '../store/weights';
-import { finish, goBack } from '../utils/navigate';
+import { goBack } from '../utils/navigate';
 
 const WeightScreen = () => {
   const t = useWords();
+  const finish = useFinish();
   const { values, errors, set, submit } = useWeightForm();
 
   const save = useSinglePress(() =>
     submit(async (entry) => {
       const saved = await addWeight(entry);
       if (!saved) return;
-      finish();
       showUndoToast(t('health.weight.saved', { weight: weightInWords(t, entry.kg) }), saved);
+      await finish();
     }),
   );
 

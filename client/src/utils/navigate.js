@@ -21,9 +21,7 @@ export const goBack = () => navigatorRef.canGoBack() && navigatorRef.goBack();
 /** Takes a navigation action that no `LeaveGuard` questions. */
 export const leaveBy = (action) => navigatorRef.dispatch({ ...action, isSettled: true });
 
-/** Leaves a form whose work is saved: back, or to a `tab`. */
-export const finish = (tab) =>
-  navigatorRef.canGoBack() && leaveBy(tab ? toTab(tab) : CommonActions.goBack());
+export const leaveForm = (tab) => leaveBy(tab ? toTab(tab) : CommonActions.goBack());
 
 /** Renders a tab out of sight, so that it opens at once. */
 export const preloadTab = (name) => {

@@ -1,8 +1,9 @@
 import { useRef } from 'react';
 import { layout } from '../../constants/layout';
+import { useFinish } from '../../hooks/useFinish';
 import { useReviewLines } from '../../hooks/useReviewLines';
 import { useWords } from '../../hooks/useWords';
-import { finish, goBack } from '../../utils/navigate';
+import { goBack } from '../../utils/navigate';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import LeaveGuard from '../common/LeaveGuard';
@@ -16,6 +17,7 @@ const keyOf = ({ key }) => String(key);
 /** The page on which pasted or scanned lines are checked, and then added. See `useReviewLines`. */
 const DraftReview = ({ starts, estimate, source, header }) => {
   const t = useWords();
+  const finish = useFinish();
   const list = useRef(null);
   const { lines, change, remove, check } = useReviewLines(starts, estimate);
 
@@ -26,7 +28,7 @@ const DraftReview = ({ starts, estimate, source, header }) => {
       return;
     }
     const drafts = lines.map(({ draft }) => draft);
-    if (await addDrafts(drafts, source)) finish('Inventory');
+    if (await addDrafts(drafts, source)) await finish('Inventory');
   };
 
   return (

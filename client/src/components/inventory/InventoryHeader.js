@@ -21,7 +21,7 @@ const InventoryHeader = ({ view }) => {
         </View>
         {isTyping && (
           <View style={styles.cover}>
-            <QuickAdd text={text} onTaken={view.showEverything} onFailed={view.showText} />
+            <QuickAdd text={text} onTaken={view.showEverything} onFailed={view.restoreText} />
           </View>
         )}
       </View>
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     marginHorizontal: space.md,
     marginBottom: space.snug,
   },
-  covered: { opacity: 0 },
+  covered: { opacity: 0, pointerEvents: 'none' },
   cover: { position: 'absolute', inset: 0, justifyContent: 'center' },
 });
 

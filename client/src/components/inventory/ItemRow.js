@@ -1,9 +1,9 @@
 import { quantityBand, shareLeftOf } from '@meal-planner/kitchen';
 import { createContext, memo, use, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { layout } from '../../constants/layout';
 import { palette, space } from '../../constants/tokens';
+import { useTouchedId } from '../../hooks/useTouchedId';
 import { useWords } from '../../hooks/useWords';
 import { openSheet } from '../../store/sheet';
 import { goTo } from '../../utils/navigate';
@@ -66,14 +66,19 @@ const ActionsButton = ({ onPress }) => {
   );
 };
 
-const frameOf = (currentId) => (
-  <SwipeToDelete testID="item-row" style={styles.row} onDelete={() => deleteItem(currentId())}>
+const edit = (id) => goTo('ItemEditor', { id });
+const showActions = (id) => openSheet(ItemSheet, { id });
+
+const frameOf = (touch) => (
+  <SwipeToDelete
+    testID="item-row"
+    style={styles.row}
+    touch={touch}
+    onDelete={() => touch.act(deleteItem)}
+  >
     {(isSwiped) => (
       <>
-        <Touchable
-          onPress={() => isSwiped() || goTo('ItemEditor', { id: currentId() })}
-          style={styles.main}
-        >
+        <Touchable onPress={() => isSwiped() || touch.act(edit)} style={styles.main}>
           <Art />
           <View style={styles.words}>
             <View style={styles.heading}>
@@ -87,7 +92,7 @@ const frameOf = (currentId) => (
             </View>
           </View>
         </Touchable>
-        <ActionsButton onPress={() => isSwiped() || openSheet(ItemSheet, { id: currentId() })} />
+        <ActionsButton onPress={() => isSwiped() || touch.act(showActions)} />
       </>
     )}
   </SwipeToDelete>
@@ -95,8 +100,8 @@ const frameOf = (currentId) => (
 
 const ItemRow = ({ item, today }) => {
   const t = useWords();
-  const currentId = useLatestCallback(() => item.id);
-  const frame = useMemo(() => frameOf(currentId), [currentId]);
+  const touch = useTouchedId(item.id);
+  const frame = useMemo(() => frameOf(touch), [touch]);
   return <Shown value={{ item, today, t }}>{frame}</Shown>;
 };
 

@@ -7,7 +7,7 @@ import RowList from '../common/RowList';
 import ItemRow from './ItemRow';
 
 /** The rows of the items that pass the filters. They start from the top when one of those changes. */
-const ItemRows = ({ items, today, place, band, text, ids, onShowEverything }) => {
+const ItemRows = ({ items, today, place, band, text, ids, scrollsToTop, onShowEverything }) => {
   const t = useWords();
   const list = useRef(null);
   const shown = useMemo(
@@ -23,6 +23,7 @@ const ItemRows = ({ items, today, place, band, text, ids, onShowEverything }) =>
     <RowList
       ref={list}
       data={shown}
+      scrollsToTop={scrollsToTop}
       renderItem={renderItem}
       ListEmptyComponent={
         <EmptyState icon="search" title={t('inventory.nothingHere')}>

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useIdleValue } from '../../hooks/useIdleValue';
 import ItemRows from './ItemRows';
 
@@ -12,12 +12,22 @@ const BEHIND = { zIndex: -1 };
  */
 const PlacePane = ({ place, listing, isShown, restMs, onShowEverything }) => {
   const drawn = useIdleValue(listing, isShown, restMs);
+  // A tap on iOS's status bar works only if a single list answers to it.
+  const scrollsToTop = Platform.OS === 'ios' && isShown;
   return (
     <View
       aria-hidden={!isShown}
+      collapsable={false}
       style={[StyleSheet.absoluteFill, !isShown && [styles.unseen, BEHIND]]}
     >
-      {drawn && <ItemRows place={place} {...drawn} onShowEverything={onShowEverything} />}
+      {drawn && (
+        <ItemRows
+          place={place}
+          {...drawn}
+          scrollsToTop={scrollsToTop}
+          onShowEverything={onShowEverything}
+        />
+      )}
     </View>
   );
 };

@@ -5,11 +5,13 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { corners, palette, sizes, space, tones } from '../../constants/tokens';
 import Icon from '../common/Icon';
 
-const createSwipe = (shift, onSwiped) =>
+const createSwipe = (shift, touch, onSwiped) =>
   Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX(-space.md)
     .failOffsetY([-space.snug, space.snug])
+    .onBegin(touch.begin)
+    .onFinalize(touch.end)
     .onUpdate(({ translationX }) => shift.set(Math.min(0, translationX)))
     .onEnd(async ({ translationX }, isFinished) => {
       // The list recycles a deleted row for another item, which must not inherit the swipe.
@@ -20,11 +22,12 @@ const createSwipe = (shift, onSwiped) =>
 /**
  * A list's row, in `style`, that a swipe to the left deletes. `children(isSwiped)` renders its
  * content: with a mouse, the end of a swipe is also a click, which the row ignores by asking.
+ * `touch` is told when a finger lands and lifts.
  */
-const SwipeToDelete = ({ testID, style, onDelete, children }) => {
+const SwipeToDelete = ({ testID, style, touch, onDelete, children }) => {
   const shift = useSharedValue(0);
   const position = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
-  const swipe = useMemo(() => createSwipe(shift, onDelete), [shift, onDelete]);
+  const swipe = useMemo(() => createSwipe(shift, touch, onDelete), [shift, touch, onDelete]);
 
   return (
     <>

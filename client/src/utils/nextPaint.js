@@ -1,3 +1,0 @@
-/** Settles once what has been rendered so far is on the screen. */
-export const nextPaint = () =>
-  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
