@@ -160,6 +160,24 @@ browserTest('the grid, the find field and a pasted list each add food', async (p
 });
 
 browserTest(
+  'a date typed with a food is read in the order of the phone’s region',
+  async (page) => {
+    await onboard(page);
+    await openTab(page, 'Inventory');
+    await openEditor(page);
+    await field(page, 'Name').fill('ham expires soon');
+    await button(page, 'Add').click();
+    await seeText(page, 'Which day is that?');
+    await field(page, 'Name').fill('cucu use by 2/3/2040');
+    await button(page, 'Cucumbers').click();
+    assert.equal(await field(page, 'Expiry date').inputValue(), '2040-03-02');
+    await button(page, 'Add').click();
+    await seeText(page, 'Added Cucumbers: Fridge · until Mar 2, 2040');
+  },
+  { locale: 'en-GB' },
+);
+
+browserTest(
   'the editor refuses 30 February, keeps the typing, and asks before losing it',
   async (page) => {
     await onboard(page);

@@ -3,9 +3,16 @@
 const DAY_MS = 86_400_000;
 const pad = (number, width = 2) => String(number).padStart(width, '0');
 
+/** A day from its parts, whether or not it exists. A year of two digits is in this century. */
+export const dayFrom = (year, month, day) =>
+  `${String(year).length > 2 ? year : `20${pad(year)}`}-${pad(month)}-${pad(day)}`;
+
 /** The calendar day of a Date in the local zone. */
 export const dayOf = (date) =>
   `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+
+/** From 0 for Monday to 6 for Sunday. */
+export const weekdayOf = (day) => (new Date(day).getUTCDay() + 6) % 7;
 
 /** The local moment of a day at `HH:mm`. */
 export const momentOf = (day, time = '12:00') => {

@@ -48,6 +48,7 @@ export const LIMITS = {
   imagePixels: 50_000_000,
   replyMs: 10_000,
   nameLength: 200,
+  listLength: 40_000,
   amount: 1_000_000,
 };
 

@@ -1,4 +1,4 @@
-import { addDays, dayOf, daysFrom, momentOf } from './dates.js';
+import { addDays, dayOf, daysFrom, momentOf, weekdayOf } from './dates.js';
 import { readNumber } from './entry/readNumber.js';
 
 // A series has a value for each of its days, or null: a day without one is a gap, never a zero.
@@ -49,7 +49,7 @@ export const summariseSeries = (values, days) => {
   return { count, average: total / count, first: points[0], last: points.at(-1) };
 };
 
-const mondayOf = (day) => addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
+const mondayOf = (day) => addDays(day, -weekdayOf(day));
 
 /**
  * The target for the week of `today`: one more active day than the week before had, going by its

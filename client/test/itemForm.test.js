@@ -26,6 +26,24 @@ test('a line of no eggs, or of too much rice, is refused with the cause', () => 
   expect(errorsOf({ name: '9999999 kg rice' })).toEqual(['item.errors.tooMuch']);
 });
 
+test('a date in the line is the cook’s own, and one of purchase starts the estimate', () => {
+  const own = { expiresOn: '2027-03-10', expiryEstimated: false };
+  expect(typed({ name: '1 l milk expires tomorrow' })).toMatchObject({ ...own, name: 'milk' });
+  expect(typed({ name: 'lait DLC 10/03' }, 'fr')).toMatchObject({ ...own, name: 'lait' });
+  expect(draftOfLine('mil 3/10', 'en', { name: 'Milk', code: 'milk' })).toMatchObject(own);
+  expect(typed({ name: 'milk exp 3/20', dueOn: '2027-03-10' })).toMatchObject(own);
+  expect(typed({ name: 'tuna opened yesterday' })).toMatchObject({
+    openedOn: '2027-03-08',
+    expiresOn: '2027-03-11',
+    expiryEstimated: true,
+  });
+});
+
+test('a date that names no day, or a list past the limit, is refused with the cause', () => {
+  expect(errorsOf({ name: 'milk expires soon' })).toEqual(['item.errors.unclearDate']);
+  expect(errorsOf({ name: 'milk\n'.repeat(9000) })[0]).toBe('item.errors.longList');
+});
+
 test('a pasted list of one food loses its heading', () => {
   expect(typed({ name: 'Dairy:\n1 l milk' })).toMatchObject({ name: 'milk', quantity: 1 });
 });

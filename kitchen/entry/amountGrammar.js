@@ -62,7 +62,7 @@ export const amountGrammar = once(() => {
     times: sticky(` ?${TIMES}(?![a-z]) ?`),
     open: sticky(' ?\\(| (?=\\d)'),
     close: sticky('\\)'),
-    inName: sticky(` ?[%°"]|[ -]${anyOf(countedInNames)}(?![a-z])`),
+    inName: sticky(` ?[%°"]|(?:[ -]|(?![a-z]))${anyOf(countedInNames)}(?![a-z])`),
     numbered: new RegExp(`(?:^|[^a-z])${anyOf(numberedInNames)} ?$`),
     last: new RegExp(`^[ )\\].。]*(?:$|[,(]|${anyOf(sizeWords, countedParts)}(?:$|[,)]))`),
     vague: new RegExp(

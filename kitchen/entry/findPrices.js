@@ -1,4 +1,5 @@
-import { dateWords, priceWords } from '../data/words/amounts.js';
+import { priceWords } from '../data/words/amounts.js';
+import { links, openings } from '../data/words/dates.js';
 import { anyOf, foldInPlace, once } from './patterns.js';
 
 const SUM = '\\d+(?:[.,]\\d+)*';
@@ -11,7 +12,7 @@ const pricePattern = once(() => {
     `${SUM}(?! [$€]\\d)(?:[万만천] ?\\d*)* ?${anyOf(after)}(?:\\d\\d(?!\\d| ?[a-z]))?(?![a-z가-힣])`,
     `\\d\\dp${AT_END}|\\d+[.,]\\d+块|\\d+块\\d${AT_END}`,
     // Two decimals and no unit are money, unless they are a quarter or a date: "DLC 10.01".
-    `(?<= )\\d+[.,](?!25|75)\\d\\d$(?<!(?<![a-z])${anyOf(dateWords.before, dateWords.link)}[\\d.,: ]+)`,
+    `(?<= )\\d+[.,](?!25|75)\\d\\d$(?<!(?<![a-z])${anyOf(...Object.values(openings), links)}[\\d.,: ]+)`,
   ];
   const lead = `(?<![a-z])${anyOf(leadIn, tax)} ?`;
   const rate = ` ?(?:${anyOf(per)} ?(?:100 ?g|kg|kilo|lb|pound|oz|l|斤|个|盒)|each|ea|piece)(?![a-z\\d])`;

@@ -2,9 +2,10 @@ import { matchIngredient } from '../names/matchIngredient.js';
 import { LIMITS } from '../terms.js';
 import { dropBullet, without } from './cutLine.js';
 import { findVagueAmount } from './findAmounts.js';
-import { findDates } from './findDates.js';
+import { findDates, speaksOfExpiry } from './findDates.js';
 import { findPrices } from './findPrices.js';
 import { bareOf, pickAmounts } from './pickAmounts.js';
+import { readDates } from './readDates.js';
 import { totalAmount } from './totalAmount.js';
 
 const comesInCans = ({ container, unit }) => (container ?? unit)?.choices[0] === 'can';
@@ -47,13 +48,21 @@ const datedName = (name, words, line, language) => {
 /**
  * A typed line as `{ name, code, quantity, unit }`, with null for whatever it doesn't give. An amount
  * that can't be stocked gives a `fault`: 'nothing' or 'tooMuch'.
+ *
+ * Dates stay in the name, unless there is a `calendar` (see `readDay`) to read them by. Then the
+ * entry also has `dueOn`, its expiry date, and `since`, when it was bought, made or opened. An
+ * expiry date that names no one day is the fault 'unclearDate'.
  */
-export const readEntry = (text, language) => {
+export const readEntry = (text, language, calendar) => {
   const typed = dropBullet(text.slice(0, LIMITS.nameLength).normalize('NFC'));
   const line = without(typed, findPrices(typed));
   const dates = findDates(line);
-  const entry = readFoodAndAmount(without(line, dates), language);
-  if (dates.length === 0 || !entry.name) return entry;
-  const words = dates.map(({ start, end }) => line.slice(start, end)).join(' ');
+  const undated = without(line, dates);
+  const { days, kept, isUnclear } = calendar ? readDates(dates, calendar) : { kept: dates };
+  const entry = { ...readFoodAndAmount(undated, language), ...days };
+  if (isUnclear || (calendar && !days.dueOn && speaksOfExpiry(undated)))
+    entry.fault ??= 'unclearDate';
+  if (kept.length === 0 || !entry.name) return entry;
+  const words = kept.map(({ start, end }) => line.slice(start, end)).join(' ');
   return { ...entry, name: datedName(entry.name, words, line, language) };
 };

@@ -5,7 +5,6 @@ import { dropHeading, isHeading } from './dropHeading.js';
 import { gatherParts, narrows, separatorOf } from './listParts.js';
 import { splitRun } from './splitRun.js';
 
-const MOST_ENTRIES = 200;
 const BREAK = /[\n\r\u2028;；]+/;
 // A comma between digits is a decimal one. A list's last comma may bring an "and".
 const COMMA = separatorOf(
@@ -15,7 +14,7 @@ const LOOSE_COMMAS = /^[\s,，、]+|[\s,，、]{1,9}$/g;
 
 const splitAtCommas = (line, language) => {
   const pieces = line
-    .split(COMMA, MOST_ENTRIES * 2 - 1)
+    .split(COMMA)
     .map((piece, at) => (at % 2 === 0 ? dropHeading(piece, language) : piece));
   if (pieces.length === 1) return pieces;
   // "Whole Peeled" and "500 g" only say more about the food beside them.
@@ -27,10 +26,10 @@ const splitAtCommas = (line, language) => {
   return isInverted ? [pieces.join('')] : parts.map(({ text }) => text);
 };
 
-/** The lines of a pasted list, one for each item. */
-export const splitEntries = (text, language) =>
-  text
-    .slice(0, MOST_ENTRIES * LIMITS.nameLength)
+/** The lines of a pasted list, one for each item. A text past the limit stays whole, to be refused. */
+export const splitEntries = (text, language) => {
+  if (text.length > LIMITS.listLength) return [text];
+  return text
     .split(BREAK)
     .map(dropBullet)
     .filter((line) => !isHeading(line))
@@ -40,3 +39,4 @@ export const splitEntries = (text, language) =>
     })
     .map((entry) => entry.trim())
     .filter(Boolean);
+};

@@ -129,6 +129,7 @@ reads(
   'ja',
   `
   卵 10個 = 卵 | egg | 10 piece
+  食パン6枚切り = 食パン6枚切り | sandwich_bread | null
   ・牛乳１．５Ｌ = 牛乳 | milk | 1.5 l
   醤油 大さじ1と1/2 = 醤油 | soy_sauce | 1.5 tbsp
   豆腐一丁 = 豆腐 | tofu | 1 piece
@@ -361,6 +362,14 @@ test('three foods are three items, however they are parted', () => {
     },
   );
   fc.assert(property, SEEDED);
+});
+
+test('a long list keeps every food, and one past the limit stays whole', () => {
+  for (const separator of [', ', '\n']) {
+    const listOf = (pairs) => Array(pairs).fill(['milk', 'rice']).flat().join(separator);
+    assert.equal(splitEntries(listOf(150), 'en').length, 300);
+    assert.deepEqual(splitEntries(listOf(5000), 'en'), [listOf(5000)]);
+  }
 });
 
 test('splits a list where its parts are separate foods', () => {

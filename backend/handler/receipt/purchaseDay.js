@@ -1,4 +1,4 @@
-import { foldText, isDay } from '../../../kitchen/index.js';
+import { dayFrom, foldText, isDay } from '../../../kitchen/index.js';
 import {
   DAY_FIRST_MARKS,
   MONTHS,
@@ -14,8 +14,6 @@ const NUMERIC = new RegExp(`(?<![\\d./-])(\\d\\d?)([-/.])(\\d\\d?)\\2(20\\d\\d|\
 const DAY_MONTH = new RegExp(`(?<!\\d)(\\d\\d?)(?: de)?[ /-]?${MONTH}(?: de)?[ ./-]*(20\\d\\d)`);
 const MONTH_DAY = new RegExp(`${MONTH}[ .]*(\\d\\d?)[, ]+(20\\d\\d)`);
 
-const dayFrom = (year, month, day) =>
-  [year.padStart(4, '20'), ...[month, day].map((part) => `${part}`.padStart(2, '0'))].join('-');
 const monthOf = (name) => MONTHS.findIndex((pattern) => new RegExp(pattern).test(name)) + 1;
 
 /** The days that a row's date could mean. */

@@ -29,13 +29,14 @@ export const recogniseFood = (name, language) => correctedOr(name, matchIngredie
 
 /**
  * A typed line as `{ name, code, quantity, unit }`. `picked`, a `{ code, name }` that the cook
- * chose, takes the place of the line's own food; its name may be left out.
+ * chose, takes the place of the line's own food; its name may be left out. With a `calendar`, its
+ * dates are read too, as by `readEntry`.
  */
-export const foodOfLine = (line, language, picked) => {
-  const { name: read, code, quantity, unit } = readEntry(line, language);
-  const name = picked?.name ?? read ?? line.trim();
-  if (!picked) return { name, code: correctedOr(name, code), quantity, unit };
-  return { name, code: unit === 'can' ? cannedFormOf(picked.code) : picked.code, quantity, unit };
+export const foodOfLine = (line, language, picked, calendar) => {
+  const entry = readEntry(line, language, calendar);
+  const name = picked?.name ?? entry.name ?? line.trim();
+  if (!picked) return { ...entry, name, code: correctedOr(name, entry.code) };
+  return { ...entry, name, code: entry.unit === 'can' ? cannedFormOf(picked.code) : picked.code };
 };
 
 export const placeFor = (name, code) => {

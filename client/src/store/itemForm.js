@@ -19,8 +19,8 @@ import {
 } from '@meal-planner/kitchen';
 import { z } from 'zod';
 import { currentDay } from './clock';
-import { draftOf, fieldsAfterMove, refusingBadAmounts } from './drafts';
-import { foodOfLine, recogniseFood } from './habits';
+import { datedFoodOf, draftOf, fieldsAfterMove, refusingFaults } from './drafts';
+import { recogniseFood } from './habits';
 
 // A field that is undefined is the app's to fill in: it follows the name and the place.
 export const BLANK_FORM = {
@@ -49,8 +49,9 @@ export const itemFormSchema = (language, { isNew = true } = {}) =>
       .string()
       .trim()
       .min(1, 'item.errors.noName')
+      .max(LIMITS.listLength, 'item.errors.longList')
       .max(LIMITS.nameLength, 'item.errors.longName')
-      .superRefine((name, context) => isNew && refusingBadAmounts(language)(name, context)),
+      .superRefine(refusingFaults((name) => (isNew ? datedFoodOf(name, language) : {}))),
     amount: z
       .string()
       .trim()
@@ -71,7 +72,7 @@ const newDraftOf = (values, language) => {
   const [entry = values.name] = values.name.includes('\n')
     ? splitEntries(values.name, language)
     : [values.name];
-  const line = foodOfLine(entry, language, picked);
+  const line = datedFoodOf(entry, language, picked);
   const quantity = readNumber(values.amount, language) ?? line.quantity;
   const unit = values.unit ?? line.unit ?? usualUnitOf(line.code);
   return {

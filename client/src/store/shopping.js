@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { listedNameOf } from '../utils/listWording';
 import { commit } from './commit';
 import { useDevice } from './device';
-import { draftOf, refusingBadAmounts } from './drafts';
+import { draftOf, refusingFaults } from './drafts';
 import { additionChanges } from './inventory';
 import { recordOf, recordsOf } from './tables';
 
@@ -52,7 +52,7 @@ export const listLineSchema = (language) =>
       .trim()
       .max(LIMITS.nameLength, 'item.errors.longName')
       .refine((line) => readEntry(line, language).name, 'list.errors.noFood')
-      .superRefine(refusingBadAmounts(language)),
+      .superRefine(refusingFaults((line) => readEntry(line, language))),
   });
 
 /** Takes used-up items out of the kitchen, and puts them on the list to buy as much again. */

@@ -4,6 +4,7 @@ const STYLES = {
   weekdayAlone: { weekday: 'short' },
   full: { weekday: 'long', day: 'numeric', month: 'long' },
   time: { hour: 'numeric', minute: '2-digit' },
+  digits: { day: 'numeric', month: 'numeric', year: 'numeric' },
   year: { day: 'numeric', month: 'short', year: 'numeric' },
 };
 

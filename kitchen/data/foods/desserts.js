@@ -96,7 +96,7 @@ export default {
     days: { fridge: 3 }, kcal: 160, grams: { piece: 150 },
   },
   cream_puff: {
-    en: 'cream puffs|profiteroles|éclairs', fr: 'choux à la crème|profiteroles|éclairs', es: 'profiteroles|petisús',
+    en: 'cream puffs|profiteroles|éclairs|mille-feuille', fr: 'choux à la crème|profiteroles|éclairs|mille-feuille', es: 'profiteroles|petisús',
     ja: 'シュークリーム|エクレア', ko: '슈크림|에클레어', zh: '泡芙',
     contains: ['flour', 'egg', 'cream', 'sugar'], allergens: ['soy'], section: 'bakery', place: 'fridge', unit: 'piece', art: 'cupcake',
     days: { fridge: 2, freezer: 60 }, kcal: 290, grams: { piece: 70 },

@@ -100,7 +100,7 @@ export const vagueAmounts =
   'a little|a bit of|a few|a lot of|a handful of|some|to taste|un peu de|un peu d’|quelques|un poco de|al gusto|少々|適量|適宜|少量|약간|조금|적당량|适量|少许|若干|一些|一点';
 
 /** A number before these, or after these, is part of the name: "7 grain bread", "Omega 3". */
-export const countedInNames = 'grain|spice|seed|layer|minute|month|year|inch|percent|épices|mois|especias|meses|cheese pizza|cheese blend|bean salad|fat|and half|& half|écrémé|sel|leches cake';
+export const countedInNames = 'grain|spice|seed|layer|minute|month|year|inch|percent|épices|mois|especias|meses|cheese pizza|cheese blend|bean salad|fat|and half|& half|écrémé|sel|leches cake|枚切';
 export const numberedInNames = 'type|tipo|omega|size|talla|taille|calibre|spf|stage|no|no.|n°|nº|#|grade';
 
 export const priceWords = {
@@ -109,22 +109,6 @@ export const priceWords = {
   leadIn: '@|at|for|à|pour|por',
   per: '/|per|a|le|la|el|por|一|每',
   tax: '税込|税込み|税抜|税抜き|税別',
-};
-
-export const dateWords = {
-  before: `exp|expires|expire|expired|expiry|expiry date|expiring|expiration|use by|use-by|use before|eat by|sell by|best before|best before end|best by|bb|bbe|bbd|due|by|until|till|good until|good till|good thru|opened|bought|made
-dlc|ddm|dluo|à consommer avant|à consommer jusqu’au|à consommer|avant|jusqu’au|jusqu’à|périme|périmé|péremption|ouvert|ouverte|acheté|achetée
-cad|caducidad|fecha de caducidad|caduca|caducan|vence|vencen|vencimiento|vto|consumir antes de|consumir antes del|antes de|antes del|hasta|abierto|abierta|comprado|comprada
-賞味期限|消費期限|期限|開封|購入|유통기한|소비기한|기한|개봉|구매|保质期|保质期至|保质期到|有效期|有效期至|到期|到期日|过期|生产日期`,
-  after: 'まで|までに|迄|期限|開封|購入|까지|만료|개봉|구매|구입|到期|过期|前|之前|前吃完|开封|买的',
-  link: 'on|in|the|this|next|le|dans|el|en|は',
-  months: `january|february|march|april|may|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sep|sept|oct|nov|dec
-janvier|février|mars|avril|mai|juin|juillet|août|septembre|octobre|novembre|décembre|janv|févr|fév|avr|juil
-enero|febrero|marzo|abril|mayo|junio|julio|agosto|septiembre|octubre|noviembre|diciembre|ene|abr|ago|dic`,
-  days: `today|tomorrow|yesterday|soon|week|monday|tuesday|wednesday|thursday|friday|saturday|sunday|mon|tue|tues|wed|thu|thurs|fri|sat|sun
-aujourd’hui|demain|hier|lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche|hoy|mañana|ayer|lunes|martes|miércoles|jueves|viernes|sábado|domingo
-今日|明日|明後日|昨日|今週|来週|오늘|내일|모레|어제|이번주|다음주|今天|明天|后天|昨天|本周|下周`,
-  spans: 'day|days|week|weeks|month|months|jours|semaines|mois|días|semanas|meses|日後|週間|일 후|주|天|天后|个月',
 };
 
 /** What heads a part of a list, and is never an item. */

@@ -1,7 +1,8 @@
-import { foldText, readEntry } from '@meal-planner/kitchen';
+import { foldText } from '@meal-planner/kitchen';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useWords } from '../../hooks/useWords';
+import { datedFoodOf } from '../../store/drafts';
 import { offerFoods } from '../../store/habits';
 import { capitalised } from '../../utils/wording';
 import ChipStrip from '../common/ChipStrip';
@@ -23,8 +24,8 @@ const NameField = ({ form, isNew, isList, inputRef, onSubmit }) => {
     values.code !== undefined && offers.some(({ name }) => foldText(name) === foldText(draft.name));
 
   const pick = ({ name, code }) => {
-    const typedLine =
-      readEntry(values.name, t.language).quantity === null ? draft.name : values.name;
+    const { quantity, dueOn } = datedFoodOf(values.name, t.language);
+    const typedLine = quantity || dueOn ? values.name : draft.name;
     form.set({ name: typedLine.replace(draft.name, () => capitalised(name)), code });
   };
 

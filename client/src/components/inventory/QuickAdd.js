@@ -1,7 +1,7 @@
 import { foldText } from '@meal-planner/kitchen';
 import { useWords } from '../../hooks/useWords';
-import { amountErrorOf, draftOfLine } from '../../store/drafts';
-import { foodOfLine, offerFoods } from '../../store/habits';
+import { datedFoodOf, draftOfLine, errorOfFood } from '../../store/drafts';
+import { offerFoods } from '../../store/habits';
 import { capitalised } from '../../utils/wording';
 import ChipStrip from '../common/ChipStrip';
 import FieldFrame from '../common/FieldFrame';
@@ -13,10 +13,10 @@ const OFFERS = 4;
 /** Offers to add what is typed in the filter field: a known food, or the cook's own words. */
 const QuickAdd = ({ text, onTaken, onFailed }) => {
   const t = useWords();
-  const error = /\d/.test(text) && amountErrorOf(text, t.language);
+  const typed = datedFoodOf(text, t.language);
+  const error = errorOfFood(typed);
   if (error) return <FieldFrame error={t(error)} />;
 
-  const typed = foodOfLine(text, t.language);
   const offers = offerFoods(typed.name, t.language, OFFERS);
   if (!offers.some(({ name }) => foldText(name) === foldText(typed.name))) offers.push(typed);
   const add = async ({ name, code }) => {
