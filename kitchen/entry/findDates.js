@@ -1,62 +1,27 @@
-import * as words from '../data/words/dates.js';
 import { amountGrammar } from './amountGrammar.js';
-import { anyOf, foldInPlace, once } from './patterns.js';
+import { YEAR, datePatterns } from './datePatterns.js';
+import { foldInPlace } from './patterns.js';
 
-const DAY = '(?:[012]?\\d|3[01])';
-const YEAR = '20[1-4]\\d';
-const FULL = [
-  `(?:${YEAR}\\. ?|\\d\\d\\. )${DAY}\\. ?${DAY}\\.?`,
-  `${YEAR}[-/.]${DAY}(?:[-/.]${DAY})?|${DAY}/${YEAR}`,
-  `${DAY}(?:/${DAY}/|\\.${DAY}\\.|-${DAY}-)(?:20)?\\d\\d`,
-  `(?:\\d+[年년] ?)?${DAY}[月월](?: ?${DAY}[日号일]?|(?![^ ,)]))`,
-].join('|');
 // Left at the end of a line, these are neither fractions nor counts.
 const TAIL = new RegExp(
-  `^(?:(?![1-3]/[2-4]$)\\d+/\\d+|0\\d-\\d\\d|\\d\\d-0\\d|[~〜]\\d+\\.\\d\\d|${YEAR})$`,
+  `^(?:[~〜]?(?![1-3]/[2-4]$|1/[68]$)\\d+/\\d+|0\\d-\\d\\d|\\d\\d-0\\d|[~〜]\\d+\\.\\d\\d|${YEAR})$`,
 );
+const ENDS = /^(?: ?[,)]|$)/;
+const ENDS_OR_AMOUNT = /^(?: ?[,)]| \d|$)/;
+const ALSO_FOODS = /^(?:sun|may|mar|(?:mayo|mars)(?: \d\d?)?)$/;
+const KIND_OF_FORM = { past: 'since', left: 'until' };
 
-const anyIn = (table) => anyOf(...Object.values(table));
-const eachIn = (table) =>
-  Object.entries(table)
-    .map(([kind, list]) => `(?<${kind}>${anyOf(list)})`)
-    .join('|');
-
-const patterns = once(() => {
-  const { one, agoBefore, agoAfter, henceBefore, henceAfter } = words.spanWords;
-  const { expiry, expired, shelfLife } = words.openings;
-  const [month, day] = [`${anyIn(words.months)}\\.?`, `${DAY}(?:st|nd|rd|th|er)?`];
-  const named = [
-    `${day}[ -]?(?:de |of )?${month}(?:[ -](?:de )?(?:${YEAR}|2[5-9]))?`,
-    `${month}(?: ${YEAR}| ?${day}(?:,? ${YEAR})?)?`,
-  ].join('|');
-  const span = `(?:\\d{1,4} ?|${anyOf(one)} )${anyIn(words.spans)}`;
-  const past = `${anyOf(agoBefore)} ${span}|${span} ?${anyOf(agoAfter)}`;
-  const which = anyIn(words.weekdayWords);
-  const loose = [
-    `${DAY}\\. ?${DAY}\\.|[~〜]?${DAY}[-/.]${DAY}|${DAY}(?:号|st|nd|rd|th)|\\d+(?=$|[,)])`,
-    `${anyOf(henceBefore)}?${span}(?: ?${anyOf(henceAfter)})?`,
-    `(?:${anyIn(words.weeks)} ?|${which} )?${anyIn(words.weekdays)}(?: ${which})?`,
-    anyOf(...Object.values(words.nearDays), words.vagueTimes),
-  ].join('|');
-  return {
-    date: new RegExp(
-      `(?<!\\d|[a-z](?=[a-z]))(?:(?<full>${FULL})|(?<past>${past})|(?<named>${named})|${loose})(?![a-z\\d])`,
-      'g',
-    ),
-    opening: new RegExp(
-      `(?<![a-z])(?:${eachIn(words.openings)})[.: ]*(?:${anyOf(words.links)} ?)?$`,
-    ),
-    closing: new RegExp(`^ ?(?:${eachIn(words.closings)})`),
-    expiryWord: new RegExp(`(?<![a-z])${anyOf(expiry, expired, shelfLife)}(?![a-z])`),
-  };
-});
+const groupOf = (found) => found && Object.keys(found.groups).find((name) => found.groups[name]);
 
 /** Whether a date is one without a word that says so. "2 mars bars" and "mayo 2" are amounts. */
-const standsAlone = ({ 0: date, groups: { full, past, named } }, before, after) => {
-  if (full || past) return true;
-  if (!/[ (]$/.test(before)) return false;
-  if (named) return /^(?!mayo|mars).*\d/.test(named) && /^(?: ?[,)]| \d|$)/.test(after);
-  return TAIL.test(date) && /^(?: ?[,)]|$)/.test(after);
+const standsAlone = ({ form, date }, before, after) => {
+  if (/^(?:full|past|left|ofMonth)$/.test(form)) return true;
+  if (!/[ (ぁ-ー\u3400-\u9fff가-힣]$/.test(before)) return false;
+  if (form !== 'named')
+    return TAIL.test(date) && (form === 'pair' ? ENDS_OR_AMOUNT : ENDS).test(after);
+  return (
+    /^(?!mayo|mars|julio).*\d/.test(date) && !/ de $/.test(before) && ENDS_OR_AMOUNT.test(after)
+  );
 };
 
 const startsWithUnit = (text) => {
@@ -65,32 +30,45 @@ const startsWithUnit = (text) => {
   return unit.test(text);
 };
 
-const kindOf = (found) => found && Object.keys(found.groups).find((kind) => found.groups[kind]);
+/** Not so in "opened 1/2 jar", "pizza frozen 2", "opened mayo" or "juice by Sun Pacific". */
+const isOpenedBy = (opening, { form, date }, after) => {
+  const { since, until } = opening.groups;
+  if (since && form === 'number') return opening[0].trim() !== since;
+  if (ALSO_FOODS.test(date) && (since || until)) return Boolean(until) && ENDS.test(after);
+  return !startsWithUnit(after);
+};
+
+// Only its accent tells "périmé" from "périme".
+const isPastTense = ({ groups: { expiry } }, typed) =>
+  /é/i.test(expiry ? typed[expiry.length - 1] : '');
 
 /**
  * Where a line gives dates, with the words that go with them: "use by 10/3", "내일까지". Each has
- * its folded `date`, and the `kind` of those words in words/dates.js, if it has any.
+ * its folded `date`, its `form` in datePatterns.js, and the `kind` of any such words in words/dates.js.
  */
 export const findDates = (line) => {
   const text = foldInPlace(line);
+  const patterns = datePatterns();
   const dates = [];
-  for (const found of text.matchAll(patterns().date)) {
-    const [start, end] = [found.index, found.index + found[0].length];
-    const [before, after] = [text.slice(dates.at(-1)?.end, start), text.slice(end)];
-    const [opening, closing] = [before.match(patterns().opening), after.match(patterns().closing)];
-    // In "opened 1/2 jar" the number is an amount after all.
+  for (const found of text.matchAll(patterns.date)) {
+    const form = groupOf(found);
+    const read = { form, date: found.groups[form] };
+    const [from, to] = [found.index, found.index + found[0].length];
+    const [before, after] = [text.slice(dates.at(-1)?.end, from), text.slice(to)];
+    const [opening, next] = [before.match(patterns.opening), after.match(patterns.closing)];
+    // In "保质期3天 开封1月10日" the word after one date opens the next.
+    const closing = opening && next?.groups.since ? null : next;
     const isDate =
-      closing || (opening && !startsWithUnit(after)) || standsAlone(found, before, after);
-    if (isDate && !(start < dates.at(-1)?.end)) {
-      dates.push({
-        start: start - (opening?.[0].length ?? 0),
-        end: end + (closing?.[0].length ?? 0),
-        date: found[0],
-        kind: kindOf(closing) ?? kindOf(opening) ?? (found.groups.past && 'since'),
-      });
-    }
+      closing || (opening && isOpenedBy(opening, read, after)) || standsAlone(read, before, after);
+    if (!isDate || from < dates.at(-1)?.end) continue;
+    const [start, end] = [from - (opening?.[0].length ?? 0), to + (closing?.[0].length ?? 0)];
+    const kind =
+      opening && isPastTense(opening, line.slice(start))
+        ? 'expired'
+        : (groupOf(closing) ?? groupOf(opening) ?? KIND_OF_FORM[form]);
+    dates.push({ ...read, start, end, kind });
   }
   return dates;
 };
 
-export const speaksOfExpiry = (text) => patterns().expiryWord.test(foldInPlace(text));
+export const speaksOfExpiry = (text) => datePatterns().expiryWord.test(foldInPlace(text));

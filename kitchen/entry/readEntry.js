@@ -64,5 +64,10 @@ export const readEntry = (text, language, calendar) => {
     entry.fault ??= 'unclearDate';
   if (kept.length === 0 || !entry.name) return entry;
   const words = kept.map(({ start, end }) => line.slice(start, end)).join(' ');
-  return { ...entry, name: datedName(entry.name, words, line, language) };
+  // "Poulet cuit le 9/01" is cooked chicken.
+  const told = kept[0].kind === 'since' && matchIngredient(`${entry.name} ${words}`, language);
+  const isOtherFood = told && told !== matchIngredient(entry.name, language);
+  return isOtherFood
+    ? { ...entry, name: `${entry.name} ${words}`, code: told }
+    : { ...entry, name: datedName(entry.name, words, line, language) };
 };

@@ -28,7 +28,16 @@ reads(
   ham EXP 25/1 = ham | 2027-01-25
   ham use by 12/28 = ham | 2026-12-28
   ham use by the 20th = ham | 2027-01-20
-  ham use by the 2nd = ham | 2027-02-02
+  ham use by Fri 1/22 = ham | 2027-01-22
+  milk expires in 2-3 days = milk | 2027-01-13
+  chicken 2 days left = chicken | 2027-01-13
+  chicken frozen 12/20 = chicken frozen 12/20 | since 2026-12-20
+  soup made Friday good for 4 days = soup made Friday | 2027-01-12 since 2027-01-08
+  opened mayo 2 = opened mayo | none
+  opened sun dried tomatoes = opened sun dried tomatoes | none
+  pizza 1/8 = pizza 1/8 | none
+  ham use by the 2nd = unclearDate
+  chili 1/9 = unclearDate
   yogurt (exp 15-Jan-2027) = yogurt | 2027-01-15
   rice bb 02/2028 = rice | 2028-02-29
   milk expires in a week = milk | 2027-01-18
@@ -58,6 +67,11 @@ reads(
   yaourt périme après-demain = yaourt | 2027-01-13
   yaourt périmé depuis 2 jours = yaourt | 2027-01-09
   poulet acheté avant-hier = poulet acheté avant-hier | since 2027-01-09
+  yaourt périmé vendredi = yaourt | 2027-01-08
+  yaourt périme vendredi = yaourt | 2027-01-15
+  crème DLC 15 janvier 25 cl = crème | 2027-01-15
+  poulet cuit le 09/01/2027 = poulet cuit le 09/01/2027 | since 2027-01-09
+  riz DDM 12/27 = unclearDate
   comté 18 mois = comté 18 mois | none`,
 );
 
@@ -79,6 +93,8 @@ reads(
   牛乳 賞味期限１月１２日 = 牛乳 | 2027-01-12
   卵 10個 賞味期限27.01.25 = 卵 | 2027-01-25
   豆腐 来週の金曜まで = 豆腐 | 2027-01-22
+  牛乳1/15(金) = 牛乳 | 2027-01-15
+  牛乳 来月5日まで = 牛乳 | 2027-02-05
   ハム 15日まで = ハム | 2027-01-15
   ハム 消費期限あと3日 = ハム | 2027-01-14
   ハム 消費期限3日 = unclearDate`,
@@ -89,6 +105,8 @@ reads(
   'ymd',
   `
   우유 유통기한 내일 = 우유 | 2027-01-12
+  우유 유통기한 1주일 지남 = 우유 | 2027-01-04
+  우유 내일모레까지 = 우유 | 2027-01-13
   두부 금요일까지 = 두부 | 2027-01-15
   우유 유통기한 3일 남음 = 우유 | 2027-01-14`,
 );
@@ -99,6 +117,8 @@ reads(
   `
   牛奶 明天到期 = 牛奶 | 2027-01-12
   豆腐 下周五到期 = 豆腐 | 2027-01-22
+  牛奶 过期3天 = 牛奶 | 2027-01-08
+  豆腐 下下周五到期 = 豆腐 | 2027-01-29
   牛奶 3天前过期 = 牛奶 | 2027-01-08
   酸奶 生产日期1月5日 保质期21天 = 酸奶 生产日期1月5日 | 2027-01-26 since 2027-01-05`,
 );
