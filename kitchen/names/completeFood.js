@@ -1,7 +1,8 @@
 import commonFoods from '../data/commonFoods.js';
 import { LIMITS } from '../terms.js';
-import { describeIngredient, foodName, ingredientCodes } from '../vocabulary.js';
+import { foodName, ingredientCodes, lineageOf } from '../vocabulary.js';
 import { foldText } from './foldText.js';
+import { among } from './foodGroups.js';
 import { allNamesOf, perLanguage } from './lexicon.js';
 import { matchIngredient } from './matchIngredient.js';
 import { isSlipOf } from './slips.js';
@@ -12,6 +13,8 @@ const FINAL_LETTERS =
 const DOUBLE_VOWELS = 'ㅘㅗㅏ ㅙㅗㅐ ㅚㅗㅣ ㅝㅜㅓ ㅞㅜㅔ ㅟㅜㅣ ㅢㅡㅣ';
 const FIRST_FINAL = 0x11a8;
 const PENALTY = { word: 4, otherName: 2, rare: 3, kind: 0.5, household: 1.5, letter: 0.05 };
+
+const isHousehold = among('@household');
 
 /** The codes of the foods that households of a language most often hold. */
 export const commonFoodsOf = (language) => commonFoods[knownLanguage(language)].split(' ');
@@ -43,8 +46,9 @@ const rarityOf = perLanguage((language) => {
   const rarity = (code) => {
     if (own.includes(code)) return own.indexOf(code) / own.length;
     if (anywhere.has(code)) return PENALTY.rare / 2;
-    const { section, parent } = describeIngredient(code);
-    return PENALTY.rare + (section === 'household' ? PENALTY.household : parent ? PENALTY.kind : 0);
+    // One letter starts hundreds of foods: too many to describe in full between two keys.
+    if (isHousehold(code)) return PENALTY.rare + PENALTY.household;
+    return PENALTY.rare + (lineageOf(code).length > 1 ? PENALTY.kind : 0);
   };
   const known = new Map();
   return (code) => known.get(code) ?? known.set(code, rarity(code)).get(code);

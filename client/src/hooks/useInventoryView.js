@@ -4,6 +4,9 @@ import { useHeldValue } from './useHeldValue';
 import { useLaggingValue } from './useLaggingValue';
 
 const EVERYTHING = { place: 'all', band: null, text: '', ids: null };
+// Rows that were redrawn between two keys would hold up the second, so they wait for a pause.
+const TYPING_PAUSE_MS = 300;
+const CLEARED_MS = 120;
 
 /**
  * The `filter` on the inventory: a place, a band, text, or a tapped reminder's `reminded` ids.
@@ -18,7 +21,8 @@ export const useInventoryView = (items, today, reminded) => {
   }
 
   // The field and its offers answer a key first; the rows and counts follow.
-  const areRowsBehind = useLaggingValue(filter.text) !== filter.text;
+  const lagMs = filter.text ? TYPING_PAUSE_MS : CLEARED_MS;
+  const areRowsBehind = useLaggingValue(filter.text, lagMs) !== filter.text;
   const listed = useHeldValue(items, areRowsBehind);
   const { place, band, text, ids } = useHeldValue(filter, areRowsBehind);
   const usual = useMemo(() => ({ items: listed, today, band, ids }), [listed, today, band, ids]);
