@@ -50,6 +50,13 @@ test('overlapping writes all land, each on top of the last', async () => {
   ]);
 });
 
+test('a failure to trim the log fails no save', async () => {
+  disk.failWhen = /wal_checkpoint/;
+  for (let count = 0; count < 20; count += 1) await addItems([draft('Milk')]);
+  disk.failWhen = null;
+  expect(rowsOf('inventory')).toHaveLength(20);
+});
+
 test('a write that fails halfway changes nothing, and the next one works', async () => {
   const refused = { likes: { put: [{ id: 'soup', value: null }] } };
   const changes = { ...additionChanges([draft('Milk')], 'manual'), ...refused };

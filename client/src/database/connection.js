@@ -6,8 +6,7 @@ const FILE = 'meal-planner.db';
 // With a write-ahead log a save is one append. A browser has no shared memory for the log's index,
 // and SQLite needs none if it is told, before the first read, that it has the file to itself.
 const SOLE_USER = 'PRAGMA locking_mode = EXCLUSIVE';
-// The whole log is read at launch, so it is kept short.
-const WRITE_AHEAD = 'PRAGMA journal_mode = WAL; PRAGMA wal_autocheckpoint = 100';
+const WRITE_AHEAD = 'PRAGMA journal_mode = WAL';
 
 export class NewerFormatError extends Error {}
 

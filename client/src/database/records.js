@@ -18,6 +18,8 @@ const CHANGES = `
   CREATE TEMP VIEW IF NOT EXISTS changes (owner, put, remove) AS SELECT NULL, NULL, NULL`;
 const WRITE = `INSERT INTO changes SELECT key, value -> 'put', value -> 'remove' FROM json_each(?)`;
 
+const WRITES_IN_LOG = 8;
+
 const statementsFor = (table, columns) => {
   const pairs = columns.map(
     ({ name, type }) => `'${name}', ${READERS[type]?.(name) ?? `"${name}"`}`,
@@ -52,12 +54,24 @@ export const openRecords = async (tables) => {
   );
   await database.execAsync([CHANGES, ...tables.map((table) => sql[table].trigger)].join(';'));
   const write = await database.prepareAsync(WRITE);
+  // The last launch may have left a full log.
+  let writesInLog = WRITES_IN_LOG;
 
   return {
     read: async (table) => JSON.parse((await database.getFirstAsync(sql[table].read)).records),
 
     /** Applies `{ table: { put: [record], remove: [id] } }` whole, or not at all. */
-    write: (changes) => write.executeAsync(JSON.stringify(changes)),
+    write: (changes) => {
+      writesInLog += 1;
+      return write.executeAsync(JSON.stringify(changes));
+    },
+
+    /** Keeps the log short, since a launch reads all of it. SQLite would do so inside some save. */
+    trimLog: async () => {
+      if (writesInLog < WRITES_IN_LOG) return;
+      writesInLog = 0;
+      await database.execAsync('PRAGMA wal_checkpoint');
+    },
 
     erase: async () => {
       await database.withTransactionAsync(() =>

@@ -45,6 +45,12 @@ const applyToStores = (changes) =>
       }),
   );
 
+const store = async (changes) => {
+  await database.write(changes);
+  // In a turn of its own, so that this save shows without waiting for it.
+  enqueue(database.trimLog);
+};
+
 const queueWrite = (work) =>
   enqueue(async () => {
     try {
@@ -64,7 +70,7 @@ export const commit = (describe) =>
   queueWrite(async () => {
     const changes = describe();
     if (Object.entries(changes).some(hasWork)) {
-      await database.write(changes);
+      await store(changes);
       // An Undo on offer would now take this change back too.
       withdrawAction();
     }
@@ -77,7 +83,7 @@ export const commitCache = (describe) =>
   enqueue(async () => {
     const changes = describe();
     applyToStores(changes);
-    if (Object.entries(changes).some(hasWork)) await database.write(changes).catch(() => {});
+    if (Object.entries(changes).some(hasWork)) await store(changes).catch(() => {});
   });
 
 /** Empties every table. Gives null if that failed. */
