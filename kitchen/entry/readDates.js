@@ -23,7 +23,8 @@ const readEnd = (found, calendar) => {
 
 /** The `days` that a line's dates give, the dates that are `kept` in its name, and whether one `isUnclear`. */
 export const readDates = (dates, calendar) => {
-  const since = earliestOf(dates.filter(isStart).map((date) => readDay(date, calendar)));
+  const starts = dates.filter(isStart).map((date) => readDay(date, calendar));
+  const since = earliestOf(starts.filter((day) => day <= calendar.today));
   const ends = dates
     .filter((date) => !isStart(date))
     .map((date) => readEnd(date, { ...calendar, since }));

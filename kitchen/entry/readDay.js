@@ -1,6 +1,6 @@
 import * as words from '../data/words/dates.js';
 import { addDays, isDay, weekdayOf } from '../dates.js';
-import { dayIn, fromDigits, inSomeMonth, inSomeYear, isYear } from './completeDay.js';
+import { dayIn, fromDigits, inSomeMonth, inSomeYear, isYear } from './partialDates.js';
 import { anyOf, once, spellingsOf } from './patterns.js';
 
 const OLDEST_DAYS = 5 * 365;

@@ -33,6 +33,7 @@ reads(
   chicken 2 days left = chicken | 2027-01-13
   chicken frozen 12/20 = chicken frozen 12/20 | since 2026-12-20
   soup made Friday good for 4 days = soup made Friday | 2027-01-12 since 2027-01-08
+  soup made tomorrow = soup made tomorrow | none
   opened mayo 2 = opened mayo | none
   opened sun dried tomatoes = opened sun dried tomatoes | none
   pizza 1/8 = pizza 1/8 | none
