@@ -1,5 +1,5 @@
 import * as words from '../data/words/dates.js';
-import { anyOf, once } from './patterns.js';
+import { anyIn, anyOf, once } from './patterns.js';
 
 const DAY = '(?:[012]?\\d|3[01])';
 export const YEAR = '20[1-4]\\d';
@@ -14,7 +14,6 @@ const PAIR = `${DAY}\\. ?${DAY}\\.|[~〜]?${DAY}[-/.]${DAY}`;
 const SHORT_YEAR = '2[5-9](?= ?(?:$|[,)]))';
 const BRACKETED_WEEKDAY = ' ?\\([月火水木金土日월화수목금토일]\\)';
 
-const anyIn = (table) => anyOf(...Object.values(table));
 const groupsOf = (forms) =>
   Object.entries(forms)
     .map(([name, pattern]) => `(?<${name}>${pattern})`)

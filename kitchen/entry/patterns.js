@@ -10,6 +10,9 @@ export const anyOf = (...lists) =>
     .join('|')
     .replace(/[.$]/g, '\\$&')})`;
 
+/** The same, for a table of such lists. */
+export const anyIn = (table) => anyOf(...Object.values(table));
+
 /** Builds a value at first use, so that loading costs next to nothing. */
 export const once = (build) => {
   let built;

@@ -1,14 +1,14 @@
 import * as words from '../data/words/dates.js';
 import { addDays, isDay, weekdayOf } from '../dates.js';
 import { dayIn, fromDigits, inSomeMonth, inSomeYear, isYear } from './partialDates.js';
-import { anyOf, once, spellingsOf } from './patterns.js';
+import { anyIn, once, spellingsOf } from './patterns.js';
 
 const OLDEST_DAYS = 5 * 365;
 
 /** Gives the key, as a number, of the list in `table` that has a word of a text. */
 const finderOf = (table) => {
   const lists = Object.entries(table);
-  const pattern = once(() => new RegExp(`(?<![a-z])${anyOf(...Object.values(table))}(?![a-z])`));
+  const pattern = once(() => new RegExp(`(?<![a-z])${anyIn(table)}(?![a-z])`));
   return (text) => {
     const [word] = text.match(pattern()) ?? [];
     return word && Number(lists.find(([, list]) => spellingsOf(list).includes(word))[0]);

@@ -37,12 +37,18 @@ const readFoodAndAmount = (line, language) => {
 };
 
 /** The name with its date words, in brackets if need be, unless they would hide the food even so. */
-const datedName = (name, words, line, language) => {
-  const code = matchIngredient(name, language);
-  const fits = (dated) =>
-    dated.length <= LIMITS.nameLength && matchIngredient(dated, language) === code;
+const withDateWords = (name, dates, line, language) => {
+  const words = dates.map(({ start, end }) => line.slice(start, end)).join(' ');
   const [plain, bracketed] = [`${name} ${words}`, `${name} (${words})`];
-  return (line.includes(`${words})`) ? [bracketed] : [plain, bracketed]).find(fits) ?? name;
+  const [code, plainCode] = [name, plain].map((text) => matchIngredient(text, language));
+  // "Poulet cuit le 9/01" is cooked chicken.
+  if (dates[0].kind === 'since' && plainCode && plainCode !== code)
+    return { name: plain, code: plainCode };
+  const fits = (dated) => dated.length <= LIMITS.nameLength;
+  if (!line.includes(`${words})`) && fits(plain) && plainCode === code) return { name: plain };
+  return {
+    name: fits(bracketed) && matchIngredient(bracketed, language) === code ? bracketed : name,
+  };
 };
 
 /**
@@ -63,11 +69,5 @@ export const readEntry = (text, language, calendar) => {
   if (isUnclear || (calendar && !days.dueOn && speaksOfExpiry(undated)))
     entry.fault ??= 'unclearDate';
   if (kept.length === 0 || !entry.name) return entry;
-  const words = kept.map(({ start, end }) => line.slice(start, end)).join(' ');
-  // "Poulet cuit le 9/01" is cooked chicken.
-  const told = kept[0].kind === 'since' && matchIngredient(`${entry.name} ${words}`, language);
-  const isOtherFood = told && told !== matchIngredient(entry.name, language);
-  return isOtherFood
-    ? { ...entry, name: `${entry.name} ${words}`, code: told }
-    : { ...entry, name: datedName(entry.name, words, line, language) };
+  return { ...entry, ...withDateWords(entry.name, kept, line, language) };
 };

@@ -2,7 +2,7 @@ import commonFoods from '../data/commonFoods.js';
 import { LIMITS } from '../terms.js';
 import { foodName, ingredientCodes, lineageOf } from '../vocabulary.js';
 import { foldText } from './foldText.js';
-import { among } from './foodGroups.js';
+import { isHousehold } from './foodGroups.js';
 import { allNamesOf, perLanguage } from './lexicon.js';
 import { matchIngredient } from './matchIngredient.js';
 import { isSlipOf } from './slips.js';
@@ -13,8 +13,6 @@ const FINAL_LETTERS =
 const DOUBLE_VOWELS = 'ㅘㅗㅏ ㅙㅗㅐ ㅚㅗㅣ ㅝㅜㅓ ㅞㅜㅔ ㅟㅜㅣ ㅢㅡㅣ';
 const FIRST_FINAL = 0x11a8;
 const PENALTY = { word: 4, otherName: 2, rare: 3, kind: 0.5, household: 1.5, letter: 0.05 };
-
-const isHousehold = among('@household');
 
 /** The codes of the foods that households of a language most often hold. */
 export const commonFoodsOf = (language) => commonFoods[knownLanguage(language)].split(' ');

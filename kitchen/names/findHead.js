@@ -8,7 +8,7 @@ import {
   SHORT_HEADS,
 } from '../data/words/foodRules.js';
 import { originsOf } from '../vocabulary.js';
-import { among, isKindOf } from './foodGroups.js';
+import { among, isHousehold, isKindOf } from './foodGroups.js';
 import { isHeadFirst } from './phrases.js';
 import { isLatin } from './spelling.js';
 
@@ -18,7 +18,6 @@ const isDishBase = among(DISH_BASES);
 const isBlended = among(BLENDED);
 const isPacking = among(PACKING);
 const takesUnknownPrefix = among(SHORT_HEADS);
-const isHousehold = among('@household');
 
 export const isThing = ({ code, role }) => Boolean(code) || role === 'product';
 const isWord = (phrase) => isThing(phrase) || phrase.role === 'unknown';

@@ -15,4 +15,6 @@ export const among = (list) => {
   };
 };
 
+export const isHousehold = among('@household');
+
 export const isKindOf = (code, other) => code !== other && lineageOf(code).includes(other);

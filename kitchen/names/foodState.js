@@ -2,7 +2,7 @@ import { FORMS } from '../data/words/foodRules.js';
 import { MEALS, SOLD_ROASTED, STATE_WORDS } from '../data/words/states.js';
 import { LIMITS, dataKeyOf } from '../terms.js';
 import { lineageOf } from '../vocabulary.js';
-import { among } from './foodGroups.js';
+import { among, isHousehold } from './foodGroups.js';
 import { keysOf, lexiconOf, perLanguage } from './lexicon.js';
 import { phrasesOf } from './phrases.js';
 import { inForm } from './refineHead.js';
@@ -11,7 +11,6 @@ import { isLatin, languagesOf, unitsOf } from './spelling.js';
 const STATES = Object.keys(STATE_WORDS);
 const isSoldRoasted = among(SOLD_ROASTED);
 const isCannedCooked = among('@pulses @preserves');
-const isHousehold = among('@household');
 
 const statesByKey = perLanguage(
   (language) =>

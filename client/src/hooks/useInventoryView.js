@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { countItems } from '../utils/narrowInventory';
 import { useHeldValue } from './useHeldValue';
-import { useLaggingValue } from './useLaggingValue';
+import { useIdleValue } from './useIdleValue';
 
 const EVERYTHING = { place: 'all', band: null, text: '', ids: null };
 // Rows that were redrawn between two keys would hold up the second, so they wait for a pause.
@@ -20,9 +20,11 @@ export const useInventoryView = (items, today, reminded) => {
     setFilter({ ...EVERYTHING, ids: reminded ?? null });
   }
 
-  // The field and its offers answer a key first; the rows and counts follow.
+  // The field and its offers answer a key first; the rows and counts follow. React's own deferring
+  // won't do: FlashList drops its layouts as it renders, and throws if the old rows are measured
+  // before that commits.
   const lagMs = filter.text ? TYPING_PAUSE_MS : CLEARED_MS;
-  const areRowsBehind = useLaggingValue(filter.text, lagMs) !== filter.text;
+  const areRowsBehind = (useIdleValue(filter.text, false, lagMs) ?? '') !== filter.text;
   const listed = useHeldValue(items, areRowsBehind);
   const { place, band, text, ids } = useHeldValue(filter, areRowsBehind);
   const usual = useMemo(() => ({ items: listed, today, band, ids }), [listed, today, band, ids]);
