@@ -34,6 +34,7 @@ reads(
   'en',
   `
   rice = rice | rice | null
+  pizza frozen 3.49 = pizza frozen | pizza | null
   cream 0,25 l = cream | cream | 0.25 l
   2 lbs ground beef = ground beef | ground_beef | 2 lb
   1,000 g Flour = Flour | flour | 1000 g

@@ -34,6 +34,8 @@ reads(
   chicken frozen 12/20 = chicken frozen 12/20 | since 2026-12-20
   soup made Friday good for 4 days = soup made Friday | 2027-01-12 since 2027-01-08
   soup made tomorrow = soup made tomorrow | none
+  pizza frozen 3.49 = pizza frozen | none
+  peas frozen 2.19 = peas frozen | none
   opened mayo 2 = opened mayo | none
   opened sun dried tomatoes = opened sun dried tomatoes | none
   pizza 1/8 = pizza 1/8 | none
@@ -72,6 +74,7 @@ reads(
   yaourt périme vendredi = yaourt | 2027-01-15
   crème DLC 15 janvier 25 cl = crème | 2027-01-15
   poulet cuit le 09/01/2027 = poulet cuit le 09/01/2027 | since 2027-01-09
+  poulet congelé le 20.12 = poulet congelé le 20.12 | since 2026-12-20
   riz DDM 12/27 = unclearDate
   comté 18 mois = comté 18 mois | none`,
 );
